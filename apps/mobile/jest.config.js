@@ -1,0 +1,44 @@
+const ES_MODULE_PACKAGE_PREFIXES = [
+  "@expo",
+  "@gluestack",
+  "@gorhom",
+  "@legendapp",
+  "@open-draft",
+  "@react-native",
+  "@reduxjs",
+  "@shopify/flash-list",
+  "expo",
+  "immer",
+  "kdbush",
+  "lucide-react-native",
+  "msw",
+  "nativewind",
+  "react-native",
+  "react-redux",
+  "rettime",
+  "standard-navigation",
+  "supercluster",
+  "until-async",
+];
+
+/** @type {import("jest").Config} */
+module.exports = {
+  preset: "jest-expo/ios",
+  resolver: "react-native-worklets/jest/resolver",
+  setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
+  testTimeout: 30_000,
+  transform: {
+    "\\.mjs$": "babel-jest",
+    "\\.css$": "jest-expo/src/preset/assetFileTransformer.js",
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${ES_MODULE_PACKAGE_PREFIXES.join("|")})`,
+    "/node_modules/react-native-reanimated/plugin/",
+    "/node_modules/@react-native/babel-preset/",
+  ],
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/src/$1",
+    // The package's "react-native" export condition hides this entry point.
+    "^msw/node$": require.resolve("msw/node"),
+  },
+};

@@ -1,0 +1,8 @@
+import type { Config } from "tailwindcss";
+
+import themePreset from "./src/shared/theme/tailwind-preset";
+
+export default {
+  content: ["./src/**/*.{ts,tsx}"],
+  presets: [require("nativewind/preset"), themePreset],
+} satisfies Config;
