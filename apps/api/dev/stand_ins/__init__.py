@@ -1,0 +1,1 @@
+"""Local implementations of the gateway contracts, for development and tests."""

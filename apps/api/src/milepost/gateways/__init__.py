@@ -1,0 +1,1 @@
+"""Clients for the services outside Milepost: a protocol and its implementation each."""
