@@ -29,7 +29,7 @@ module.exports = {
   testTimeout: 30_000,
   transform: {
     "\\.mjs$": "babel-jest",
-    "\\.css$": "jest-expo/src/preset/assetFileTransformer.js",
+    "\\.(css|tsv)$": "jest-expo/src/preset/assetFileTransformer.js",
   },
   transformIgnorePatterns: [
     `/node_modules/(?!${ES_MODULE_PACKAGE_PREFIXES.join("|")})`,

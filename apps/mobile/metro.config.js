@@ -1,9 +1,1 @@
-const path = require("node:path");
-const { getDefaultConfig } = require("expo/metro-config");
-const { withNativeWind } = require("nativewind/metro");
-
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
-  input: path.join(__dirname, "src/shared/theme/global.css"),
-  configPath: path.join(__dirname, "tailwind.config.ts"),
-  inlineRem: 16,
-});
+module.exports = require("./create-metro-config")(__dirname);

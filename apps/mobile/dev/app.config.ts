@@ -1,0 +1,15 @@
+import type { ExpoConfig } from "expo/config";
+
+const config: ExpoConfig = {
+  name: "Milepost",
+  slug: "milepost-dev",
+  scheme: "milepost",
+  version: "1.0.0",
+  platforms: ["ios", "android", "web"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "../assets/icon.png",
+  web: { output: "single" },
+};
+
+export default config;
