@@ -1,0 +1,72 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Touchable } from "../controls/touchable";
+import { Icon } from "./icon";
+import { ROW_CLASS_NAME, RowContent, type RowContentProps } from "./row-content";
+import { Text } from "./text";
+
+interface RowEndProps {
+  value?: string;
+  trailing?: ReactNode;
+  actionLabel?: string;
+}
+
+interface ListRowProps extends RowContentProps, RowEndProps {
+  leading?: ReactNode;
+  onPress?: () => unknown;
+  isDisabled?: boolean;
+  isUnread?: boolean;
+}
+
+export function ListRow({
+  leading,
+  value,
+  trailing,
+  actionLabel,
+  onPress,
+  isDisabled,
+  isUnread,
+  ...contentProps
+}: ListRowProps): ReactElement {
+  const { t } = useTranslation("ui");
+  const hasEnd = [value, trailing, actionLabel].some(Boolean);
+  const content = (
+    <>
+      {leading}
+      <RowContent {...contentProps} />
+      {isUnread && (
+        <View role="img" aria-label={t("unread")} className="h-2.5 w-2.5 rounded-full bg-primary" />
+      )}
+      {hasEnd && <RowEnd value={value} trailing={trailing} actionLabel={actionLabel} />}
+      {!hasEnd && onPress && <Icon icon={ChevronRight} size={18} tone="secondary" />}
+    </>
+  );
+
+  if (!onPress) return <View className={ROW_CLASS_NAME}>{content}</View>;
+  return (
+    <Touchable className={ROW_CLASS_NAME} disabled={isDisabled} onPress={onPress}>
+      {content}
+    </Touchable>
+  );
+}
+
+function RowEnd({ value, trailing, actionLabel }: RowEndProps): ReactElement {
+  return (
+    <View className="max-w-[45%] items-end gap-0.5">
+      {value ? (
+        <Text variant="bodyStrong" className="text-right">
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+      {actionLabel ? (
+        <Text variant="bodyStrong" tone="primary" className="text-right">
+          {actionLabel}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

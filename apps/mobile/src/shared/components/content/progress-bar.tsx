@@ -1,0 +1,25 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+interface ProgressBarProps {
+  /** From 0 to 1. */
+  value: number;
+  label: string;
+}
+
+export function ProgressBar({ value, label }: ProgressBarProps): ReactElement {
+  const percent = Math.round(Math.min(Math.max(value, 0), 1) * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      className="h-1.5 flex-row overflow-hidden rounded-full bg-divider"
+    >
+      <View className="rounded-full bg-primary" style={{ flex: percent / 100 }} />
+    </View>
+  );
+}

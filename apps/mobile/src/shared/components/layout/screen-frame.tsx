@@ -1,0 +1,53 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { ProgressBar } from "../content/progress-bar";
+import { ScreenHeader, type ScreenHeaderProps } from "./screen-header";
+import { useBottomInset } from "./use-insets";
+
+export interface ScreenFrameProps extends ScreenHeaderProps {
+  /** From 0 to 1; draws a bar under the header. */
+  progress?: number;
+  footer?: ReactNode;
+}
+
+const KEYBOARD_GAP = 12;
+
+/** The header, the pinned footer and the keyboard avoidance around a screen's body. */
+export function ScreenFrame({
+  progress,
+  footer,
+  children,
+  ...headerProps
+}: PropsWithChildren<ScreenFrameProps>): ReactElement {
+  const { t } = useTranslation("ui");
+  const { top } = useSafeAreaInsets();
+  const bottomInset = useBottomInset(headerProps.variant);
+
+  return (
+    <View className="flex-1 bg-background" style={{ paddingTop: top }}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the bottom inset, so only a small gap is kept above it.
+        keyboardVerticalOffset={footer ? KEYBOARD_GAP - bottomInset : 0}
+        style={{ flex: 1 }}
+      >
+        <ScreenHeader {...headerProps} />
+        {progress !== undefined && (
+          <View className="px-gutter pb-2">
+            <ProgressBar value={progress} label={t("progress")} />
+          </View>
+        )}
+        <View className="flex-1">{children}</View>
+        {footer ? (
+          <View className="gap-2.5 px-gutter pt-3" style={{ paddingBottom: bottomInset }}>
+            {footer}
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
