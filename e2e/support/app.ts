@@ -1,0 +1,42 @@
+import type { Page } from "@playwright/test";
+
+import { API_URL, APP_URL, GATEWAY_URL } from "./server-urls";
+import type { Translate } from "./translate";
+
+type AgeSignal = "adult" | "minor" | "unknown";
+
+/** Launches the dev entry, which reads its `dev.*` settings from localStorage. */
+export class App {
+  constructor(
+    private readonly page: Page,
+    private readonly t: Translate,
+  ) {}
+
+  /** Opens a fresh install whose phone reports `ageSignal`. */
+  openSignedOut(path = "/", ageSignal: AgeSignal = "adult"): Promise<void> {
+    return this.launch(path, { "dev.ageSignal": ageSignal });
+  }
+
+  /** Opens a fresh install past the age gate, with the scenario's session. */
+  openSignedIn({ token }: { token: string }, path = "/home"): Promise<void> {
+    return this.launch(path, { "dev.ageSignal": "adult", "dev.sessionToken": token });
+  }
+
+  /** Signs in as a client does, starting from the Welcome screen. */
+  async signIn({ email, password }: { email: string; password: string }): Promise<void> {
+    const { page, t } = this;
+    await page.getByRole("button", { name: t("auth:welcome.signIn"), exact: true }).click();
+    await page.getByLabel(t("auth:fields.email"), { exact: true }).fill(email);
+    await page.getByLabel(t("auth:fields.password"), { exact: true }).fill(password);
+    await page.getByRole("button", { name: t("auth:signIn.submit"), exact: true }).click();
+  }
+
+  private async launch(path: string, settings: Record<string, string>): Promise<void> {
+    const allSettings = { ...settings, "dev.apiUrl": API_URL, "dev.gatewayUrl": GATEWAY_URL };
+    const localStorage = Object.entries(allSettings).map(([name, value]) => ({ name, value }));
+    await this.page
+      .context()
+      .setStorageState({ cookies: [], origins: [{ origin: APP_URL, localStorage }] });
+    await this.page.goto(path);
+  }
+}
