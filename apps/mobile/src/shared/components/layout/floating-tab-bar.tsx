@@ -34,42 +34,49 @@ export function FloatingTabBar({ state, descriptors, navigation }: TabBarProps):
   }
 
   return (
-    <View
-      role="tablist"
-      className={`absolute flex-row rounded-full border border-divider bg-surface px-2 ${isCompact ? "left-1.5 right-1.5" : "left-4 right-4"}`}
-      style={{ bottom, height: TAB_BAR_HEIGHT, boxShadow: shadows.floating }}
-    >
-      {state.routes.map((route, index) => {
-        const options = descriptors[route.key]?.options;
-        const isSelected = index === state.index;
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-selected={isSelected}
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={options?.title}
-            className="shrink grow items-center justify-center gap-0.5"
-            onPress={() => {
-              selectTab(route);
-            }}
-          >
-            <View
-              className={`h-8 w-12 items-center justify-center overflow-hidden rounded-md ${isSelected ? "bg-primary-soft" : "bg-transparent"}`}
+    <>
+      {/* Hides the rows that would otherwise scroll past under the bar. */}
+      <View
+        className="absolute bottom-0 w-full bg-background"
+        style={{ height: bottom + TAB_BAR_HEIGHT / 2 }}
+      />
+      <View
+        role="tablist"
+        className={`absolute flex-row rounded-full border border-divider bg-surface px-2 ${isCompact ? "left-1.5 right-1.5" : "left-4 right-4"}`}
+        style={{ bottom, height: TAB_BAR_HEIGHT, boxShadow: shadows.floating }}
+      >
+        {state.routes.map((route, index) => {
+          const options = descriptors[route.key]?.options;
+          const isSelected = index === state.index;
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={isSelected}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={options?.title}
+              className="shrink grow items-center justify-center gap-0.5"
+              onPress={() => {
+                selectTab(route);
+              }}
             >
-              {options?.tabBarIcon?.({ focused: isSelected, color: "", size: ICON_SIZE })}
-            </View>
-            <Text
-              variant="meta"
-              tone={isSelected ? "default" : "secondary"}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1}
-            >
-              {options?.title}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+              <View
+                className={`h-8 w-12 items-center justify-center overflow-hidden rounded-md ${isSelected ? "bg-primary-soft" : "bg-transparent"}`}
+              >
+                {options?.tabBarIcon?.({ focused: isSelected, color: "", size: ICON_SIZE })}
+              </View>
+              <Text
+                variant="meta"
+                tone={isSelected ? "default" : "secondary"}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1}
+              >
+                {options?.title}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }

@@ -1,8 +1,9 @@
-import { useToast as useGluestackToast } from "@gluestack-ui/themed";
+import { createToastHook } from "@gluestack-ui/toast";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import type { ReactElement } from "react";
+import type { PropsWithChildren, ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
 
 import { shadows, spacing } from "@/shared/theme";
 
@@ -20,6 +21,12 @@ interface ToastProps {
   kind: keyof typeof kinds;
   message: string;
 }
+
+function ToastAnimation({ children }: PropsWithChildren): ReactElement {
+  return <Animated.View entering={FadeIn}>{children}</Animated.View>;
+}
+
+const useGluestackToast = createToastHook(ToastAnimation, View);
 
 export function useToast(): Record<"showSuccess" | "showError", (message: string) => void> {
   const toast = useGluestackToast();
