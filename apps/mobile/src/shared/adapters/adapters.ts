@@ -1,0 +1,26 @@
+import { createContext } from "react";
+
+import { useRequiredContext } from "@/shared/lib/use-required-context";
+
+import type { AgeSignal } from "./age-signal";
+import type { Encryption } from "./encryption";
+import type { FileSharing } from "./file-sharing";
+import type { FileUploader } from "./file-uploader";
+import type { Network } from "./network";
+import type { SecureStore } from "./secure-store";
+
+/** Everything that needs a real device. The entry point chooses the implementations. */
+export interface Adapters {
+  ageSignal: AgeSignal;
+  encryption: Encryption;
+  fileSharing: FileSharing;
+  fileUploader: FileUploader;
+  network: Network;
+  secureStore: SecureStore;
+}
+
+export const AdaptersContext = createContext<Adapters | null>(null);
+
+export function useAdapters(): Adapters {
+  return useRequiredContext(AdaptersContext, "AdaptersContext");
+}

@@ -1,0 +1,51 @@
+import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from "expo-crypto";
+
+import type { SecureStore } from "./secure-store";
+
+export interface Encryption {
+  encrypt: (plaintext: string) => Promise<string>;
+  /** Resolves to null if `ciphertext` was altered or was encrypted with another key. */
+  decrypt: (ciphertext: string) => Promise<string | null>;
+}
+
+const KEY_NAME = "storageKey";
+
+async function loadOrCreateKey(secureStore: SecureStore): Promise<AESEncryptionKey> {
+  const encodedKey = await secureStore.getItem(KEY_NAME);
+  if (encodedKey !== null) return AESEncryptionKey.import(encodedKey, "hex");
+
+  const key = await AESEncryptionKey.generate();
+  await secureStore.setItem(KEY_NAME, await key.encoded("hex"));
+  return key;
+}
+
+/** AES-256-GCM with a key that is created on first use and kept in `secureStore`. */
+export function createEncryption(secureStore: SecureStore): Encryption {
+  let keyPromise: Promise<AESEncryptionKey> | undefined;
+
+  function getKey(): Promise<AESEncryptionKey> {
+    keyPromise ??= loadOrCreateKey(secureStore).catch((error: unknown) => {
+      keyPromise = undefined;
+      throw error;
+    });
+    return keyPromise;
+  }
+
+  return {
+    async encrypt(plaintext) {
+      const sealedData = await aesEncryptAsync(new TextEncoder().encode(plaintext), await getKey());
+      return sealedData.combined("base64");
+    },
+
+    async decrypt(ciphertext) {
+      // An unavailable key must reject. Reporting it as unreadable data would lose that data.
+      const key = await getKey();
+      try {
+        const bytes = await aesDecryptAsync(AESSealedData.fromCombined(ciphertext), key);
+        return new TextDecoder().decode(bytes);
+      } catch {
+        return null;
+      }
+    },
+  };
+}

@@ -1,0 +1,71 @@
+export const en = {
+  actions: {
+    back: "Back",
+    cancel: "Cancel",
+    close: "Close",
+    continue: "Continue",
+    delete: "Delete",
+    done: "Done",
+    edit: "Edit",
+    retry: "Try again",
+    save: "Save",
+  },
+  errors: {
+    offline: "You're offline. Connect to the internet and try again.",
+    timeout: "That took too long. Check your signal and try again.",
+    unreachable: "We can't reach Milepost right now. Try again in a moment.",
+    unexpected: "Something went wrong on our side. Try again.",
+  },
+  validation: {
+    required: "Fill in this field.",
+    email: "Enter an email address like name@example.com.",
+    phone: "Enter a 10-digit US phone number.",
+    date: "Enter a date as MM/DD/YYYY.",
+  },
+  programTypes: {
+    interlock: "Ignition interlock",
+    mobile: "Mobile breath test",
+    checkin: "Check-in",
+  },
+  accountStatuses: {
+    enrolling: "Enrolling",
+    pending_install: "Awaiting first visit",
+    active: "Active",
+    suspended: "Suspended",
+    closed: "Closed",
+  },
+  timeZones: {
+    eastern: "Eastern Time",
+    central: "Central Time",
+    mountain: "Mountain Time",
+    arizona: "Arizona Time",
+    pacific: "Pacific Time",
+    alaska: "Alaska Time",
+    hawaii: "Hawaii Time",
+    atlantic: "Atlantic Time",
+  },
+  tabs: {
+    home: "Home",
+    payments: "Payments",
+    visits: "Visits",
+    documents: "Documents",
+    account: "Account",
+  },
+  signOut: {
+    title: "Sign out?",
+    message: "Your saved information will be removed from this phone until you sign in again.",
+    unsentMessage:
+      "You have notes or drafts that haven't been sent. Signing out deletes them from this phone.",
+    confirm: "Sign out",
+    confirmUnsent: "Delete and sign out",
+  },
+  notFound: {
+    title: "We can't find that page",
+    message: "The link may be out of date.",
+    action: "Go to the start",
+  },
+  crash: {
+    title: "Something went wrong",
+    message: "Your account is safe. Try again, or call us if it keeps happening.",
+  },
+};

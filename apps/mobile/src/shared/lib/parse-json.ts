@@ -1,0 +1,9 @@
+/** Parses `text`, or returns undefined if it is absent or not JSON. */
+export function parseJson(text: string | null): unknown {
+  if (text === null) return undefined;
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}

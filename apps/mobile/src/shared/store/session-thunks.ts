@@ -1,0 +1,53 @@
+import { baseApi } from "@/shared/api/base-api";
+
+import { type Session, sessionEnded, sessionStarted } from "./session-slice";
+import { deleteStoredSession, readStoredSession, storeSession } from "./session-storage";
+import type { AppThunk } from "./types";
+import { RECORD_NAMES, type RecordName } from "./user-records";
+
+const SERVER_DATA_RECORD_NAMES: RecordName[] = ["queryCache", "selectedAccountId"];
+
+const loadSession =
+  (session: Session): AppThunk =>
+  async (dispatch, _getState, { userStorage }) => {
+    dispatch(sessionStarted({ session, ...(await userStorage.load(session.userId)) }));
+  };
+
+const endSession =
+  ({ hasExpired }: { hasExpired: boolean }): AppThunk =>
+  async (dispatch, getState, { adapters, userStorage }) => {
+    const session = getState().session.current;
+    if (!session) return;
+
+    dispatch(sessionEnded({ hasExpired }));
+    dispatch(baseApi.util.resetApiState());
+    await Promise.all([
+      deleteStoredSession(adapters.secureStore),
+      userStorage.remove(session.userId, hasExpired ? SERVER_DATA_RECORD_NAMES : RECORD_NAMES),
+    ]);
+  };
+
+export const restoreSession =
+  (): AppThunk =>
+  async (dispatch, _getState, { adapters }) => {
+    const session = await readStoredSession(adapters.secureStore);
+    if (session) await dispatch(loadSession(session));
+  };
+
+export const startSession =
+  ({ token, userId }: Session): AppThunk =>
+  async (dispatch, _getState, { adapters }) => {
+    await storeSession(adapters.secureStore, { token, userId });
+    await dispatch(loadSession({ token, userId }));
+  };
+
+/** Ends a session that the server no longer accepts, and keeps the user's unsent input. */
+export const expireSession = (): AppThunk => endSession({ hasExpired: true });
+
+/** Wipes everything stored for the user. It does not wait for the server, so it works offline. */
+export const signOut =
+  (): AppThunk =>
+  (dispatch, _getState, { http }) => {
+    void http.send({ method: "POST", url: "/auth/sign-out" });
+    return dispatch(endSession({ hasExpired: false }));
+  };

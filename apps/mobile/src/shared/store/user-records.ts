@@ -1,0 +1,36 @@
+import Constants from "expo-constants";
+import { z } from "zod";
+
+import { type QueryCache, queryCacheSchema } from "@/shared/api/query-cache";
+
+import { draftsSchema } from "./drafts-slice";
+import { idempotencyKeysSchema } from "./idempotency-slice";
+import { outboxSchema, type StoredOutboxItem } from "./outbox-slice";
+
+/** What is stored for one user. A record that is absent or unreadable is undefined. */
+export interface UserData {
+  queryCache?: QueryCache;
+  selectedAccountId?: string | null;
+  drafts?: z.infer<typeof draftsSchema>;
+  outbox?: StoredOutboxItem[];
+  idempotencyKeys?: z.infer<typeof idempotencyKeysSchema>;
+}
+
+export type RecordName = keyof UserData;
+
+interface RecordDefinition {
+  /** A record stored under another version is not read, so migrate unsent input before raising it. */
+  version: string;
+  schema: z.ZodType;
+}
+
+export const USER_RECORDS: Record<RecordName, RecordDefinition> = {
+  // Response types can change with any release.
+  queryCache: { version: Constants.expoConfig?.version ?? "", schema: queryCacheSchema },
+  selectedAccountId: { version: "1", schema: z.string().nullable() },
+  drafts: { version: "1", schema: draftsSchema },
+  outbox: { version: "1", schema: outboxSchema },
+  idempotencyKeys: { version: "1", schema: idempotencyKeysSchema },
+};
+
+export const RECORD_NAMES = Object.keys(USER_RECORDS) as RecordName[];
