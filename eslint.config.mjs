@@ -73,7 +73,13 @@ export default defineConfig(
       "import/no-unresolved": "off",
 
       "import/no-cycle": ["error", { ignoreExternal: true }],
-      "import/order": ["error", { alphabetize: { order: "asc" }, "newlines-between": "always" }],
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "internal", ["parent", "sibling", "index"]],
+          "newlines-between": "always",
+        },
+      ],
       "no-restricted-imports": [
         "error",
         ...["lucide-react-native", "lucide-react-native/icons"].map((name) => ({
@@ -128,8 +134,8 @@ export default defineConfig(
     languageOptions: { globals: { __dirname: "readonly" } },
   },
   {
-    // Playwright fixtures call a function named `use`, which is not the React hook.
-    files: ["e2e/**"],
-    rules: { "react-hooks/rules-of-hooks": "off" },
+    // This code runs in Node, and the `use` that Playwright fixtures call is not the React hook.
+    files: ["e2e/**", "scripts/**"],
+    rules: { "expo/no-dynamic-env-var": "off", "react-hooks/rules-of-hooks": "off" },
   },
 );
