@@ -17,7 +17,13 @@ const zipCodes = buildZipCodes();
 writeTable(
   "zip-codes.tsv",
   ["zip", "city", "state", "lat", "lng"],
-  zipCodes.map(({ zip, city, state, lat, lng }) => [zip, city, state, lat.toFixed(3), lng.toFixed(3)]),
+  zipCodes.map(({ zip, city, state, lat, lng }) => [
+    zip,
+    city,
+    state,
+    lat.toFixed(3),
+    lng.toFixed(3),
+  ]),
 );
 writeTable(
   "map-tiles.tsv",

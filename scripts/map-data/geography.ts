@@ -24,7 +24,9 @@ function listEdges(ring: Position[]): [number, number, number, number][] {
 }
 
 function getAreaSquareDegrees(ring: Position[]): number {
-  const crossProducts = listEdges(ring).map(([fromX, fromY, toX, toY]) => fromX * toY - toX * fromY);
+  const crossProducts = listEdges(ring).map(
+    ([fromX, fromY, toX, toY]) => fromX * toY - toX * fromY,
+  );
   return Math.abs(crossProducts.reduce((sum, product) => sum + product, 0)) / 2;
 }
 

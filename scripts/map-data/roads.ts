@@ -30,7 +30,10 @@ function parseAssignment<Value>(source: string, name: string): Value {
 
 export function readRoadSegments(): RoadSegment[] {
   const source = downloadRoadModule();
-  const positions = parseAssignment<[number, number][]>(source, "nodes").map(([lat, lng]) => [lng, lat]);
+  const positions = parseAssignment<[number, number][]>(source, "nodes").map(([lat, lng]) => [
+    lng,
+    lat,
+  ]);
   const adjacencyList = parseAssignment<Record<string, number>[]>(source, "graph");
   return adjacencyList.flatMap((neighbors, nodeIndex) =>
     Object.keys(neighbors).flatMap((neighborIndex): RoadSegment[] => {

@@ -67,7 +67,10 @@ function createLayer(
       .join("");
 }
 
-function locateInTile(position: Coordinates, zoom: number): { address: TileAddress; vertex: Vertex } {
+function locateInTile(
+  position: Coordinates,
+  zoom: number,
+): { address: TileAddress; vertex: Vertex } {
   const { x, y } = projectToWorld(position);
   const tileX = x * 2 ** zoom;
   const tileY = y * 2 ** zoom;
@@ -78,7 +81,10 @@ function locateInTile(position: Coordinates, zoom: number): { address: TileAddre
 }
 
 function listAddresses(positions: Coordinates[], { zoom, marginTileCount }: Level): TileAddress[] {
-  const offsets = Array.from({ length: 2 * marginTileCount + 1 }, (_, index) => index - marginTileCount);
+  const offsets = Array.from(
+    { length: 2 * marginTileCount + 1 },
+    (_, index) => index - marginTileCount,
+  );
   const isInWorld = (index: number): boolean => index >= 0 && index < 2 ** zoom;
   const addresses = new Map<string, TileAddress>();
   for (const position of positions) {
@@ -98,7 +104,10 @@ function groupPlacesByTile({ zoom, minimumPopulation }: Level): Map<string, Tile
   for (const place of PLACES.filter(({ population }) => population >= minimumPopulation)) {
     const { address, vertex } = locateInTile(place, zoom);
     const key = getTileKey(address);
-    placesByTile.set(key, [...(placesByTile.get(key) ?? []), [place.name, ...vertex, place.population]]);
+    placesByTile.set(key, [
+      ...(placesByTile.get(key) ?? []),
+      [place.name, ...vertex, place.population],
+    ]);
   }
   return placesByTile;
 }

@@ -33,7 +33,8 @@ export function buildZipCodes(): ZipCode[] {
   for (const [zip, { latitude: lat, longitude: lng }] of Object.entries(censusZipCodes)) {
     if (zipCodes.has(zip)) continue;
     const [nearest] = sortByDistance(PLACES, { lat, lng });
-    if (nearest) zipCodes.set(zip, { zip, city: nearest.item.name, state: nearest.item.state, lat, lng });
+    if (nearest)
+      zipCodes.set(zip, { zip, city: nearest.item.name, state: nearest.item.state, lat, lng });
   }
   return [...zipCodes.values()].sort((first, second) => first.zip.localeCompare(second.zip));
 }
