@@ -1,0 +1,56 @@
+from dataclasses import dataclass
+from datetime import timedelta
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from dev.factories.accounts import create_account
+from dev.factories.users import create_profile, create_user
+from dev.logins import LOGINS
+from milepost.accounts.models import Account, ProgramType
+from milepost.core.clock import get_local_date
+from milepost.core.runtime import Runtime
+from milepost.users.models import User
+
+ACCOUNTS_BY_LOGIN = {
+    "interlock": {"4821-0937": ProgramType.interlock},
+    "mobile": {"5310-2284": ProgramType.mobile},
+    "checkin": {"6072-4418": ProgramType.checkin},
+    "multipleAccounts": {"7145-3306": ProgramType.interlock, "7145-8852": ProgramType.mobile},
+    "noAccounts": {},
+}
+UNLINKED_ACCOUNT_NUMBER = "9034-1176"
+
+
+@dataclass(frozen=True)
+class SeedContext:
+    """What each domain's `seed` function builds on. Keys are those of `logins.json`."""
+
+    session: AsyncSession
+    runtime: Runtime
+    users: dict[str, User]
+    accounts: dict[str, list[Account]]
+
+
+async def seed_clients(session: AsyncSession, runtime: Runtime) -> SeedContext:
+    today = get_local_date(runtime.settings.time_zone)
+    context = SeedContext(session, runtime, users={}, accounts={})
+    for index, (login, programs) in enumerate(ACCOUNTS_BY_LOGIN.items()):
+        user = await create_user(session, email=LOGINS[login]["email"], phone=f"+1214555011{index}")
+        if programs:
+            await create_profile(session, user)
+        context.users[login] = user
+        context.accounts[login] = [
+            await create_account(
+                session,
+                user,
+                account_number=account_number,
+                program_type=program_type,
+                term_starts_on=today - timedelta(days=211),
+                term_ends_on=today + timedelta(days=153),
+            )
+            for account_number, program_type in programs.items()
+        ]
+    await create_account(
+        session, None, account_number=UNLINKED_ACCOUNT_NUMBER, contact_email="holder@example.com"
+    )
+    return context

@@ -1,0 +1,72 @@
+import asyncio
+import json
+from typing import TypeVar
+
+import typer
+import uvicorn
+from fastapi import FastAPI
+from pydantic import ValidationError
+
+from milepost.core.logs import configure_logging
+from milepost.core.runtime import create_gateways, create_runtime
+from milepost.core.settings import DatabaseSettings, Settings
+from milepost.main import create_api, create_app
+from milepost.migrations.runner import upgrade_database
+from milepost.worker import run_worker
+
+SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
+
+app = typer.Typer(help="Milepost server", no_args_is_help=True, pretty_exceptions_enable=False)
+
+
+def load_settings(settings_type: type[SettingsT]) -> SettingsT:
+    """Read the environment, or exit with one line per missing or invalid variable."""
+    try:
+        return settings_type()
+    except ValidationError as error:
+        for detail in error.errors():
+            typer.echo(f"{str(detail['loc'][0]).upper()}: {detail['msg']}", err=True)
+        raise typer.Exit(1) from error
+
+
+def create_production_app() -> FastAPI:
+    configure_logging()
+    settings = Settings()
+    return create_app(settings, create_gateways(settings))
+
+
+@app.command("serve")
+def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
+    """Serve the API and the back office."""
+    settings = load_settings(Settings)
+    uvicorn.run(
+        "milepost.cli:create_production_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+        forwarded_allow_ips=settings.trusted_proxies,
+        access_log=False,
+        log_config=None,
+        server_header=False,
+    )
+
+
+@app.command("worker")
+def start_worker() -> None:
+    """Run background and scheduled jobs."""
+    configure_logging()
+    settings = load_settings(Settings)
+    asyncio.run(run_worker(create_runtime(settings, create_gateways(settings))))
+
+
+@app.command("migrate")
+def migrate_database() -> None:
+    """Bring the database at DATABASE_URL to this release's schema."""
+    upgrade_database(load_settings(DatabaseSettings).database_url)
+
+
+@app.command("openapi")
+def print_openapi_schema() -> None:
+    """Print the OpenAPI schema."""
+    typer.echo(json.dumps(create_api().openapi(), indent=2))

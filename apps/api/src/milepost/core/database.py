@@ -1,0 +1,50 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from typing import Any
+
+from sqlalchemy import URL, make_url
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+
+def build_driver_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_engine(database_url: str, pool_size: int, **options: Any) -> AsyncEngine:
+    return create_async_engine(
+        build_driver_url(database_url),
+        pool_size=pool_size,
+        max_overflow=0,
+        hide_parameters=True,
+        **options,
+    )
+
+
+class Database:
+    """Two fixed pools: one for transactions, one in autocommit mode.
+
+    Reads skip BEGIN and COMMIT. A request inside a transaction can also record a failure
+    counter through the autocommit pool without waiting for a connection of its own pool.
+    """
+
+    def __init__(self, database_url: str, pool_size: int) -> None:
+        self.transaction_engine = create_engine(database_url, pool_size, pool_pre_ping=True)
+        self.autocommit_engine = create_engine(
+            database_url, pool_size, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True
+        )
+
+    def connect(self) -> AsyncSession:
+        """Return a session in which each statement commits by itself."""
+        return AsyncSession(self.autocommit_engine, expire_on_commit=False)
+
+    @asynccontextmanager
+    async def begin(self) -> AsyncIterator[AsyncSession]:
+        """Yield a session that commits on exit, or rolls back on an exception."""
+        session = AsyncSession(self.transaction_engine, expire_on_commit=False)
+        async with session, session.begin():
+            yield session
+
+    async def close(self) -> None:
+        await self.transaction_engine.dispose()
+        await self.autocommit_engine.dispose()

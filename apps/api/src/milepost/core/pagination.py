@@ -1,0 +1,78 @@
+"""Keyset pagination, newest first. A page costs the same at any depth."""
+
+from base64 import urlsafe_b64decode, urlsafe_b64encode
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Annotated, Any, Generic, Protocol, TypeVar
+from uuid import UUID
+
+from fastapi import Depends, Query
+from pydantic import AwareDatetime, TypeAdapter
+from sqlalchemy import Select, tuple_
+from sqlmodel import col
+
+from milepost.core.errors import InvalidInputError
+from milepost.core.models import Record
+from milepost.core.schemas import Schema
+
+DEFAULT_PAGE_SIZE = 20
+MAX_PAGE_SIZE = 100
+CURSOR_ADAPTER: TypeAdapter[tuple[datetime, UUID]] = TypeAdapter(tuple[AwareDatetime, UUID])
+
+
+class PagedRow(Protocol):
+    @property
+    def created_at(self) -> datetime: ...
+    @property
+    def id(self) -> UUID: ...
+
+
+ItemT = TypeVar("ItemT")
+RowT = TypeVar("RowT", bound=PagedRow)
+SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])
+
+
+class Page(Schema, Generic[ItemT]):
+    items: list[ItemT]
+    next_cursor: str | None = None
+
+
+@dataclass(frozen=True)
+class PageRequest:
+    limit: int = DEFAULT_PAGE_SIZE
+    before: tuple[datetime, UUID] | None = None
+
+
+async def parse_page_request(
+    cursor: Annotated[str | None, Query(max_length=200)] = None,
+    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
+) -> PageRequest:
+    if not cursor:
+        return PageRequest(limit)
+    try:
+        return PageRequest(limit, CURSOR_ADAPTER.validate_json(urlsafe_b64decode(cursor)))
+    except ValueError as error:
+        raise InvalidInputError from error
+
+
+PageQuery = Annotated[PageRequest, Depends(parse_page_request)]
+
+
+def limit_to_page(statement: SelectT, model: type[Record], page: PageRequest) -> SelectT:
+    """Order and limit `statement`. The one extra row tells `build_page` that more exist."""
+    if page.before is not None:
+        statement = statement.where(tuple_(col(model.created_at), col(model.id)) < page.before)
+    newest_first = (col(model.created_at).desc(), col(model.id).desc())
+    return statement.order_by(*newest_first).limit(page.limit + 1)
+
+
+def build_page(
+    rows: Sequence[RowT], page: PageRequest, build_item: Callable[[RowT], ItemT]
+) -> Page[ItemT]:
+    items = [build_item(row) for row in rows[: page.limit]]
+    if len(rows) <= page.limit:
+        return Page(items=items)
+    last_row = rows[page.limit - 1]
+    cursor = CURSOR_ADAPTER.dump_json((last_row.created_at, last_row.id))
+    return Page(items=items, next_cursor=urlsafe_b64encode(cursor).decode())

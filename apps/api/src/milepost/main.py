@@ -1,0 +1,51 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from pydantic.alias_generators import to_camel
+
+from milepost.core.error_handlers import add_error_handlers
+from milepost.core.middleware import ResponseMiddleware
+from milepost.core.runtime import create_runtime
+from milepost.core.schemas import ErrorBody
+from milepost.core.settings import Settings
+from milepost.discovery import import_domain_modules
+from milepost.gateways.registry import Gateways
+
+MAX_BODY_BYTES = 256 * 1024
+
+
+class Api(FastAPI):
+    def build_middleware_stack(self) -> ResponseMiddleware:
+        """Wrap the whole stack, so that 413 and 500 responses pass through the middleware too."""
+        return ResponseMiddleware(super().build_middleware_stack())
+
+
+@asynccontextmanager
+async def close_database_on_exit(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    await app.state.runtime.database.close()
+
+
+def create_api() -> FastAPI:
+    """Build the routes alone, which is all that the OpenAPI schema needs."""
+    app = Api(
+        title="Milepost",
+        version=version("milepost"),
+        openapi_url=None,
+        lifespan=close_database_on_exit,
+        max_body_size=MAX_BODY_BYTES,
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}},
+    )
+    add_error_handlers(app)
+    for module in import_domain_modules("router"):
+        app.include_router(module.router)
+    return app
+
+
+def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
+    app = create_api()
+    app.state.runtime = create_runtime(settings, gateways)
+    return app

@@ -1,0 +1,289 @@
+"""Create tables"""
+
+import sqlalchemy as sa
+import sqlmodel
+from alembic import op
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "one_time_codes",
+        sa.Column("destination_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("code_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("expires_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("destination_hash", name=op.f("pk_one_time_codes")),
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key", sa.LargeBinary(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_index(
+        op.f("ix_rate_limit_counters_expires_at"),
+        "rate_limit_counters",
+        ["expires_at"],
+        unique=False,
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("email", sqlmodel.AutoString(), nullable=True),
+        sa.Column("phone", sqlmodel.AutoString(), nullable=True),
+        sa.Column("password_hash", sqlmodel.AutoString(), nullable=True),
+        sa.Column("language", sa.Enum("en", "es", name="language"), nullable=False),
+        sa.Column("last_seen_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("deletion_requested_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+        sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
+    )
+    op.create_index(
+        op.f("ix_users_deletion_requested_at"), "users", ["deletion_requested_at"], unique=False
+    )
+    op.create_table(
+        "accounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("linked_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.Column("account_number", sqlmodel.AutoString(), nullable=False),
+        sa.Column(
+            "number_key",
+            sa.String(),
+            sa.Computed(
+                "regexp_replace(upper(account_number), '[^0-9A-Z]', '', 'g')", persisted=True
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "program_type",
+            sa.Enum("interlock", "mobile", "checkin", name="programtype"),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "enrolling",
+                "pending_install",
+                "active",
+                "suspended",
+                "closed",
+                name="accountstatus",
+            ),
+            nullable=False,
+        ),
+        sa.Column("time_zone", sqlmodel.AutoString(), nullable=False),
+        sa.Column("holder_name", sqlmodel.AutoString(), nullable=False),
+        sa.Column("holder_dob", sa.Date(), nullable=True),
+        sa.Column("contact_email", sqlmodel.AutoString(), nullable=True),
+        sa.Column("contact_phone", sqlmodel.AutoString(), nullable=True),
+        sa.Column("region", sqlmodel.AutoString(), nullable=True),
+        sa.Column("licence_last4", sqlmodel.AutoString(), nullable=True),
+        sa.Column("device_serial", sqlmodel.AutoString(), nullable=True),
+        sa.Column("balance_cents", sa.Integer(), nullable=False),
+        sa.Column("next_due_date", sa.Date(), nullable=True),
+        sa.Column("next_fee_on", sa.Date(), nullable=True),
+        sa.Column("billing_day", sa.Integer(), nullable=True),
+        sa.Column("monthly_fee_cents", sa.Integer(), nullable=True),
+        sa.Column("is_unlock_barred", sa.Boolean(), nullable=False),
+        sa.Column("next_service_on", sa.Date(), nullable=True),
+        sa.Column("lockout_on", sa.Date(), nullable=True),
+        sa.Column("term_starts_on", sa.Date(), nullable=True),
+        sa.Column("term_ends_on", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_accounts_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_accounts")),
+        sa.UniqueConstraint("number_key", name=op.f("uq_accounts_number_key")),
+    )
+    op.create_index(op.f("ix_accounts_contact_phone"), "accounts", ["contact_phone"], unique=False)
+    op.create_index(op.f("ix_accounts_lockout_on"), "accounts", ["lockout_on"], unique=False)
+    op.create_index(op.f("ix_accounts_next_fee_on"), "accounts", ["next_fee_on"], unique=False)
+    op.create_index(op.f("ix_accounts_user_id"), "accounts", ["user_id"], unique=False)
+    op.create_table(
+        "idempotency_records",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sqlmodel.AutoString(), nullable=False),
+        sa.Column("request_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("resource_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_idempotency_records_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "key", name=op.f("pk_idempotency_records")),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum("billing", "appointments", "account", name="category"),
+            nullable=False,
+        ),
+        sa.Column("title", sqlmodel.AutoString(), nullable=False),
+        sa.Column("body", sqlmodel.AutoString(), nullable=False),
+        sa.Column("link", sqlmodel.AutoString(), nullable=True),
+        sa.Column("deduplication_key", sqlmodel.AutoString(), nullable=True),
+        sa.Column("read_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint(
+            "user_id", "deduplication_key", name=op.f("uq_notifications_user_id_deduplication_key")
+        ),
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at_id"),
+        "notifications",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "outbound_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "channel", sa.Enum("push", "email", "sms", "voice", name="channel"), nullable=False
+        ),
+        sa.Column("destination", sqlmodel.AutoString(), nullable=False),
+        sa.Column("platform", sa.Enum("ios", "android", name="platform"), nullable=True),
+        sa.Column("language", sa.Enum("en", "es", name="language"), nullable=False),
+        sa.Column("title", sqlmodel.AutoString(), nullable=False),
+        sa.Column("body", sqlmodel.AutoString(), nullable=False),
+        sa.Column("link", sqlmodel.AutoString(), nullable=True),
+        sa.Column("attachment_name", sqlmodel.AutoString(), nullable=True),
+        sa.Column("attachment_mime", sqlmodel.AutoString(), nullable=True),
+        sa.Column("attachment_content", sa.LargeBinary(), nullable=True),
+        sa.Column("deduplication_key", sqlmodel.AutoString(), nullable=True),
+        sa.Column("expires_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "sent", "failed", "withdrawn", name="messagestatus"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_outbound_messages_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbound_messages")),
+        sa.UniqueConstraint(
+            "deduplication_key",
+            "channel",
+            "destination",
+            name=op.f("uq_outbound_messages_deduplication_key_channel_destination"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_outbound_messages_status_created_at"),
+        "outbound_messages",
+        ["status", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_outbound_messages_user_id"), "outbound_messages", ["user_id"], unique=False
+    )
+    op.create_table(
+        "phone_consents",
+        sa.Column("phone", sqlmodel.AutoString(), nullable=False),
+        sa.Column(
+            "channel", sa.Enum("push", "email", "sms", "voice", name="channel"), nullable=False
+        ),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("granted_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.Column("revoked_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_phone_consents_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("phone", "channel", name=op.f("pk_phone_consents")),
+    )
+    op.create_index(op.f("ix_phone_consents_user_id"), "phone_consents", ["user_id"], unique=False)
+    op.create_table(
+        "preferences",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum("billing", "appointments", "account", name="category"),
+            nullable=False,
+        ),
+        sa.Column(
+            "channels",
+            sa.ARRAY(sa.Enum("push", "email", "sms", "voice", name="channel")),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_preferences_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "category", name=op.f("pk_preferences")),
+    )
+    op.create_table(
+        "profiles",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("legal_name", sqlmodel.AutoString(), nullable=False),
+        sa.Column("dob", sa.Date(), nullable=True),
+        sa.Column("address_line", sqlmodel.AutoString(), nullable=True),
+        sa.Column("city", sqlmodel.AutoString(), nullable=True),
+        sa.Column("region", sqlmodel.AutoString(), nullable=True),
+        sa.Column("postcode", sqlmodel.AutoString(), nullable=True),
+        sa.Column("licence_number", sqlmodel.AutoString(), nullable=True),
+        sa.Column("case_number", sqlmodel.AutoString(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_profiles_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_profiles")),
+    )
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("device_name", sqlmodel.AutoString(), nullable=True),
+        sa.Column("authenticated_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("last_seen_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_user_sessions_token_hash")),
+    )
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "push_devices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sqlmodel.AutoString(), nullable=False),
+        sa.Column("platform", sa.Enum("ios", "android", name="platform"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["user_sessions.id"],
+            name=op.f("fk_push_devices_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_push_devices_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_push_devices")),
+        sa.UniqueConstraint("token", name=op.f("uq_push_devices_token")),
+    )
+    op.create_index(
+        op.f("ix_push_devices_session_id"), "push_devices", ["session_id"], unique=False
+    )
+    op.create_index(op.f("ix_push_devices_user_id"), "push_devices", ["user_id"], unique=False)

@@ -1,0 +1,97 @@
+from datetime import timedelta
+from uuid import UUID
+
+from sqlmodel import col, delete
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from milepost.core.clock import get_current_time
+from milepost.core.jobs import Job, JobPriority, handle_job
+from milepost.core.runtime import Runtime
+from milepost.gateways.email import Attachment, Email
+from milepost.gateways.errors import GatewayRejectedError
+from milepost.gateways.messages import GatewayMessage
+from milepost.gateways.registry import Gateways
+from milepost.notifications.consent import PHONE_CHANNELS, is_opted_out
+from milepost.notifications.models import Channel, MessageStatus, OutboundMessage, PushDevice
+from milepost.notifications.service import DELIVER_MESSAGE
+
+MESSAGE_RETENTION = timedelta(days=90)
+
+
+@handle_job(DELIVER_MESSAGE)
+async def deliver_message(runtime: Runtime, *, message_id: UUID) -> None:
+    """An outage raises `GatewayUnavailableError`, which the worker retries without limit."""
+    async with runtime.database.begin() as session:
+        message = await session.get(OutboundMessage, message_id, with_for_update=True)
+        if message is None or message.status is not MessageStatus.pending:
+            return
+        if await is_obsolete(session, message):
+            message.status = MessageStatus.withdrawn
+            return
+        try:
+            is_accepted = await send_message(runtime.gateways, message)
+        except GatewayRejectedError:
+            message.status = MessageStatus.failed
+            return
+        if is_accepted:
+            message.status = MessageStatus.sent
+            message.attachment_content = None
+        elif message.channel is Channel.push:
+            message.status = MessageStatus.withdrawn
+            await session.exec(
+                delete(PushDevice).where(col(PushDevice.token) == message.destination)
+            )
+        else:
+            message.status = MessageStatus.failed
+
+
+@handle_job(Job("notifications.delete_old_messages", JobPriority.bulk, cron="17 * * * *"))
+async def delete_old_messages(runtime: Runtime) -> None:
+    finished_statuses = set(MessageStatus) - {MessageStatus.pending}
+    async with runtime.database.begin() as session:
+        await session.exec(
+            delete(OutboundMessage)
+            .where(col(OutboundMessage.status).in_(finished_statuses))
+            .where(col(OutboundMessage.created_at) < get_current_time() - MESSAGE_RETENTION)
+        )
+
+
+async def is_obsolete(session: AsyncSession, message: OutboundMessage) -> bool:
+    if message.expires_at is not None and message.expires_at <= get_current_time():
+        return True
+    return message.channel in PHONE_CHANNELS and await is_opted_out(
+        session, phone=message.destination, channel=message.channel
+    )
+
+
+async def send_message(gateways: Gateways, message: OutboundMessage) -> bool:
+    """Return False if the gateway reports that `message.destination` does not exist."""
+    if message.channel is Channel.email:
+        await gateways.email.send(build_email(message))
+        return True
+    gateway_message = GatewayMessage.model_validate(
+        {
+            "deduplication_key": str(message.id),
+            "to": message.destination,
+            **message.model_dump(
+                mode="json", include={"channel", "title", "body", "language", "platform", "link"}
+            ),
+        }
+    )
+    [result] = await gateways.messages.send([gateway_message])
+    return result.status == "accepted"
+
+
+def build_email(message: OutboundMessage) -> Email:
+    attachment = None
+    if message.attachment_name and message.attachment_mime and message.attachment_content:
+        attachment = Attachment(
+            message.attachment_name, message.attachment_mime, message.attachment_content
+        )
+    return Email(
+        deduplication_key=str(message.id),
+        to=message.destination,
+        subject=message.title,
+        body=message.body,
+        attachment=attachment,
+    )

@@ -1,0 +1,193 @@
+import { baseApi as api } from "./base-api";
+export const addTagTypes = ["accounts", "me", "auth"] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      listAccounts: build.query<ListAccountsApiResponse, ListAccountsApiArg>({
+        query: () => ({ url: `/accounts` }),
+        providesTags: ["accounts"],
+      }),
+      getMe: build.query<GetMeApiResponse, GetMeApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ["me"],
+      }),
+      setLanguage: build.mutation<SetLanguageApiResponse, SetLanguageApiArg>({
+        query: (queryArg) => ({
+          url: `/me/language`,
+          method: "PUT",
+          body: queryArg.languageChange,
+        }),
+        invalidatesTags: ["me"],
+      }),
+      changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
+        query: (queryArg) => ({
+          url: `/me/password`,
+          method: "PUT",
+          body: queryArg.passwordChange,
+        }),
+        invalidatesTags: ["me"],
+      }),
+      changeContact: build.mutation<ChangeContactApiResponse, ChangeContactApiArg>({
+        query: (queryArg) => ({ url: `/me/contact`, method: "PUT", body: queryArg.contactProof }),
+        invalidatesTags: ["me"],
+      }),
+      signInWithPassword: build.mutation<SignInWithPasswordApiResponse, SignInWithPasswordApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/password`,
+          method: "POST",
+          body: queryArg.passwordSignIn,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/code/request`,
+          method: "POST",
+          body: queryArg.contact,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/code/verify`,
+          method: "POST",
+          body: queryArg.codeSignIn,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      reauthenticate: build.mutation<ReauthenticateApiResponse, ReauthenticateApiArg>({
+        query: (queryArg) => ({ url: `/auth/reauthenticate`, method: "POST", body: queryArg.body }),
+        invalidatesTags: ["auth"],
+      }),
+      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+        query: () => ({ url: `/auth/sign-out`, method: "POST" }),
+        invalidatesTags: ["auth"],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as api };
+export type ListAccountsApiResponse = /** status 200 Successful Response */ PageAccountRead;
+export type ListAccountsApiArg = void;
+export type GetMeApiResponse = /** status 200 Successful Response */ UserRead;
+export type GetMeApiArg = void;
+export type SetLanguageApiResponse = unknown;
+export type SetLanguageApiArg = {
+  languageChange: LanguageChange;
+};
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = {
+  passwordChange: PasswordChange;
+};
+export type ChangeContactApiResponse = unknown;
+export type ChangeContactApiArg = {
+  contactProof: ContactProof;
+};
+export type SignInWithPasswordApiResponse = /** status 200 Successful Response */ SessionRead;
+export type SignInWithPasswordApiArg = {
+  passwordSignIn: PasswordSignIn;
+};
+export type RequestCodeApiResponse = /** status 202 Successful Response */ unknown;
+export type RequestCodeApiArg = {
+  contact: Contact;
+};
+export type VerifyCodeApiResponse = /** status 200 Successful Response */ SessionRead;
+export type VerifyCodeApiArg = {
+  codeSignIn: CodeSignIn;
+};
+export type ReauthenticateApiResponse = unknown;
+export type ReauthenticateApiArg = {
+  body: PasswordProof | ContactProof;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type ProgramType = "interlock" | "mobile" | "checkin";
+export type AccountStatus = "enrolling" | "pending_install" | "active" | "suspended" | "closed";
+export type AccountRead = {
+  id: string;
+  accountNumber: string;
+  programType: ProgramType;
+  status: AccountStatus;
+  holderName: string;
+  timeZone: string;
+  balanceCents: number;
+  currency: "USD";
+  nextDueDate: string | null;
+  isUnlockBarred: boolean;
+  nextServiceOn: string | null;
+  lockoutOn: string | null;
+};
+export type PageAccountRead = {
+  items: AccountRead[];
+  nextCursor: string | null;
+};
+export type ErrorBody = {
+  code: string;
+  message: string;
+  fields?: {
+    [key: string]: string;
+  } | null;
+};
+export type Language = "en" | "es";
+export type UserRead = {
+  id: string;
+  email: string | null;
+  phone: string | null;
+  language: Language;
+  hasPassword: boolean;
+  createdAt: string;
+  deletionRequestedAt: string | null;
+};
+export type LanguageChange = {
+  language: Language;
+};
+export type PasswordChange = {
+  newPassword: string;
+};
+export type ContactProof = {
+  phone?: string | null;
+  email?: string | null;
+  code: string;
+};
+export type SessionRead = {
+  token: string;
+  userId: string;
+};
+export type PasswordSignIn = {
+  email: string;
+  password: string;
+  deviceName?: string | null;
+};
+export type Contact = {
+  phone?: string | null;
+  email?: string | null;
+};
+export type CodeSignIn = {
+  phone?: string | null;
+  email?: string | null;
+  code: string;
+  newPassword?: string | null;
+  dob?: string | null;
+  createUser?: boolean;
+  deviceName?: string | null;
+};
+export type PasswordProof = {
+  password: string;
+};
+export const {
+  useListAccountsQuery,
+  useLazyListAccountsQuery,
+  useGetMeQuery,
+  useLazyGetMeQuery,
+  useSetLanguageMutation,
+  useChangePasswordMutation,
+  useChangeContactMutation,
+  useSignInWithPasswordMutation,
+  useRequestCodeMutation,
+  useVerifyCodeMutation,
+  useReauthenticateMutation,
+  useSignOutMutation,
+} = injectedRtkApi;
