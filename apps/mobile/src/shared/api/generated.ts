@@ -1,5 +1,5 @@
 import { baseApi as api } from "./base-api";
-export const addTagTypes = ["accounts", "me", "auth"] as const;
+export const addTagTypes = ["accounts", "me", "auth", "centers"] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -66,6 +66,26 @@ const injectedRtkApi = api
         query: () => ({ url: `/auth/sign-out`, method: "POST" }),
         invalidatesTags: ["auth"],
       }),
+      listCenters: build.query<ListCentersApiResponse, ListCentersApiArg>({
+        query: (queryArg) => ({
+          url: `/centers`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["centers"],
+      }),
+      getCenter: build.query<GetCenterApiResponse, GetCenterApiArg>({
+        query: (queryArg) => ({ url: `/centers/${encodeURIComponent(String(queryArg.centerId))}` }),
+        providesTags: ["centers"],
+      }),
+      listSlots: build.query<ListSlotsApiResponse, ListSlotsApiArg>({
+        query: (queryArg) => ({
+          url: `/centers/${encodeURIComponent(String(queryArg.centerId))}/slots`,
+        }),
+        providesTags: ["centers"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -104,6 +124,19 @@ export type ReauthenticateApiArg = {
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
+export type ListCentersApiResponse = /** status 200 Successful Response */ PageCenterRead;
+export type ListCentersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetCenterApiResponse = /** status 200 Successful Response */ CenterRead;
+export type GetCenterApiArg = {
+  centerId: string;
+};
+export type ListSlotsApiResponse = /** status 200 Successful Response */ PageSlotRead;
+export type ListSlotsApiArg = {
+  centerId: string;
+};
 export type ProgramType = "interlock" | "mobile" | "checkin";
 export type AccountStatus = "enrolling" | "pending_install" | "active" | "suspended" | "closed";
 export type AccountRead = {
@@ -177,6 +210,43 @@ export type CodeSignIn = {
 export type PasswordProof = {
   password: string;
 };
+export type CenterService = "install" | "calibrate" | "remove";
+export type OpeningHours = {
+  weekdays: number[];
+  opensAt: string;
+  closesAt: string;
+};
+export type CenterRead = {
+  id: string;
+  name: string;
+  addressText: string;
+  phone: string;
+  lat: number;
+  lng: number;
+  timeZone: string;
+  services: CenterService[];
+  hours: OpeningHours[];
+  closedDates: string[];
+  openSlotCount: number;
+  earliestSlotAt: string | null;
+};
+export type PageCenterRead = {
+  items: CenterRead[];
+  nextCursor: string | null;
+};
+export type SlotRead = {
+  id: string;
+  centerId: string;
+  startsAt: string;
+  durationMin: number;
+  capacity: number;
+  booked: number;
+  isAvailable: boolean;
+};
+export type PageSlotRead = {
+  items: SlotRead[];
+  nextCursor: string | null;
+};
 export const {
   useListAccountsQuery,
   useLazyListAccountsQuery,
@@ -190,4 +260,10 @@ export const {
   useVerifyCodeMutation,
   useReauthenticateMutation,
   useSignOutMutation,
+  useListCentersQuery,
+  useLazyListCentersQuery,
+  useGetCenterQuery,
+  useLazyGetCenterQuery,
+  useListSlotsQuery,
+  useLazyListSlotsQuery,
 } = injectedRtkApi;

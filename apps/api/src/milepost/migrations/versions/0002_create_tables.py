@@ -3,6 +3,7 @@
 import sqlalchemy as sa
 import sqlmodel
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0002"
 down_revision = "0001"
@@ -27,6 +28,36 @@ def upgrade() -> None:
         op.f("ix_rate_limit_counters_expires_at"),
         "rate_limit_counters",
         ["expires_at"],
+        unique=False,
+    )
+    op.create_table(
+        "service_centers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("external_code", sqlmodel.AutoString(), nullable=True),
+        sa.Column("name", sqlmodel.AutoString(), nullable=False),
+        sa.Column("address_text", sqlmodel.AutoString(), nullable=False),
+        sa.Column("phone", sqlmodel.AutoString(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("time_zone", sqlmodel.AutoString(), nullable=False),
+        sa.Column("services", sa.ARRAY(sa.String()), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("hours", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("schedule_synced_on", sa.Date(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_service_centers")),
+        sa.UniqueConstraint("external_code", name=op.f("uq_service_centers_external_code")),
+    )
+    op.create_index(
+        op.f("ix_service_centers_created_at_id"),
+        "service_centers",
+        ["created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_service_centers_schedule_synced_on"),
+        "service_centers",
+        ["schedule_synced_on"],
         unique=False,
     )
     op.create_table(
@@ -105,6 +136,23 @@ def upgrade() -> None:
     op.create_index(op.f("ix_accounts_next_fee_on"), "accounts", ["next_fee_on"], unique=False)
     op.create_index(op.f("ix_accounts_user_id"), "accounts", ["user_id"], unique=False)
     op.create_table(
+        "closed_dates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("closed_on", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["center_id"],
+            ["service_centers.id"],
+            name=op.f("fk_closed_dates_center_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_closed_dates")),
+        sa.UniqueConstraint(
+            "center_id", "closed_on", name=op.f("uq_closed_dates_center_id_closed_on")
+        ),
+    )
+    op.create_table(
         "idempotency_records",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("key", sqlmodel.AutoString(), nullable=False),
@@ -153,6 +201,32 @@ def upgrade() -> None:
         "notifications",
         ["user_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "opening_templates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("weekday", sa.Integer(), nullable=False),
+        sa.Column("opens_at", sa.Time(), nullable=False),
+        sa.Column("closes_at", sa.Time(), nullable=False),
+        sa.Column("slot_duration_min", sa.Integer(), nullable=False),
+        sa.Column("capacity", sa.Integer(), nullable=False),
+        sa.CheckConstraint("opens_at < closes_at", name=op.f("ck_opening_templates_period")),
+        sa.CheckConstraint(
+            "slot_duration_min > 0 AND capacity > 0", name=op.f("ck_opening_templates_slots")
+        ),
+        sa.CheckConstraint("weekday BETWEEN 1 AND 7", name=op.f("ck_opening_templates_weekday")),
+        sa.ForeignKeyConstraint(
+            ["center_id"],
+            ["service_centers.id"],
+            name=op.f("fk_opening_templates_center_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_opening_templates")),
+    )
+    op.create_index(
+        op.f("ix_opening_templates_center_id"), "opening_templates", ["center_id"], unique=False
     )
     op.create_table(
         "outbound_messages",
@@ -247,6 +321,32 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_profiles")),
     )
+    op.create_table(
+        "slots",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("center_id", sa.Uuid(), nullable=False),
+        sa.Column("starts_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("capacity", sa.Integer(), nullable=False),
+        sa.Column("booked", sa.Integer(), nullable=False),
+        sa.Column("is_closed", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "booked >= 0 AND booked <= capacity", name=op.f("ck_slots_booked_within_capacity")
+        ),
+        sa.ForeignKeyConstraint(
+            ["center_id"], ["service_centers.id"], name=op.f("fk_slots_center_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_slots")),
+        sa.UniqueConstraint("center_id", "starts_at", name=op.f("uq_slots_center_id_starts_at")),
+    )
+    op.create_index(
+        "ix_slots_open",
+        "slots",
+        ["center_id", "starts_at"],
+        unique=False,
+        postgresql_where=sa.text("booked < capacity AND NOT is_closed"),
+    )
+    op.create_index(op.f("ix_slots_starts_at"), "slots", ["starts_at"], unique=False)
     op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
