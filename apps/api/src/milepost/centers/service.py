@@ -18,7 +18,7 @@ from milepost.core.pagination import Page, PageRequest, build_page, limit_to_pag
 CALENDAR_LENGTH = timedelta(days=30)
 
 
-def _filter_calendar_slots(now: datetime) -> list[ColumnElement[bool]]:
+def filter_calendar_slots(now: datetime) -> list[ColumnElement[bool]]:
     """Slots with enough notice that start in the center's next 30 local days, today included."""
     local_midnight = func.date_trunc("day", func.timezone(ServiceCenter.time_zone, now))
     calendar_end = func.timezone(ServiceCenter.time_zone, local_midnight + CALENDAR_LENGTH)
@@ -37,7 +37,7 @@ def _select_centers() -> Select[*tuple[Any, ...]]:
             func.count().label("open_slot_count"),
             func.min(Slot.starts_at).label("earliest_slot_at"),
         )
-        .where(IS_SLOT_OPEN, *_filter_calendar_slots(now))
+        .where(IS_SLOT_OPEN, *filter_calendar_slots(now))
         .correlate(ServiceCenter)
         .lateral()
     )
@@ -83,7 +83,7 @@ async def list_slots(session: AsyncSession, *, center_id: UUID) -> list[SlotRead
         .where(
             col(ServiceCenter.id) == center_id,
             ~col(Slot.is_closed),
-            *_filter_calendar_slots(get_current_time()),
+            *filter_calendar_slots(get_current_time()),
         )
         .order_by(col(Slot.starts_at))
     )

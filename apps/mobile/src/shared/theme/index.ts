@@ -2,4 +2,4 @@ export { gluestackConfig } from "./gluestack-config";
 export { useTheme, useThemeColors } from "./theme-context";
 export { type ThemePreference, ThemeProvider } from "./theme-provider";
 export { ThemeScope } from "./theme-scope";
-export { brandColors, gradients, radii, shadows, spacing, typography } from "./tokens";
+export { brandColors, gradients, mapPalettes, radii, shadows, spacing, typography } from "./tokens";

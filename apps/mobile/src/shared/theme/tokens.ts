@@ -55,6 +55,25 @@ export const gradients = {
   slate: ["#141a26", "#2f3a4d", "#566074"],
 } as const;
 
+export const mapPalettes = {
+  light: {
+    land: "#e6eaf2",
+    water: "#c3dcf3",
+    road: "#ffffff",
+    roadCasing: "#d8dde9",
+    border: "#b4bbcc",
+    position: "#2563eb",
+  },
+  dark: {
+    land: "#111a2b",
+    water: "#0c2c4f",
+    road: "#2c3850",
+    roadCasing: "#0d1524",
+    border: "#4a5672",
+    position: "#60a5fa",
+  },
+};
+
 export const typography = {
   amount: { fontSize: 46, lineHeight: 54 },
   display: { fontSize: 30, lineHeight: 36 },
