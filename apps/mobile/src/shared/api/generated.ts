@@ -1,5 +1,14 @@
 import { baseApi as api } from "./base-api";
-export const addTagTypes = ["accounts", "me", "auth", "centers"] as const;
+export const addTagTypes = [
+  "accounts",
+  "push",
+  "notifications",
+  "preferences",
+  "me",
+  "auth",
+  "centers",
+  "notes",
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -9,6 +18,63 @@ const injectedRtkApi = api
       listAccounts: build.query<ListAccountsApiResponse, ListAccountsApiArg>({
         query: () => ({ url: `/accounts` }),
         providesTags: ["accounts"],
+      }),
+      registerPushDevice: build.mutation<RegisterPushDeviceApiResponse, RegisterPushDeviceApiArg>({
+        query: (queryArg) => ({
+          url: `/push-device`,
+          method: "PUT",
+          body: queryArg.pushRegistration,
+        }),
+        invalidatesTags: ["push"],
+      }),
+      listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
+        query: (queryArg) => ({
+          url: `/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["notifications"],
+      }),
+      getInboxSummary: build.query<GetInboxSummaryApiResponse, GetInboxSummaryApiArg>({
+        query: () => ({ url: `/notifications/summary` }),
+        providesTags: ["notifications"],
+      }),
+      markAllNotificationsRead: build.mutation<
+        MarkAllNotificationsReadApiResponse,
+        MarkAllNotificationsReadApiArg
+      >({
+        query: () => ({ url: `/notifications/read`, method: "POST" }),
+        invalidatesTags: ["notifications"],
+      }),
+      getNotification: build.query<GetNotificationApiResponse, GetNotificationApiArg>({
+        query: (queryArg) => ({
+          url: `/notifications/${encodeURIComponent(String(queryArg.notificationId))}`,
+        }),
+        providesTags: ["notifications"],
+      }),
+      markNotificationRead: build.mutation<
+        MarkNotificationReadApiResponse,
+        MarkNotificationReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/${encodeURIComponent(String(queryArg.notificationId))}/read`,
+          method: "POST",
+        }),
+        invalidatesTags: ["notifications"],
+      }),
+      getPreferences: build.query<GetPreferencesApiResponse, GetPreferencesApiArg>({
+        query: () => ({ url: `/preferences` }),
+        providesTags: ["preferences"],
+      }),
+      updatePreferences: build.mutation<UpdatePreferencesApiResponse, UpdatePreferencesApiArg>({
+        query: (queryArg) => ({
+          url: `/preferences`,
+          method: "PUT",
+          body: queryArg.preferencesUpdate,
+        }),
+        invalidatesTags: ["preferences"],
       }),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
@@ -86,12 +152,61 @@ const injectedRtkApi = api
         }),
         providesTags: ["centers"],
       }),
+      listNotes: build.query<ListNotesApiResponse, ListNotesApiArg>({
+        query: (queryArg) => ({
+          url: `/notes`,
+          params: {
+            accountId: queryArg.accountId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["notes"],
+      }),
+      createNote: build.mutation<CreateNoteApiResponse, CreateNoteApiArg>({
+        query: (queryArg) => ({
+          url: `/notes`,
+          method: "POST",
+          body: queryArg.noteCreate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["notes"],
+      }),
     }),
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
 export type ListAccountsApiResponse = /** status 200 Successful Response */ PageAccountRead;
 export type ListAccountsApiArg = void;
+export type RegisterPushDeviceApiResponse = unknown;
+export type RegisterPushDeviceApiArg = {
+  pushRegistration: PushRegistration;
+};
+export type ListNotificationsApiResponse = /** status 200 Successful Response */ PageInboxItem;
+export type ListNotificationsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetInboxSummaryApiResponse = /** status 200 Successful Response */ InboxSummary;
+export type GetInboxSummaryApiArg = void;
+export type MarkAllNotificationsReadApiResponse = unknown;
+export type MarkAllNotificationsReadApiArg = void;
+export type GetNotificationApiResponse = /** status 200 Successful Response */ InboxItem;
+export type GetNotificationApiArg = {
+  notificationId: string;
+};
+export type MarkNotificationReadApiResponse = /** status 200 Successful Response */ InboxItem;
+export type MarkNotificationReadApiArg = {
+  notificationId: string;
+};
+export type GetPreferencesApiResponse = /** status 200 Successful Response */ PreferencesRead;
+export type GetPreferencesApiArg = void;
+export type UpdatePreferencesApiResponse = unknown;
+export type UpdatePreferencesApiArg = {
+  preferencesUpdate: PreferencesUpdate;
+};
 export type GetMeApiResponse = /** status 200 Successful Response */ UserRead;
 export type GetMeApiArg = void;
 export type SetLanguageApiResponse = unknown;
@@ -137,6 +252,17 @@ export type ListSlotsApiResponse = /** status 200 Successful Response */ PageSlo
 export type ListSlotsApiArg = {
   centerId: string;
 };
+export type ListNotesApiResponse = /** status 200 Successful Response */ PageNoteRead;
+export type ListNotesApiArg = {
+  accountId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateNoteApiResponse = /** status 201 Successful Response */ NoteRead;
+export type CreateNoteApiArg = {
+  "Idempotency-Key": string;
+  noteCreate: NoteCreate;
+};
 export type ProgramType = "interlock" | "mobile" | "checkin";
 export type AccountStatus = "enrolling" | "pending_install" | "active" | "suspended" | "closed";
 export type AccountRead = {
@@ -163,6 +289,46 @@ export type ErrorBody = {
   fields?: {
     [key: string]: string;
   } | null;
+};
+export type Platform = "ios" | "android";
+export type PushRegistration = {
+  token: string;
+  platform: Platform;
+};
+export type Category = "billing" | "appointments" | "account";
+export type InboxItem = {
+  id: string;
+  kind: "account" | "service_alert" | "emergency_alert";
+  category: Category | null;
+  title: string;
+  body: string;
+  link: string | null;
+  createdAt: string;
+  expiresAt: string | null;
+  readAt: string | null;
+  isUnread: boolean;
+};
+export type PageInboxItem = {
+  items: InboxItem[];
+  nextCursor: string | null;
+};
+export type InboxSummary = {
+  unreadCount: number;
+  alerts: InboxItem[];
+};
+export type Channel = "push" | "email" | "sms" | "voice";
+export type CategoryPreference = {
+  category: Category;
+  channels: Channel[];
+};
+export type PreferencesRead = {
+  items: CategoryPreference[];
+  email: string | null;
+  phone: string | null;
+  consentedChannels: Channel[];
+};
+export type PreferencesUpdate = {
+  items: CategoryPreference[];
 };
 export type Language = "en" | "es";
 export type UserRead = {
@@ -247,9 +413,38 @@ export type PageSlotRead = {
   items: SlotRead[];
   nextCursor: string | null;
 };
+export type NoteAuthor = "client" | "staff";
+export type NoteRead = {
+  id: string;
+  accountId: string;
+  author: NoteAuthor;
+  body: string;
+  idempotencyKey: string | null;
+  createdAt: string;
+};
+export type PageNoteRead = {
+  items: NoteRead[];
+  nextCursor: string | null;
+};
+export type NoteCreate = {
+  accountId: string;
+  body: string;
+};
 export const {
   useListAccountsQuery,
   useLazyListAccountsQuery,
+  useRegisterPushDeviceMutation,
+  useListNotificationsQuery,
+  useLazyListNotificationsQuery,
+  useGetInboxSummaryQuery,
+  useLazyGetInboxSummaryQuery,
+  useMarkAllNotificationsReadMutation,
+  useGetNotificationQuery,
+  useLazyGetNotificationQuery,
+  useMarkNotificationReadMutation,
+  useGetPreferencesQuery,
+  useLazyGetPreferencesQuery,
+  useUpdatePreferencesMutation,
   useGetMeQuery,
   useLazyGetMeQuery,
   useSetLanguageMutation,
@@ -266,4 +461,7 @@ export const {
   useLazyGetCenterQuery,
   useListSlotsQuery,
   useLazyListSlotsQuery,
+  useListNotesQuery,
+  useLazyListNotesQuery,
+  useCreateNoteMutation,
 } = injectedRtkApi;

@@ -11,6 +11,23 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("service_alert", "emergency_alert", name="alertkind"), nullable=False
+        ),
+        sa.Column("title", sqlmodel.AutoString(), nullable=False),
+        sa.Column("body", sqlmodel.AutoString(), nullable=False),
+        sa.Column("title_es", sqlmodel.AutoString(), nullable=True),
+        sa.Column("body_es", sqlmodel.AutoString(), nullable=True),
+        sa.Column("regions", sa.ARRAY(sa.String()), nullable=False),
+        sa.Column("expires_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alerts")),
+    )
+    op.create_index(op.f("ix_alerts_created_at_id"), "alerts", ["created_at", "id"], unique=False)
+    op.create_index(op.f("ix_alerts_expires_at"), "alerts", ["expires_at"], unique=False)
+    op.create_table(
         "one_time_codes",
         sa.Column("destination_hash", sa.LargeBinary(), nullable=False),
         sa.Column("code_hash", sa.LargeBinary(), nullable=False),
@@ -135,6 +152,22 @@ def upgrade() -> None:
     op.create_index(op.f("ix_accounts_lockout_on"), "accounts", ["lockout_on"], unique=False)
     op.create_index(op.f("ix_accounts_next_fee_on"), "accounts", ["next_fee_on"], unique=False)
     op.create_index(op.f("ix_accounts_user_id"), "accounts", ["user_id"], unique=False)
+    op.create_table(
+        "alert_receipts",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("alert_id", sa.Uuid(), nullable=False),
+        sa.Column("read_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["alert_id"], ["alerts.id"], name=op.f("fk_alert_receipts_alert_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_alert_receipts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "alert_id", name=op.f("pk_alert_receipts")),
+    )
+    op.create_index(
+        op.f("ix_alert_receipts_alert_id"), "alert_receipts", ["alert_id"], unique=False
+    )
     op.create_table(
         "closed_dates",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -363,6 +396,41 @@ def upgrade() -> None:
         sa.UniqueConstraint("token_hash", name=op.f("uq_user_sessions_token_hash")),
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "notes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("author", sa.Enum("client", "staff", name="noteauthor"), nullable=False),
+        sa.Column("body", sqlmodel.AutoString(), nullable=False),
+        sa.Column("is_unanswered", sa.Boolean(), nullable=False),
+        sa.Column("idempotency_key", sqlmodel.AutoString(), nullable=True),
+        sa.CheckConstraint(
+            "char_length(body) BETWEEN 1 AND 1000", name=op.f("ck_notes_body_length")
+        ),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_notes_account_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notes")),
+    )
+    op.create_index(op.f("ix_notes_account_id"), "notes", ["account_id"], unique=False)
+    op.create_index(
+        "ix_notes_unanswered",
+        "notes",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_unanswered"),
+    )
+    op.create_index(
+        op.f("ix_notes_user_id_account_id_created_at_id"),
+        "notes",
+        ["user_id", "account_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "push_devices",
         sa.Column("id", sa.Uuid(), nullable=False),
