@@ -6,6 +6,10 @@ export const addTagTypes = [
   "preferences",
   "me",
   "auth",
+  "autopay",
+  "fees",
+  "payments",
+  "paymentMethods",
   "centers",
   "notes",
 ] as const;
@@ -132,6 +136,140 @@ const injectedRtkApi = api
         query: () => ({ url: `/auth/sign-out`, method: "POST" }),
         invalidatesTags: ["auth"],
       }),
+      getAutopay: build.query<GetAutopayApiResponse, GetAutopayApiArg>({
+        query: (queryArg) => ({
+          url: `/autopay`,
+          params: {
+            accountId: queryArg.accountId,
+          },
+        }),
+        providesTags: ["autopay"],
+      }),
+      updateAutopay: build.mutation<UpdateAutopayApiResponse, UpdateAutopayApiArg>({
+        query: (queryArg) => ({ url: `/autopay`, method: "PUT", body: queryArg.autopayUpdate }),
+        invalidatesTags: ["autopay"],
+      }),
+      listFees: build.query<ListFeesApiResponse, ListFeesApiArg>({
+        query: () => ({ url: `/fees` }),
+        providesTags: ["fees"],
+      }),
+      getBalance: build.query<GetBalanceApiResponse, GetBalanceApiArg>({
+        query: (queryArg) => ({
+          url: `/balance`,
+          params: {
+            accountId: queryArg.accountId,
+          },
+        }),
+        providesTags: ["payments"],
+      }),
+      listLedgerEntries: build.query<ListLedgerEntriesApiResponse, ListLedgerEntriesApiArg>({
+        query: (queryArg) => ({
+          url: `/ledger`,
+          params: {
+            accountId: queryArg.accountId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["payments"],
+      }),
+      listPaymentMethods: build.query<ListPaymentMethodsApiResponse, ListPaymentMethodsApiArg>({
+        query: () => ({ url: `/payment-methods` }),
+        providesTags: ["paymentMethods"],
+      }),
+      createPaymentMethod: build.mutation<
+        CreatePaymentMethodApiResponse,
+        CreatePaymentMethodApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payment-methods`,
+          method: "POST",
+          body: queryArg.paymentMethodCreate,
+        }),
+        invalidatesTags: ["paymentMethods"],
+      }),
+      createCardSession: build.mutation<CreateCardSessionApiResponse, CreateCardSessionApiArg>({
+        query: (queryArg) => ({
+          url: `/card-sessions`,
+          method: "POST",
+          body: queryArg.cardSessionCreate,
+        }),
+        invalidatesTags: ["paymentMethods"],
+      }),
+      setDefaultPaymentMethod: build.mutation<
+        SetDefaultPaymentMethodApiResponse,
+        SetDefaultPaymentMethodApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payment-methods/${encodeURIComponent(String(queryArg.methodId))}/default`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["paymentMethods"],
+      }),
+      deletePaymentMethod: build.mutation<
+        DeletePaymentMethodApiResponse,
+        DeletePaymentMethodApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payment-methods/${encodeURIComponent(String(queryArg.methodId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["paymentMethods"],
+      }),
+      listPayments: build.query<ListPaymentsApiResponse, ListPaymentsApiArg>({
+        query: (queryArg) => ({
+          url: `/payments`,
+          params: {
+            accountId: queryArg.accountId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["payments"],
+      }),
+      createPayment: build.mutation<CreatePaymentApiResponse, CreatePaymentApiArg>({
+        query: (queryArg) => ({
+          url: `/payments`,
+          method: "POST",
+          body: queryArg.paymentCreate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["payments"],
+      }),
+      getPayment: build.query<GetPaymentApiResponse, GetPaymentApiArg>({
+        query: (queryArg) => ({
+          url: `/payments/${encodeURIComponent(String(queryArg.paymentId))}`,
+        }),
+        providesTags: ["payments"],
+      }),
+      downloadReceipt: build.query<DownloadReceiptApiResponse, DownloadReceiptApiArg>({
+        query: (queryArg) => ({
+          url: `/payments/${encodeURIComponent(String(queryArg.paymentId))}/receipt`,
+        }),
+        providesTags: ["payments"],
+      }),
+      getUnlockOffer: build.query<GetUnlockOfferApiResponse, GetUnlockOfferApiArg>({
+        query: (queryArg) => ({
+          url: `/unlock-codes/offer`,
+          params: {
+            accountId: queryArg.accountId,
+          },
+        }),
+        providesTags: ["payments"],
+      }),
+      purchaseUnlockCode: build.mutation<PurchaseUnlockCodeApiResponse, PurchaseUnlockCodeApiArg>({
+        query: (queryArg) => ({
+          url: `/unlock-codes`,
+          method: "POST",
+          body: queryArg.unlockCodePurchase,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["payments"],
+      }),
       listCenters: build.query<ListCentersApiResponse, ListCentersApiArg>({
         query: (queryArg) => ({
           url: `/centers`,
@@ -239,6 +377,76 @@ export type ReauthenticateApiArg = {
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
+export type GetAutopayApiResponse = /** status 200 Successful Response */ AutopayDetail;
+export type GetAutopayApiArg = {
+  accountId: string;
+};
+export type UpdateAutopayApiResponse = /** status 200 Successful Response */ AutopayDetail;
+export type UpdateAutopayApiArg = {
+  autopayUpdate: AutopayUpdate;
+};
+export type ListFeesApiResponse = /** status 200 Successful Response */ PageFeeRead;
+export type ListFeesApiArg = void;
+export type GetBalanceApiResponse = /** status 200 Successful Response */ BalanceRead;
+export type GetBalanceApiArg = {
+  accountId: string;
+};
+export type ListLedgerEntriesApiResponse =
+  /** status 200 Successful Response */ PageLedgerEntryRead;
+export type ListLedgerEntriesApiArg = {
+  accountId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListPaymentMethodsApiResponse =
+  /** status 200 Successful Response */ PagePaymentMethodRead;
+export type ListPaymentMethodsApiArg = void;
+export type CreatePaymentMethodApiResponse =
+  /** status 201 Successful Response */ PaymentMethodRead;
+export type CreatePaymentMethodApiArg = {
+  paymentMethodCreate: PaymentMethodCreate;
+};
+export type CreateCardSessionApiResponse = /** status 201 Successful Response */ CardSessionRead;
+export type CreateCardSessionApiArg = {
+  cardSessionCreate: CardSessionCreate;
+};
+export type SetDefaultPaymentMethodApiResponse =
+  /** status 200 Successful Response */ PaymentMethodRead;
+export type SetDefaultPaymentMethodApiArg = {
+  methodId: string;
+};
+export type DeletePaymentMethodApiResponse = unknown;
+export type DeletePaymentMethodApiArg = {
+  methodId: string;
+};
+export type ListPaymentsApiResponse = /** status 200 Successful Response */ PagePaymentRead;
+export type ListPaymentsApiArg = {
+  accountId?: string | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreatePaymentApiResponse = /** status 201 Successful Response */ PaymentDetail;
+export type CreatePaymentApiArg = {
+  "Idempotency-Key": string;
+  paymentCreate: PaymentCreate;
+};
+export type GetPaymentApiResponse = /** status 200 Successful Response */ PaymentDetail;
+export type GetPaymentApiArg = {
+  paymentId: string;
+};
+export type DownloadReceiptApiResponse = unknown;
+export type DownloadReceiptApiArg = {
+  paymentId: string;
+};
+export type GetUnlockOfferApiResponse = /** status 200 Successful Response */ UnlockOfferRead;
+export type GetUnlockOfferApiArg = {
+  accountId: string;
+};
+export type PurchaseUnlockCodeApiResponse = /** status 201 Successful Response */ PaymentDetail;
+export type PurchaseUnlockCodeApiArg = {
+  "Idempotency-Key": string;
+  unlockCodePurchase: UnlockCodePurchase;
+};
 export type ListCentersApiResponse = /** status 200 Successful Response */ PageCenterRead;
 export type ListCentersApiArg = {
   cursor?: string | null;
@@ -376,6 +584,179 @@ export type CodeSignIn = {
 export type PasswordProof = {
   password: string;
 };
+export type AutopayDetail = {
+  accountId: string;
+  enabled: boolean;
+  methodId: string | null;
+  dayOfMonth: number;
+  limitCents: number;
+  nextRunOn: string | null;
+  /** An estimate; 0 if the run will be skipped. */
+  nextAmountCents: number | null;
+  failureCount: number;
+  minLimitCents: number;
+  maxLimitCents: number;
+  authorizationText: string;
+};
+export type AutopayUpdate = {
+  accountId: string;
+  enabled: boolean;
+  methodId?: string | null;
+  dayOfMonth: number;
+  /** Leave it out to keep the current limit. */
+  limitCents?: number | null;
+};
+export type FeeRead = {
+  programType: ProgramType;
+  unlockCodeCents: number;
+  monthlyCents: number;
+  installationCents: number;
+  calibrationCents: number;
+  removalCents: number;
+};
+export type PageFeeRead = {
+  items: FeeRead[];
+  nextCursor: string | null;
+};
+export type OpenChargeRead = {
+  description: string;
+  postedOn: string | null;
+  unpaidCents: number;
+};
+export type BalanceRead = {
+  accountId: string;
+  balanceCents: number;
+  nextDueDate: string | null;
+  minPaymentCents: number;
+  maxPaymentCents: number;
+  /** Oldest first, the order in which a payment covers them. */
+  openCharges: OpenChargeRead[];
+  pendingPaymentId: string | null;
+};
+export type EntryKind = "charge" | "payment" | "refund" | "adjustment";
+export type EntrySubject =
+  | "monthly_fee"
+  | "installation"
+  | "calibration"
+  | "removal"
+  | "opening_balance"
+  | "card_payment"
+  | "cash_payment"
+  | "autopay"
+  | "refund"
+  | "other";
+export type LedgerEntryRead = {
+  id: string;
+  accountId: string;
+  kind: EntryKind;
+  subject: EntrySubject;
+  description: string;
+  /** Positive for a charge, negative for a credit. */
+  amountCents: number;
+  balanceAfterCents: number;
+  postedOn: string;
+  paymentId: string | null;
+  createdAt: string;
+};
+export type PageLedgerEntryRead = {
+  items: LedgerEntryRead[];
+  nextCursor: string | null;
+};
+export type PaymentMethodRead = {
+  id: string;
+  brand: string;
+  last4: string;
+  expMonth: number;
+  expYear: number;
+  isDefault: boolean;
+  status: "usable" | "expired" | "declined";
+  autopayAccountIds: string[];
+};
+export type PagePaymentMethodRead = {
+  items: PaymentMethodRead[];
+  nextCursor: string | null;
+};
+export type PaymentMethodCreate = {
+  sessionId: string;
+};
+export type CardSessionRead = {
+  id: string;
+  url: string;
+};
+export type CardSessionCreate = {
+  returnUrl: string;
+};
+export type PaymentKind = "balance" | "unlock_code" | "autopay";
+export type PaymentStatus = "pending" | "succeeded" | "failed" | "refunded";
+export type FailureReason =
+  "insufficient_funds" | "card_declined" | "card_expired" | "card_blocked" | "processor_error";
+export type PaymentRead = {
+  id: string;
+  accountId: string;
+  accountNumber: string;
+  methodId: string | null;
+  amountCents: number;
+  kind: PaymentKind;
+  status: PaymentStatus;
+  confirmationNumber: string;
+  /** Null for a payment taken by staff. */
+  cardBrand: string | null;
+  cardLast4: string | null;
+  failureReason: FailureReason | null;
+  balanceAfterCents: number | null;
+  createdAt: string;
+  refundedAt: string | null;
+};
+export type PagePaymentRead = {
+  items: PaymentRead[];
+  nextCursor: string | null;
+};
+export type UnlockCodeStatus = "issuing" | "issued" | "failed" | "voided";
+export type UnlockCodeRead = {
+  id: string;
+  accountId: string;
+  paymentId: string;
+  /** `failed`: none was issued; it is being refunded. */
+  status: UnlockCodeStatus;
+  code: string | null;
+  expiresAt: string;
+};
+export type PaymentDetail = {
+  id: string;
+  accountId: string;
+  accountNumber: string;
+  methodId: string | null;
+  amountCents: number;
+  kind: PaymentKind;
+  status: PaymentStatus;
+  confirmationNumber: string;
+  /** Null for a payment taken by staff. */
+  cardBrand: string | null;
+  cardLast4: string | null;
+  failureReason: FailureReason | null;
+  balanceAfterCents: number | null;
+  createdAt: string;
+  refundedAt: string | null;
+  unlockCode: UnlockCodeRead | null;
+};
+export type PaymentCreate = {
+  accountId: string;
+  methodId: string;
+  amountCents: number;
+};
+export type UnlockOfferRead = {
+  accountId: string;
+  feeCents: number | null;
+  unavailableReason: ("program" | "inactive" | "barred" | "not_set_up") | null;
+  unavailableMessage: string | null;
+  validCode: UnlockCodeRead | null;
+  pendingPaymentId: string | null;
+};
+export type UnlockCodePurchase = {
+  accountId: string;
+  methodId: string;
+  expectedFeeCents: number;
+};
 export type CenterService = "install" | "calibrate" | "remove";
 export type OpeningHours = {
   weekdays: number[];
@@ -455,6 +836,31 @@ export const {
   useVerifyCodeMutation,
   useReauthenticateMutation,
   useSignOutMutation,
+  useGetAutopayQuery,
+  useLazyGetAutopayQuery,
+  useUpdateAutopayMutation,
+  useListFeesQuery,
+  useLazyListFeesQuery,
+  useGetBalanceQuery,
+  useLazyGetBalanceQuery,
+  useListLedgerEntriesQuery,
+  useLazyListLedgerEntriesQuery,
+  useListPaymentMethodsQuery,
+  useLazyListPaymentMethodsQuery,
+  useCreatePaymentMethodMutation,
+  useCreateCardSessionMutation,
+  useSetDefaultPaymentMethodMutation,
+  useDeletePaymentMethodMutation,
+  useListPaymentsQuery,
+  useLazyListPaymentsQuery,
+  useCreatePaymentMutation,
+  useGetPaymentQuery,
+  useLazyGetPaymentQuery,
+  useDownloadReceiptQuery,
+  useLazyDownloadReceiptQuery,
+  useGetUnlockOfferQuery,
+  useLazyGetUnlockOfferQuery,
+  usePurchaseUnlockCodeMutation,
   useListCentersQuery,
   useLazyListCentersQuery,
   useGetCenterQuery,

@@ -28,11 +28,42 @@ def upgrade() -> None:
     op.create_index(op.f("ix_alerts_created_at_id"), "alerts", ["created_at", "id"], unique=False)
     op.create_index(op.f("ix_alerts_expires_at"), "alerts", ["expires_at"], unique=False)
     op.create_table(
+        "fees",
+        sa.Column(
+            "program_type",
+            sa.Enum("interlock", "mobile", "checkin", name="programtype"),
+            nullable=False,
+        ),
+        sa.Column("unlock_code_cents", sa.Integer(), nullable=False),
+        sa.Column("monthly_cents", sa.Integer(), nullable=False),
+        sa.Column("installation_cents", sa.Integer(), nullable=False),
+        sa.Column("calibration_cents", sa.Integer(), nullable=False),
+        sa.Column("removal_cents", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "least(unlock_code_cents, monthly_cents, installation_cents, calibration_cents, removal_cents) >= 0",
+            name=op.f("ck_fees_prices_not_negative"),
+        ),
+        sa.PrimaryKeyConstraint("program_type", name=op.f("pk_fees")),
+    )
+    op.create_table(
         "one_time_codes",
         sa.Column("destination_hash", sa.LargeBinary(), nullable=False),
         sa.Column("code_hash", sa.LargeBinary(), nullable=False),
         sa.Column("expires_at", sqlmodel.UTCDateTime(), nullable=False),
         sa.PrimaryKeyConstraint("destination_hash", name=op.f("pk_one_time_codes")),
+    )
+    op.create_table(
+        "processor_webhooks",
+        sa.Column("id", sqlmodel.AutoString(), nullable=False),
+        sa.Column("body", sqlmodel.AutoString(), nullable=False),
+        sa.Column("received_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_processor_webhooks")),
+    )
+    op.create_index(
+        op.f("ix_processor_webhooks_received_at"),
+        "processor_webhooks",
+        ["received_at"],
+        unique=False,
     )
     op.create_table(
         "rate_limit_counters",
@@ -168,6 +199,18 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_alert_receipts_alert_id"), "alert_receipts", ["alert_id"], unique=False
     )
+    op.create_table(
+        "card_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_completed", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_card_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_card_sessions")),
+    )
+    op.create_index(op.f("ix_card_sessions_user_id"), "card_sessions", ["user_id"], unique=False)
     op.create_table(
         "closed_dates",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -306,6 +349,33 @@ def upgrade() -> None:
         op.f("ix_outbound_messages_user_id"), "outbound_messages", ["user_id"], unique=False
     )
     op.create_table(
+        "payment_methods",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("processor_token", sqlmodel.AutoString(), nullable=False),
+        sa.Column("brand", sqlmodel.AutoString(), nullable=False),
+        sa.Column("last4", sqlmodel.AutoString(), nullable=False),
+        sa.Column("exp_month", sa.Integer(), nullable=False),
+        sa.Column("exp_year", sa.Integer(), nullable=False),
+        sa.Column("is_default", sa.Boolean(), nullable=False),
+        sa.Column("is_hard_declined", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_payment_methods_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payment_methods")),
+    )
+    op.create_index(
+        op.f("ix_payment_methods_user_id"), "payment_methods", ["user_id"], unique=False
+    )
+    op.create_index(
+        "uq_payment_methods_default",
+        "payment_methods",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("is_default"),
+    )
+    op.create_table(
         "phone_consents",
         sa.Column("phone", sqlmodel.AutoString(), nullable=False),
         sa.Column(
@@ -397,6 +467,75 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
+        "autopay_authorizations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("agreement_text", sqlmodel.AutoString(), nullable=False),
+        sa.Column("card_brand", sqlmodel.AutoString(), nullable=False),
+        sa.Column("card_last4", sqlmodel.AutoString(), nullable=False),
+        sa.Column("day_of_month", sa.Integer(), nullable=False),
+        sa.Column("min_cents", sa.Integer(), nullable=False),
+        sa.Column("limit_cents", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_autopay_authorizations_account_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_autopay_authorizations_user_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_autopay_authorizations")),
+    )
+    op.create_index(
+        op.f("ix_autopay_authorizations_account_id"),
+        "autopay_authorizations",
+        ["account_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_autopay_authorizations_user_id"),
+        "autopay_authorizations",
+        ["user_id"],
+        unique=False,
+    )
+    op.create_table(
+        "autopays",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("enabled", sa.Boolean(), nullable=False),
+        sa.Column("method_id", sa.Uuid(), nullable=True),
+        sa.Column("day_of_month", sa.Integer(), nullable=False),
+        sa.Column("limit_cents", sa.Integer(), nullable=False),
+        sa.Column("next_run_on", sa.Date(), nullable=True),
+        sa.Column("notice_on", sa.Date(), nullable=True),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "day_of_month BETWEEN 1 AND 28", name=op.f("ck_autopays_day_in_every_month")
+        ),
+        sa.CheckConstraint(
+            "enabled = (method_id IS NOT NULL) AND enabled = (next_run_on IS NOT NULL)",
+            name=op.f("ck_autopays_enabled_has_card_and_date"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_autopays_account_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["method_id"], ["payment_methods.id"], name=op.f("fk_autopays_method_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_autopays_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("account_id", name=op.f("pk_autopays")),
+    )
+    op.create_index(op.f("ix_autopays_method_id"), "autopays", ["method_id"], unique=False)
+    op.create_index(op.f("ix_autopays_next_run_on"), "autopays", ["next_run_on"], unique=False)
+    op.create_index(op.f("ix_autopays_notice_on"), "autopays", ["notice_on"], unique=False)
+    op.create_index(op.f("ix_autopays_user_id"), "autopays", ["user_id"], unique=False)
+    op.create_table(
         "notes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
@@ -432,6 +571,104 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("account_number", sqlmodel.AutoString(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind", sa.Enum("balance", "unlock_code", "autopay", name="paymentkind"), nullable=False
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "succeeded", "failed", "refunded", name="paymentstatus"),
+            nullable=False,
+        ),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("confirmation_number", sqlmodel.AutoString(), nullable=False),
+        sa.Column("autopay_month", sa.Date(), nullable=True),
+        sa.Column("method_id", sa.Uuid(), nullable=True),
+        sa.Column("card_brand", sqlmodel.AutoString(), nullable=True),
+        sa.Column("card_last4", sqlmodel.AutoString(), nullable=True),
+        sa.Column("card_token", sqlmodel.AutoString(), nullable=True),
+        sa.Column("processor_ref", sqlmodel.AutoString(), nullable=True),
+        sa.Column("next_check_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.Column(
+            "failure_reason",
+            sa.Enum(
+                "insufficient_funds",
+                "card_declined",
+                "card_expired",
+                "card_blocked",
+                "processor_error",
+                name="failurereason",
+            ),
+            nullable=True,
+        ),
+        sa.Column("balance_after_cents", sa.Integer(), nullable=True),
+        sa.Column("refund_requested_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.Column("refunded_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.CheckConstraint("amount_cents >= 0", name=op.f("ck_payments_amount_not_negative")),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_payments_account_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_payments_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+    )
+    op.create_index(
+        op.f("ix_payments_account_id_created_at_id"),
+        "payments",
+        ["account_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payments_confirmation_number"), "payments", ["confirmation_number"], unique=False
+    )
+    op.create_index(
+        "ix_payments_next_check_at",
+        "payments",
+        ["next_check_at"],
+        unique=False,
+        postgresql_where=sa.text("next_check_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_payments_refund_requested_at",
+        "payments",
+        ["refund_requested_at"],
+        unique=False,
+        postgresql_where=sa.text("refund_requested_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_payments_user_id_created_at_id"),
+        "payments",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_payments_autopay_month",
+        "payments",
+        ["account_id", "autopay_month"],
+        unique=True,
+        postgresql_where=sa.text("autopay_month IS NOT NULL"),
+    )
+    op.create_index(
+        "uq_payments_pending_balance",
+        "payments",
+        ["account_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending' AND kind <> 'unlock_code'"),
+    )
+    op.create_index(
+        "uq_payments_pending_unlock_code",
+        "payments",
+        ["account_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending' AND kind = 'unlock_code'"),
+    )
+    op.create_table(
         "push_devices",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
@@ -455,3 +692,96 @@ def upgrade() -> None:
         op.f("ix_push_devices_session_id"), "push_devices", ["session_id"], unique=False
     )
     op.create_index(op.f("ix_push_devices_user_id"), "push_devices", ["user_id"], unique=False)
+    op.create_table(
+        "ledger_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("charge", "payment", "refund", "adjustment", name="entrykind"),
+            nullable=False,
+        ),
+        sa.Column(
+            "subject",
+            sa.Enum(
+                "monthly_fee",
+                "installation",
+                "calibration",
+                "removal",
+                "opening_balance",
+                "card_payment",
+                "cash_payment",
+                "autopay",
+                "refund",
+                "other",
+                name="entrysubject",
+            ),
+            nullable=False,
+        ),
+        sa.Column("description", sqlmodel.AutoString(), nullable=True),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("balance_after_cents", sa.Integer(), nullable=False),
+        sa.Column("posted_on", sa.Date(), nullable=False),
+        sa.Column("source_key", sqlmodel.AutoString(), nullable=True),
+        sa.Column("payment_id", sa.Uuid(), nullable=True),
+        sa.Column("payer_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_ledger_entries_account_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_ledger_entries_payment_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_entries")),
+        sa.UniqueConstraint(
+            "account_id", "source_key", name=op.f("uq_ledger_entries_account_id_source_key")
+        ),
+        sa.UniqueConstraint("payment_id", "kind", name=op.f("uq_ledger_entries_payment_id_kind")),
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_account_id_created_at_id"),
+        "ledger_entries",
+        ["account_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "unlock_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("issuing", "issued", "failed", "voided", name="unlockcodestatus"),
+            nullable=False,
+        ),
+        sa.Column("code", sqlmodel.AutoString(), nullable=True),
+        sa.Column("expires_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.CheckConstraint(
+            "status <> 'issued' OR code IS NOT NULL", name=op.f("ck_unlock_codes_issued_has_code")
+        ),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_unlock_codes_account_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_unlock_codes_payment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_unlock_codes_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_unlock_codes")),
+        sa.UniqueConstraint("payment_id", name=op.f("uq_unlock_codes_payment_id")),
+    )
+    op.create_index(
+        op.f("ix_unlock_codes_account_id_created_at_id"),
+        "unlock_codes",
+        ["account_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_unlock_codes_user_id_created_at_id"),
+        "unlock_codes",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
