@@ -13,5 +13,6 @@ module.exports = function createMetroConfig(projectRoot) {
     input: path.join(__dirname, "src/shared/theme/global.css"),
     configPath: path.join(projectRoot, "tailwind.config.ts"),
     inlineRem: 16,
+    disableTypeScriptGeneration: true,
   });
 };

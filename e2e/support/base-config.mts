@@ -32,6 +32,7 @@ const gatewayUrl = await allocateUrl("E2E_GATEWAY_URL");
 export const baseConfig = {
   outputDir: path.join(REPOSITORY_ROOT, "test-results"),
   fullyParallel: true,
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   timeout: 90_000,
