@@ -35,6 +35,11 @@ class Text:
         return Text(en=render(Language.en), es=render(Language.es))
 
 
+def build_text(en: str, es: str | None) -> Text:
+    """Wrap text that staff publish, whose Spanish is optional."""
+    return Text(en=en, es=es or en)
+
+
 def parse_accept_language(header: str) -> Language:
     return Language.es if header.lower().startswith("es") else Language.en
 

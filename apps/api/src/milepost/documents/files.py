@@ -1,0 +1,122 @@
+"""Reads uploaded files. The type comes from the bytes, never from a name or header."""
+
+from dataclasses import dataclass
+from hashlib import sha256
+from io import BytesIO
+from typing import IO
+
+from anyio import CapacityLimiter, to_thread
+from PIL import Image, ImageOps, UnidentifiedImageError
+from pillow_heif import register_heif_opener
+from pypdf import PasswordType, PdfReader
+
+from milepost.core.errors import AppError, BodyTooLargeError
+from milepost.documents.errors import (
+    PasswordProtectedFileError,
+    TooManyPixelsError,
+    UnreadableFileError,
+    UnsupportedFileError,
+)
+
+register_heif_opener()
+
+MAX_FILE_BYTES = 10 * 1024 * 1024
+MAX_MEGAPIXELS = 52
+PREVIEW_SIZE = (2000, 2000)
+HASH_CHUNK_BYTES = 64 * 1024
+PDF_HEADER_WINDOW_BYTES = 1024
+
+PDF_MIME = "application/pdf"
+IMAGE_FORMATS = ("JPEG", "PNG", "HEIF")
+# Pillow reports a JPEG that carries a depth or gain map as MPO.
+MIME_BY_IMAGE_FORMAT = {
+    "JPEG": "image/jpeg",
+    "MPO": "image/jpeg",
+    "PNG": "image/png",
+    "HEIF": "image/heic",
+}
+EXTENSION_BY_MIME = {"image/jpeg": "jpg", "image/png": "png", "image/heic": "heic", PDF_MIME: "pdf"}
+
+# These bound the memory and CPU that a burst of files takes from other requests.
+INSPECTION_LIMITER = CapacityLimiter(2)
+PREVIEW_LIMITER = CapacityLimiter(1)
+
+
+@dataclass(frozen=True)
+class InspectedFile:
+    content: IO[bytes]
+    mime: str
+    size_bytes: int
+    digest: str
+
+
+async def inspect_file(content: IO[bytes]) -> InspectedFile:
+    """Describe `content`, or raise the reason that staff could not use it."""
+    return await to_thread.run_sync(_inspect_file, content, limiter=INSPECTION_LIMITER)
+
+
+async def render_preview(image_content: bytes) -> bytes:
+    """Return the image as an upright JPEG without metadata."""
+    return await to_thread.run_sync(_render_preview, image_content, limiter=PREVIEW_LIMITER)
+
+
+def _inspect_file(content: IO[bytes]) -> InspectedFile:
+    content.seek(0)
+    digest = sha256()
+    while chunk := content.read(HASH_CHUNK_BYTES):
+        digest.update(chunk)
+    size_bytes = content.tell()
+    if size_bytes > MAX_FILE_BYTES:
+        raise BodyTooLargeError
+    try:
+        mime = _detect_image_mime(content) or _detect_pdf_mime(content)
+    except AppError:
+        raise
+    except Image.DecompressionBombError as error:
+        raise TooManyPixelsError(megapixels=MAX_MEGAPIXELS) from error
+    except Exception as error:
+        # On damaged input, Pillow and pypdf raise built-in errors of almost any type.
+        raise UnreadableFileError from error
+    if mime is None:
+        raise UnsupportedFileError
+    return InspectedFile(content, mime, size_bytes, digest.hexdigest())
+
+
+def _detect_image_mime(content: IO[bytes]) -> str | None:
+    content.seek(0)
+    try:
+        image = Image.open(content, formats=IMAGE_FORMATS)
+    except UnidentifiedImageError:
+        return None
+    if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
+        raise TooManyPixelsError(megapixels=MAX_MEGAPIXELS)
+    image.verify()
+    return MIME_BY_IMAGE_FORMAT[str(image.format)]
+
+
+def _detect_pdf_mime(content: IO[bytes]) -> str | None:
+    content.seek(0)
+    if b"%PDF-" not in content.read(PDF_HEADER_WINDOW_BYTES):
+        return None
+    reader = PdfReader(content)
+    # A PDF that only restricts printing or copying opens with the empty password.
+    if reader.is_encrypted and reader.decrypt("") is PasswordType.NOT_DECRYPTED:
+        raise PasswordProtectedFileError
+    if "/Pages" not in reader.root_object:
+        raise UnreadableFileError
+    return PDF_MIME
+
+
+def _render_preview(image_content: bytes) -> bytes:
+    try:
+        with Image.open(BytesIO(image_content), formats=IMAGE_FORMATS) as image:
+            image.thumbnail(PREVIEW_SIZE)
+            upright_image = ImageOps.exif_transpose(image).convert("RGBA")
+    except (OSError, ValueError, EOFError) as error:
+        raise UnreadableFileError from error
+    # JPEG has no transparency, and dark text on a transparent scan would vanish on black.
+    preview = Image.new("RGB", upright_image.size, "white")
+    preview.paste(upright_image, mask=upright_image)
+    output = BytesIO()
+    preview.save(output, "JPEG", quality=85)
+    return output.getvalue()

@@ -1,0 +1,97 @@
+from datetime import timedelta
+from hashlib import sha256
+from uuid import UUID
+
+from sqlmodel import col, update
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from milepost.accounts.models import Account
+from milepost.core.clock import get_current_time
+from milepost.core.i18n import Text, build_text
+from milepost.core.idempotency import claim_idempotency_key
+from milepost.core.ownership import get_owned
+from milepost.core.rate_limits import RateLimit, count_attempt
+from milepost.core.runtime import Runtime
+from milepost.documents.errors import UnknownDocumentTypeError
+from milepost.documents.files import inspect_file
+from milepost.documents.messages import OTHER_TITLE
+from milepost.documents.models import OTHER_DOC_TYPE, Document
+from milepost.documents.schemas import DocumentUpload
+from milepost.documents.service import AWAITS_REPLACEMENT, belongs_to_account, find_document_type
+
+UPLOAD_LIMIT = RateLimit("document_upload", max_attempts=60, window=timedelta(hours=1))
+# Without the characters that are confused when read aloud or copied by hand.
+REFERENCE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTVWXYZ"
+
+
+async def upload_document(
+    session: AsyncSession, runtime: Runtime, *, user_id: UUID, key: str, upload: DocumentUpload
+) -> Document:
+    """Store the file, then add its row, so that an acknowledged document always has its file."""
+    await count_attempt(runtime, UPLOAD_LIMIT, user_id)
+    file = await inspect_file(upload.file.file)
+    claim = await claim_idempotency_key(
+        session,
+        user_id=user_id,
+        key=key,
+        operation="upload_document",
+        request=[upload.model_dump(exclude={"file"}), file.digest],
+    )
+    if claim.is_repeat:
+        return await get_owned(session, Document, claim.resource_id, user_id=user_id)
+
+    account = await get_owned(session, Account, upload.account_id, user_id=user_id)
+    title = await get_type_title(session, account, upload.doc_type)
+    # A retry after a failed commit overwrites its own file instead of leaving an orphan.
+    storage_key = f"documents/{user_id}/{sha256(key.encode()).hexdigest()}"
+    await runtime.gateways.files.put(storage_key, file.content)
+
+    # Locked only now, so that a slow store never delays a payment on the same account.
+    await get_owned(session, Account, account.id, user_id=user_id, lock=True)
+    await mark_replaced(session, account, upload)
+    document = Document(
+        id=claim.resource_id,
+        user_id=user_id,
+        account_id=account.id,
+        doc_type=upload.doc_type,
+        title=title.en,
+        title_es=title.es,
+        reference=build_reference(claim.resource_id),
+        storage_key=storage_key,
+        mime=file.mime,
+        size_bytes=file.size_bytes,
+    )
+    session.add(document)
+    return document
+
+
+def build_reference(document_id: UUID) -> str:
+    characters = "".join(
+        REFERENCE_ALPHABET[byte % len(REFERENCE_ALPHABET)] for byte in document_id.bytes[-8:]
+    )
+    return f"{characters[:4]}-{characters[4:]}"
+
+
+async def get_type_title(session: AsyncSession, account: Account, doc_type: str) -> Text:
+    if doc_type == OTHER_DOC_TYPE:
+        return OTHER_TITLE
+    # A type that is no longer published still takes the replacement of a rejected document.
+    document_type = await find_document_type(session, account.program_type, doc_type)
+    if document_type is None:
+        raise UnknownDocumentTypeError
+    return build_text(document_type.title, document_type.title_es)
+
+
+async def mark_replaced(session: AsyncSession, account: Account, upload: DocumentUpload) -> None:
+    """Answer the rejection that `upload` names or, if it names none, those of its type."""
+    if upload.replaces_id is not None:
+        is_answered = col(Document.id) == upload.replaces_id
+    elif upload.doc_type != OTHER_DOC_TYPE:
+        is_answered = col(Document.doc_type) == upload.doc_type
+    else:
+        return
+    await session.exec(
+        update(Document)
+        .where(belongs_to_account(account), AWAITS_REPLACEMENT, is_answered)
+        .values(replaced_at=get_current_time())
+    )
