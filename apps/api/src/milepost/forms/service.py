@@ -79,8 +79,13 @@ async def get_or_build_submission(
     statement = select(FormSubmission).where(
         belongs_to_account(account), FormSubmission.series_id == form.series_id
     )
-    return (await session.exec(statement)).first() or FormSubmission(
-        user_id=account.user_id, account_id=account.id, series_id=form.series_id, form_id=form.id
+    return (await session.exec(statement)).first() or FormSubmission.model_validate(
+        {
+            "user_id": account.user_id,
+            "account_id": account.id,
+            "series_id": form.series_id,
+            "form_id": form.id,
+        }
     )
 
 

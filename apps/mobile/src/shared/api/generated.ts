@@ -11,7 +11,10 @@ export const addTagTypes = [
   "payments",
   "paymentMethods",
   "centers",
+  "documents",
+  "forms",
   "notes",
+  "training",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -290,6 +293,71 @@ const injectedRtkApi = api
         }),
         providesTags: ["centers"],
       }),
+      uploadDocument: build.mutation<UploadDocumentApiResponse, UploadDocumentApiArg>({
+        query: (queryArg) => ({
+          url: `/documents`,
+          method: "POST",
+          body: queryArg.documentUpload,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["documents"],
+      }),
+      listDocuments: build.query<ListDocumentsApiResponse, ListDocumentsApiArg>({
+        query: (queryArg) => ({
+          url: `/documents`,
+          params: {
+            accountId: queryArg.accountId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["documents"],
+      }),
+      getDocumentChecklist: build.query<
+        GetDocumentChecklistApiResponse,
+        GetDocumentChecklistApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/documents/checklist`,
+          params: {
+            accountId: queryArg.accountId,
+          },
+        }),
+        providesTags: ["documents"],
+      }),
+      downloadDocument: build.query<DownloadDocumentApiResponse, DownloadDocumentApiArg>({
+        query: (queryArg) => ({
+          url: `/documents/${encodeURIComponent(String(queryArg.documentId))}/file`,
+        }),
+        providesTags: ["documents"],
+      }),
+      listForms: build.query<ListFormsApiResponse, ListFormsApiArg>({
+        query: (queryArg) => ({
+          url: `/forms`,
+          params: {
+            accountId: queryArg.accountId,
+          },
+        }),
+        providesTags: ["forms"],
+      }),
+      saveFormDraft: build.mutation<SaveFormDraftApiResponse, SaveFormDraftApiArg>({
+        query: (queryArg) => ({
+          url: `/forms/${encodeURIComponent(String(queryArg.formId))}/draft`,
+          method: "PUT",
+          body: queryArg.formAnswers,
+        }),
+        invalidatesTags: ["forms"],
+      }),
+      submitForm: build.mutation<SubmitFormApiResponse, SubmitFormApiArg>({
+        query: (queryArg) => ({
+          url: `/forms/${encodeURIComponent(String(queryArg.formId))}/submit`,
+          method: "POST",
+          body: queryArg.formAnswers,
+        }),
+        invalidatesTags: ["forms"],
+      }),
       listNotes: build.query<ListNotesApiResponse, ListNotesApiArg>({
         query: (queryArg) => ({
           url: `/notes`,
@@ -311,6 +379,30 @@ const injectedRtkApi = api
           },
         }),
         invalidatesTags: ["notes"],
+      }),
+      listTrainingVideos: build.query<ListTrainingVideosApiResponse, ListTrainingVideosApiArg>({
+        query: (queryArg) => ({
+          url: `/training`,
+          params: {
+            accountId: queryArg.accountId,
+          },
+        }),
+        providesTags: ["training"],
+      }),
+      getTrainingVideo: build.query<GetTrainingVideoApiResponse, GetTrainingVideoApiArg>({
+        query: (queryArg) => ({ url: `/training/${encodeURIComponent(String(queryArg.videoId))}` }),
+        providesTags: ["training"],
+      }),
+      saveTrainingProgress: build.mutation<
+        SaveTrainingProgressApiResponse,
+        SaveTrainingProgressApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/training/${encodeURIComponent(String(queryArg.videoId))}/progress`,
+          method: "PUT",
+          body: queryArg.progressUpdate,
+        }),
+        invalidatesTags: ["training"],
       }),
     }),
     overrideExisting: false,
@@ -460,6 +552,40 @@ export type ListSlotsApiResponse = /** status 200 Successful Response */ PageSlo
 export type ListSlotsApiArg = {
   centerId: string;
 };
+export type UploadDocumentApiResponse = /** status 201 Successful Response */ DocumentRead;
+export type UploadDocumentApiArg = {
+  "Idempotency-Key": string;
+  documentUpload: DocumentUpload;
+};
+export type ListDocumentsApiResponse = /** status 200 Successful Response */ PageDocumentRead;
+export type ListDocumentsApiArg = {
+  accountId?: string | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetDocumentChecklistApiResponse =
+  /** status 200 Successful Response */ PageChecklistItem;
+export type GetDocumentChecklistApiArg = {
+  accountId: string;
+};
+export type DownloadDocumentApiResponse = /** status 200 Successful Response */ Blob;
+export type DownloadDocumentApiArg = {
+  documentId: string;
+};
+export type ListFormsApiResponse = /** status 200 Successful Response */ PageFormRead;
+export type ListFormsApiArg = {
+  accountId: string;
+};
+export type SaveFormDraftApiResponse = unknown;
+export type SaveFormDraftApiArg = {
+  formId: string;
+  formAnswers: FormAnswers;
+};
+export type SubmitFormApiResponse = /** status 200 Successful Response */ FormRead;
+export type SubmitFormApiArg = {
+  formId: string;
+  formAnswers: FormAnswers;
+};
 export type ListNotesApiResponse = /** status 200 Successful Response */ PageNoteRead;
 export type ListNotesApiArg = {
   accountId: string;
@@ -470,6 +596,21 @@ export type CreateNoteApiResponse = /** status 201 Successful Response */ NoteRe
 export type CreateNoteApiArg = {
   "Idempotency-Key": string;
   noteCreate: NoteCreate;
+};
+export type ListTrainingVideosApiResponse =
+  /** status 200 Successful Response */ PageTrainingVideoRead;
+export type ListTrainingVideosApiArg = {
+  accountId?: string | null;
+};
+export type GetTrainingVideoApiResponse = /** status 200 Successful Response */ TrainingVideoDetail;
+export type GetTrainingVideoApiArg = {
+  videoId: string;
+};
+export type SaveTrainingProgressApiResponse =
+  /** status 200 Successful Response */ TrainingVideoRead;
+export type SaveTrainingProgressApiArg = {
+  videoId: string;
+  progressUpdate: ProgressUpdate;
 };
 export type ProgramType = "interlock" | "mobile" | "checkin";
 export type AccountStatus = "enrolling" | "pending_install" | "active" | "suspended" | "closed";
@@ -794,6 +935,85 @@ export type PageSlotRead = {
   items: SlotRead[];
   nextCursor: string | null;
 };
+export type DocumentStatus = "uploaded" | "accepted" | "rejected";
+export type DocumentRead = {
+  id: string;
+  accountId: string;
+  docType: string;
+  title: string;
+  reference: string;
+  mime: string;
+  sizeBytes: number;
+  status: DocumentStatus;
+  rejectReason: string | null;
+  isReplaced: boolean;
+  uploadedAt: string;
+  reviewedAt: string | null;
+};
+export type DocumentUpload = {
+  file: Blob;
+  accountId: string;
+  docType: string;
+  replacesId?: string | null;
+};
+export type PageDocumentRead = {
+  items: DocumentRead[];
+  nextCursor: string | null;
+};
+export type ChecklistItem = {
+  docType: string;
+  title: string;
+  hint: string | null;
+  isRequired: boolean;
+  isProvided: boolean;
+  document: DocumentRead | null;
+};
+export type PageChecklistItem = {
+  items: ChecklistItem[];
+  nextCursor: string | null;
+};
+export type FieldType =
+  "text" | "long_text" | "number" | "date" | "phone" | "choice" | "checkbox" | "signature";
+export type FormOption = {
+  value: string;
+  label: string;
+};
+export type FormField = {
+  key: string;
+  type: FieldType;
+  label: string;
+  hint: string | null;
+  required: boolean;
+  pattern: string | null;
+  maxLength: number;
+  options: FormOption[];
+};
+export type SubmissionStatus = "draft" | "submitted";
+export type FormRead = {
+  id: string;
+  seriesId: string;
+  version: number;
+  title: string;
+  body: string | null;
+  isRequired: boolean;
+  fields: FormField[];
+  answers: {
+    [key: string]: string | boolean;
+  };
+  status: SubmissionStatus | null;
+  submittedAt: string | null;
+  isEditable: boolean;
+};
+export type PageFormRead = {
+  items: FormRead[];
+  nextCursor: string | null;
+};
+export type FormAnswers = {
+  accountId: string;
+  answers: {
+    [key: string]: string | boolean;
+  };
+};
 export type NoteAuthor = "client" | "staff";
 export type NoteRead = {
   id: string;
@@ -810,6 +1030,42 @@ export type PageNoteRead = {
 export type NoteCreate = {
   accountId: string;
   body: string;
+};
+export type TrainingVideoRead = {
+  id: string;
+  title: string;
+  url: string;
+  durationSec: number;
+  watchedSec: number;
+  positionSec: number;
+  completed: boolean;
+};
+export type PageTrainingVideoRead = {
+  items: TrainingVideoRead[];
+  nextCursor: string | null;
+};
+export type CaptionCue = {
+  startSec: number;
+  endSec: number;
+  text: string;
+};
+export type TrainingVideoDetail = {
+  id: string;
+  title: string;
+  url: string;
+  durationSec: number;
+  watchedSec: number;
+  positionSec: number;
+  completed: boolean;
+  captions: CaptionCue[];
+};
+export type WatchedRange = {
+  startSec: number;
+  endSec: number;
+};
+export type ProgressUpdate = {
+  positionSec: number;
+  watchedRanges: WatchedRange[];
 };
 export const {
   useListAccountsQuery,
@@ -867,7 +1123,23 @@ export const {
   useLazyGetCenterQuery,
   useListSlotsQuery,
   useLazyListSlotsQuery,
+  useUploadDocumentMutation,
+  useListDocumentsQuery,
+  useLazyListDocumentsQuery,
+  useGetDocumentChecklistQuery,
+  useLazyGetDocumentChecklistQuery,
+  useDownloadDocumentQuery,
+  useLazyDownloadDocumentQuery,
+  useListFormsQuery,
+  useLazyListFormsQuery,
+  useSaveFormDraftMutation,
+  useSubmitFormMutation,
   useListNotesQuery,
   useLazyListNotesQuery,
   useCreateNoteMutation,
+  useListTrainingVideosQuery,
+  useLazyListTrainingVideosQuery,
+  useGetTrainingVideoQuery,
+  useLazyGetTrainingVideoQuery,
+  useSaveTrainingProgressMutation,
 } = injectedRtkApi;

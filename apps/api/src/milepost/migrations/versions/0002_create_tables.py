@@ -28,6 +28,26 @@ def upgrade() -> None:
     op.create_index(op.f("ix_alerts_created_at_id"), "alerts", ["created_at", "id"], unique=False)
     op.create_index(op.f("ix_alerts_expires_at"), "alerts", ["expires_at"], unique=False)
     op.create_table(
+        "document_types",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column(
+            "program_type",
+            sa.Enum("interlock", "mobile", "checkin", name="programtype"),
+            nullable=False,
+        ),
+        sa.Column("key", sqlmodel.AutoString(), nullable=False),
+        sa.Column("title", sqlmodel.AutoString(), nullable=False),
+        sa.Column("title_es", sqlmodel.AutoString(), nullable=True),
+        sa.Column("hint", sqlmodel.AutoString(), nullable=True),
+        sa.Column("hint_es", sqlmodel.AutoString(), nullable=True),
+        sa.Column("is_required", sa.Boolean(), nullable=False),
+        sa.Column("is_published", sa.Boolean(), nullable=False),
+        sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_document_types")),
+        sa.UniqueConstraint("program_type", "key", name=op.f("uq_document_types_program_type_key")),
+    )
+    op.create_table(
         "fees",
         sa.Column(
             "program_type",
@@ -44,6 +64,40 @@ def upgrade() -> None:
             name=op.f("ck_fees_prices_not_negative"),
         ),
         sa.PrimaryKeyConstraint("program_type", name=op.f("pk_fees")),
+    )
+    op.create_table(
+        "form_definitions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("series_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("is_current", sa.Boolean(), nullable=False),
+        sa.Column(
+            "program_type",
+            sa.Enum("interlock", "mobile", "checkin", name="programtype"),
+            nullable=False,
+        ),
+        sa.Column("title", sqlmodel.AutoString(), nullable=False),
+        sa.Column("title_es", sqlmodel.AutoString(), nullable=True),
+        sa.Column("body", sqlmodel.AutoString(), nullable=True),
+        sa.Column("body_es", sqlmodel.AutoString(), nullable=True),
+        sa.Column("fields", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("is_required", sa.Boolean(), nullable=False),
+        sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_form_definitions")),
+        sa.UniqueConstraint(
+            "series_id", "version", name=op.f("uq_form_definitions_series_id_version")
+        ),
+    )
+    op.create_index(
+        "ix_form_definitions_current",
+        "form_definitions",
+        ["series_id"],
+        unique=True,
+        postgresql_where=sa.text("is_current"),
+    )
+    op.create_index(
+        op.f("ix_form_definitions_program_type"), "form_definitions", ["program_type"], unique=False
     )
     op.create_table(
         "one_time_codes",
@@ -107,6 +161,31 @@ def upgrade() -> None:
         "service_centers",
         ["schedule_synced_on"],
         unique=False,
+    )
+    op.create_table(
+        "training_videos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column(
+            "program_type",
+            sa.Enum("interlock", "mobile", "checkin", name="programtype"),
+            nullable=False,
+        ),
+        sa.Column("title", sqlmodel.AutoString(), nullable=False),
+        sa.Column("title_es", sqlmodel.AutoString(), nullable=True),
+        sa.Column("is_published", sa.Boolean(), nullable=False),
+        sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.Column("duration_sec", sa.Integer(), nullable=False),
+        sa.Column("storage_key", sqlmodel.AutoString(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("captions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.CheckConstraint(
+            "duration_sec > 0", name=op.f("ck_training_videos_duration_is_positive")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_training_videos")),
+    )
+    op.create_index(
+        op.f("ix_training_videos_program_type"), "training_videos", ["program_type"], unique=False
     )
     op.create_table(
         "users",
@@ -451,6 +530,25 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_slots_starts_at"), "slots", ["starts_at"], unique=False)
     op.create_table(
+        "training_progress",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("video_id", sa.Uuid(), nullable=False),
+        sa.Column("watched_ranges", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("watched_sec", sa.Integer(), nullable=False),
+        sa.Column("position_sec", sa.Integer(), nullable=False),
+        sa.Column("completed_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_training_progress_user_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["video_id"],
+            ["training_videos.id"],
+            name=op.f("fk_training_progress_video_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "video_id", name=op.f("pk_training_progress")),
+    )
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
@@ -535,6 +633,90 @@ def upgrade() -> None:
     op.create_index(op.f("ix_autopays_next_run_on"), "autopays", ["next_run_on"], unique=False)
     op.create_index(op.f("ix_autopays_notice_on"), "autopays", ["notice_on"], unique=False)
     op.create_index(op.f("ix_autopays_user_id"), "autopays", ["user_id"], unique=False)
+    op.create_table(
+        "documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("doc_type", sqlmodel.AutoString(), nullable=False),
+        sa.Column("title", sqlmodel.AutoString(), nullable=False),
+        sa.Column("title_es", sqlmodel.AutoString(), nullable=True),
+        sa.Column("reference", sqlmodel.AutoString(), nullable=False),
+        sa.Column("storage_key", sqlmodel.AutoString(), nullable=False),
+        sa.Column("mime", sqlmodel.AutoString(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("uploaded", "accepted", "rejected", name="documentstatus"),
+            nullable=False,
+        ),
+        sa.Column("reject_reason", sqlmodel.AutoString(), nullable=True),
+        sa.Column("reviewed_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.Column("replaced_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.CheckConstraint(
+            "(status = 'rejected') = (reject_reason IS NOT NULL)",
+            name=op.f("ck_documents_rejection_has_reason"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_documents_account_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_documents_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_documents")),
+    )
+    op.create_index(
+        "ix_documents_account_page", "documents", ["account_id", "created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_documents_reference"), "documents", ["reference"], unique=False)
+    op.create_index(
+        "ix_documents_review_queue",
+        "documents",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'uploaded'"),
+    )
+    op.create_index(
+        "ix_documents_user_page", "documents", ["user_id", "created_at", "id"], unique=False
+    )
+    op.create_table(
+        "form_submissions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("series_id", sa.Uuid(), nullable=False),
+        sa.Column("form_id", sa.Uuid(), nullable=False),
+        sa.Column("answers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("status", sa.Enum("draft", "submitted", name="submissionstatus"), nullable=False),
+        sa.Column("submitted_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.Column("language", sa.Enum("en", "es", name="language"), nullable=True),
+        sa.CheckConstraint(
+            "(status = 'submitted') = (submitted_at IS NOT NULL)",
+            name=op.f("ck_form_submissions_submission_has_time"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_form_submissions_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["form_id"], ["form_definitions.id"], name=op.f("fk_form_submissions_form_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_form_submissions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_form_submissions")),
+        sa.UniqueConstraint(
+            "account_id",
+            "user_id",
+            "series_id",
+            name=op.f("uq_form_submissions_account_id_user_id_series_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_form_submissions_user_id"), "form_submissions", ["user_id"], unique=False
+    )
     op.create_table(
         "notes",
         sa.Column("id", sa.Uuid(), nullable=False),
