@@ -4,6 +4,7 @@ export const addTagTypes = [
   "push",
   "notifications",
   "preferences",
+  "appointments",
   "me",
   "auth",
   "autopay",
@@ -82,6 +83,67 @@ const injectedRtkApi = api
           body: queryArg.preferencesUpdate,
         }),
         invalidatesTags: ["preferences"],
+      }),
+      listAppointments: build.query<ListAppointmentsApiResponse, ListAppointmentsApiArg>({
+        query: (queryArg) => ({
+          url: `/appointments`,
+          params: {
+            accountId: queryArg.accountId,
+            isOpen: queryArg.isOpen,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["appointments"],
+      }),
+      createAppointment: build.mutation<CreateAppointmentApiResponse, CreateAppointmentApiArg>({
+        query: (queryArg) => ({
+          url: `/appointments`,
+          method: "POST",
+          body: queryArg.appointmentCreate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["appointments"],
+      }),
+      getVisitOverview: build.query<GetVisitOverviewApiResponse, GetVisitOverviewApiArg>({
+        query: (queryArg) => ({
+          url: `/appointments/overview`,
+          params: {
+            accountId: queryArg.accountId,
+          },
+        }),
+        providesTags: ["appointments"],
+      }),
+      rescheduleAppointment: build.mutation<
+        RescheduleAppointmentApiResponse,
+        RescheduleAppointmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/appointments/${encodeURIComponent(String(queryArg.appointmentId))}/slot`,
+          method: "PUT",
+          body: queryArg.appointmentMove,
+        }),
+        invalidatesTags: ["appointments"],
+      }),
+      cancelAppointment: build.mutation<CancelAppointmentApiResponse, CancelAppointmentApiArg>({
+        query: (queryArg) => ({
+          url: `/appointments/${encodeURIComponent(String(queryArg.appointmentId))}/cancel`,
+          method: "POST",
+        }),
+        invalidatesTags: ["appointments"],
+      }),
+      updateAppointmentReminders: build.mutation<
+        UpdateAppointmentRemindersApiResponse,
+        UpdateAppointmentRemindersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/appointments/${encodeURIComponent(String(queryArg.appointmentId))}/reminders`,
+          method: "PUT",
+          body: queryArg.reminderSettings,
+        }),
+        invalidatesTags: ["appointments"],
       }),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
@@ -437,6 +499,38 @@ export type UpdatePreferencesApiResponse = unknown;
 export type UpdatePreferencesApiArg = {
   preferencesUpdate: PreferencesUpdate;
 };
+export type ListAppointmentsApiResponse = /** status 200 Successful Response */ PageAppointmentRead;
+export type ListAppointmentsApiArg = {
+  accountId?: string | null;
+  isOpen?: boolean | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateAppointmentApiResponse = /** status 201 Successful Response */ AppointmentRead;
+export type CreateAppointmentApiArg = {
+  "Idempotency-Key": string;
+  appointmentCreate: AppointmentCreate;
+};
+export type GetVisitOverviewApiResponse = /** status 200 Successful Response */ VisitOverview;
+export type GetVisitOverviewApiArg = {
+  accountId: string;
+};
+export type RescheduleAppointmentApiResponse =
+  /** status 200 Successful Response */ AppointmentRead;
+export type RescheduleAppointmentApiArg = {
+  appointmentId: string;
+  appointmentMove: AppointmentMove;
+};
+export type CancelAppointmentApiResponse = /** status 200 Successful Response */ AppointmentRead;
+export type CancelAppointmentApiArg = {
+  appointmentId: string;
+};
+export type UpdateAppointmentRemindersApiResponse =
+  /** status 200 Successful Response */ AppointmentRead;
+export type UpdateAppointmentRemindersApiArg = {
+  appointmentId: string;
+  reminderSettings: ReminderSettings;
+};
 export type GetMeApiResponse = /** status 200 Successful Response */ UserRead;
 export type GetMeApiArg = void;
 export type SetLanguageApiResponse = unknown;
@@ -678,6 +772,70 @@ export type PreferencesRead = {
 };
 export type PreferencesUpdate = {
   items: CategoryPreference[];
+};
+export type ReminderChannel = "email" | "sms" | "voice";
+export type VisitKind = "install" | "calibration" | "removal";
+export type AppointmentStatus = "booked" | "rescheduled" | "cancelled" | "completed" | "no_show";
+export type CenterSummary = {
+  id: string;
+  name: string;
+  addressText: string;
+  phone: string;
+  lat: number;
+  lng: number;
+  timeZone: string;
+};
+export type AppointmentRead = {
+  reminderChannels: ReminderChannel[];
+  /** Hours before the visit */
+  reminderLeads: (24 | 2)[];
+  id: string;
+  accountId: string;
+  programType: ProgramType;
+  kind: VisitKind;
+  status: AppointmentStatus;
+  slotId: string;
+  startsAt: string;
+  durationMin: number;
+  changeableUntil: string;
+  center: CenterSummary;
+  createdAt: string;
+};
+export type PageAppointmentRead = {
+  items: AppointmentRead[];
+  nextCursor: string | null;
+};
+export type AppointmentCreate = {
+  reminderChannels: ReminderChannel[];
+  /** Hours before the visit */
+  reminderLeads: (24 | 2)[];
+  accountId: string;
+  slotId: string;
+  kind: VisitKind;
+};
+export type OfferedSlot = {
+  id: string;
+  startsAt: string;
+};
+export type VisitOffer = {
+  kind: VisitKind;
+  center: CenterSummary;
+  earliestSlot: OfferedSlot | null;
+};
+export type ReminderSettings = {
+  reminderChannels: ReminderChannel[];
+  /** Hours before the visit */
+  reminderLeads: (24 | 2)[];
+};
+export type VisitOverview = {
+  /** Earliest first */
+  openVisits: AppointmentRead[];
+  bookableKinds: VisitKind[];
+  offer: VisitOffer | null;
+  defaultReminders: ReminderSettings;
+};
+export type AppointmentMove = {
+  slotId: string;
 };
 export type Language = "en" | "es";
 export type UserRead = {
@@ -1082,6 +1240,14 @@ export const {
   useGetPreferencesQuery,
   useLazyGetPreferencesQuery,
   useUpdatePreferencesMutation,
+  useListAppointmentsQuery,
+  useLazyListAppointmentsQuery,
+  useCreateAppointmentMutation,
+  useGetVisitOverviewQuery,
+  useLazyGetVisitOverviewQuery,
+  useRescheduleAppointmentMutation,
+  useCancelAppointmentMutation,
+  useUpdateAppointmentRemindersMutation,
   useGetMeQuery,
   useLazyGetMeQuery,
   useSetLanguageMutation,

@@ -163,6 +163,20 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "service_policies",
+        sa.Column(
+            "program_type",
+            sa.Enum("interlock", "mobile", "checkin", name="programtype"),
+            nullable=False,
+        ),
+        sa.Column("interval_days", sa.Integer(), nullable=False),
+        sa.Column("grace_days", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "interval_days > 0 AND grace_days >= 0", name=op.f("ck_service_policies_days")
+        ),
+        sa.PrimaryKeyConstraint("program_type", name=op.f("pk_service_policies")),
+    )
+    op.create_table(
         "training_videos",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
@@ -565,6 +579,74 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
+        "appointments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("slot_id", sa.Uuid(), nullable=False),
+        sa.Column("starts_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("install", "calibration", "removal", name="visitkind"), nullable=False
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "booked",
+                "rescheduled",
+                "cancelled",
+                "completed",
+                "no_show",
+                name="appointmentstatus",
+            ),
+            nullable=False,
+        ),
+        sa.Column("move_count", sa.Integer(), nullable=False),
+        sa.Column("resolved_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.Column(
+            "reminder_channels",
+            sa.ARRAY(sa.Enum("email", "sms", "voice", name="reminderchannel")),
+            nullable=False,
+        ),
+        sa.Column("reminder_leads", sa.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("next_reminder_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.CheckConstraint(
+            "next_reminder_at IS NULL OR status IN ('booked', 'rescheduled')",
+            name=op.f("ck_appointments_reminder_only_while_open"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_appointments_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["slot_id"], ["slots.id"], name=op.f("fk_appointments_slot_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_appointments")),
+    )
+    op.create_index(
+        op.f("ix_appointments_account_id_created_at_id"),
+        "appointments",
+        ["account_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_appointments_next_reminder_at"), "appointments", ["next_reminder_at"], unique=False
+    )
+    op.create_index(
+        "ix_appointments_open_starts_at",
+        "appointments",
+        ["starts_at"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('booked', 'rescheduled')"),
+    )
+    op.create_index(op.f("ix_appointments_slot_id"), "appointments", ["slot_id"], unique=False)
+    op.create_index(
+        "uq_appointments_open_kind",
+        "appointments",
+        ["account_id", "kind"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('booked', 'rescheduled')"),
+    )
+    op.create_table(
         "autopay_authorizations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
@@ -716,6 +798,21 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_form_submissions_user_id"), "form_submissions", ["user_id"], unique=False
+    )
+    op.create_table(
+        "lockout_notices",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("lockout_on", sa.Date(), nullable=False),
+        sa.Column("lead_days", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_lockout_notices_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "account_id", "lockout_on", "lead_days", name=op.f("pk_lockout_notices")
+        ),
     )
     op.create_table(
         "notes",
