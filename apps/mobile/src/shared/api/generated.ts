@@ -13,6 +13,7 @@ export const addTagTypes = [
   "paymentMethods",
   "centers",
   "documents",
+  "enrollment",
   "forms",
   "notes",
   "training",
@@ -23,6 +24,14 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      linkAccount: build.mutation<LinkAccountApiResponse, LinkAccountApiArg>({
+        query: (queryArg) => ({
+          url: `/accounts/link`,
+          method: "POST",
+          body: queryArg.accountLink,
+        }),
+        invalidatesTags: ["accounts"],
+      }),
       listAccounts: build.query<ListAccountsApiResponse, ListAccountsApiArg>({
         query: () => ({ url: `/accounts` }),
         providesTags: ["accounts"],
@@ -395,6 +404,55 @@ const injectedRtkApi = api
         }),
         providesTags: ["documents"],
       }),
+      getEnrollment: build.query<GetEnrollmentApiResponse, GetEnrollmentApiArg>({
+        query: () => ({ url: `/enrollment` }),
+        providesTags: ["enrollment"],
+      }),
+      discardEnrollment: build.mutation<DiscardEnrollmentApiResponse, DiscardEnrollmentApiArg>({
+        query: () => ({ url: `/enrollment`, method: "DELETE" }),
+        invalidatesTags: ["enrollment"],
+      }),
+      submitEnrollment: build.mutation<SubmitEnrollmentApiResponse, SubmitEnrollmentApiArg>({
+        query: (queryArg) => ({
+          url: `/enrollment`,
+          method: "POST",
+          body: queryArg.enrollmentSubmission,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["enrollment"],
+      }),
+      chooseProgram: build.mutation<ChooseProgramApiResponse, ChooseProgramApiArg>({
+        query: (queryArg) => ({
+          url: `/enrollment/program`,
+          method: "PUT",
+          body: queryArg.programChoice,
+        }),
+        invalidatesTags: ["enrollment"],
+      }),
+      savePersonalDetails: build.mutation<
+        SavePersonalDetailsApiResponse,
+        SavePersonalDetailsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/enrollment/details`,
+          method: "PUT",
+          body: queryArg.personalDetails,
+        }),
+        invalidatesTags: ["enrollment"],
+      }),
+      saveEnrollmentProgress: build.mutation<
+        SaveEnrollmentProgressApiResponse,
+        SaveEnrollmentProgressApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/enrollment/progress`,
+          method: "PUT",
+          body: queryArg.enrollmentProgress,
+        }),
+        invalidatesTags: ["enrollment"],
+      }),
       listForms: build.query<ListFormsApiResponse, ListFormsApiArg>({
         query: (queryArg) => ({
           url: `/forms`,
@@ -470,6 +528,10 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
+export type LinkAccountApiResponse = /** status 200 Successful Response */ AccountRead;
+export type LinkAccountApiArg = {
+  accountLink: AccountLink;
+};
 export type ListAccountsApiResponse = /** status 200 Successful Response */ PageAccountRead;
 export type ListAccountsApiArg = void;
 export type RegisterPushDeviceApiResponse = unknown;
@@ -666,6 +728,27 @@ export type DownloadDocumentApiResponse = /** status 200 Successful Response */ 
 export type DownloadDocumentApiArg = {
   documentId: string;
 };
+export type GetEnrollmentApiResponse = /** status 200 Successful Response */ EnrollmentRead;
+export type GetEnrollmentApiArg = void;
+export type DiscardEnrollmentApiResponse = unknown;
+export type DiscardEnrollmentApiArg = void;
+export type SubmitEnrollmentApiResponse = /** status 201 Successful Response */ EnrollmentResult;
+export type SubmitEnrollmentApiArg = {
+  "Idempotency-Key": string;
+  enrollmentSubmission: EnrollmentSubmission;
+};
+export type ChooseProgramApiResponse = /** status 200 Successful Response */ EnrollmentRead;
+export type ChooseProgramApiArg = {
+  programChoice: ProgramChoice;
+};
+export type SavePersonalDetailsApiResponse = unknown;
+export type SavePersonalDetailsApiArg = {
+  personalDetails: PersonalDetails;
+};
+export type SaveEnrollmentProgressApiResponse = unknown;
+export type SaveEnrollmentProgressApiArg = {
+  enrollmentProgress: EnrollmentProgress;
+};
 export type ListFormsApiResponse = /** status 200 Successful Response */ PageFormRead;
 export type ListFormsApiArg = {
   accountId: string;
@@ -722,16 +805,20 @@ export type AccountRead = {
   nextServiceOn: string | null;
   lockoutOn: string | null;
 };
-export type PageAccountRead = {
-  items: AccountRead[];
-  nextCursor: string | null;
-};
 export type ErrorBody = {
   code: string;
   message: string;
   fields?: {
     [key: string]: string;
   } | null;
+};
+export type AccountLink = {
+  accountNumber: string;
+  licenceLast4: string;
+};
+export type PageAccountRead = {
+  items: AccountRead[];
+  nextCursor: string | null;
 };
 export type Platform = "ios" | "android";
 export type PushRegistration = {
@@ -1130,6 +1217,76 @@ export type PageChecklistItem = {
   items: ChecklistItem[];
   nextCursor: string | null;
 };
+export type EnrollmentStep =
+  | "program"
+  | "details"
+  | "location"
+  | "slot"
+  | "reminders"
+  | "forms"
+  | "documents"
+  | "training"
+  | "review";
+export type MissingItem = {
+  step: EnrollmentStep;
+  label: string;
+};
+export type DraftRead = {
+  accountId: string;
+  step: EnrollmentStep;
+  centerId: string | null;
+  slotId: string | null;
+  reminders: ReminderSettings | null;
+  programType: ProgramType;
+  center: CenterSummary | null;
+  missingItems: MissingItem[];
+};
+export type SavedDetails = {
+  legalName: string;
+  dob: string | null;
+  addressLine: string | null;
+  city: string | null;
+  region: string | null;
+  postcode: string | null;
+  licenceNumber: string | null;
+  caseNumber: string | null;
+};
+export type EnrollmentRead = {
+  draft: DraftRead | null;
+  details: SavedDetails | null;
+  isIdentityLocked: boolean;
+};
+export type EnrollmentResult = {
+  account: AccountRead;
+  appointment: AppointmentRead;
+};
+export type EnrollmentSubmission = {
+  reminderChannels: ReminderChannel[];
+  /** Hours before the visit */
+  reminderLeads: (24 | 2)[];
+  accountId: string;
+  slotId: string;
+};
+export type ProgramChoice = {
+  programType: ProgramType;
+};
+export type PersonalDetails = {
+  legalName: string;
+  dob: string;
+  addressLine: string;
+  city: string;
+  region: string;
+  postcode: string;
+  licenceNumber: string;
+  caseNumber?: string | null;
+};
+export type EnrollmentProgress = {
+  accountId: string;
+  step: EnrollmentStep;
+  centerId?: string | null;
+  slotId?: string | null;
+  reminders?: ReminderSettings | null;
+};
 export type FieldType =
   "text" | "long_text" | "number" | "date" | "phone" | "choice" | "checkbox" | "signature";
 export type FormOption = {
@@ -1226,6 +1383,7 @@ export type ProgressUpdate = {
   watchedRanges: WatchedRange[];
 };
 export const {
+  useLinkAccountMutation,
   useListAccountsQuery,
   useLazyListAccountsQuery,
   useRegisterPushDeviceMutation,
@@ -1296,6 +1454,13 @@ export const {
   useLazyGetDocumentChecklistQuery,
   useDownloadDocumentQuery,
   useLazyDownloadDocumentQuery,
+  useGetEnrollmentQuery,
+  useLazyGetEnrollmentQuery,
+  useDiscardEnrollmentMutation,
+  useSubmitEnrollmentMutation,
+  useChooseProgramMutation,
+  useSavePersonalDetailsMutation,
+  useSaveEnrollmentProgressMutation,
   useListFormsQuery,
   useLazyListFormsQuery,
   useSaveFormDraftMutation,

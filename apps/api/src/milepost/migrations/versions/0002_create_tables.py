@@ -761,6 +761,47 @@ def upgrade() -> None:
         "ix_documents_user_page", "documents", ["user_id", "created_at", "id"], unique=False
     )
     op.create_table(
+        "enrollment_drafts",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "step",
+            sa.Enum(
+                "program",
+                "details",
+                "location",
+                "slot",
+                "reminders",
+                "forms",
+                "documents",
+                "training",
+                "review",
+                name="enrollmentstep",
+            ),
+            nullable=False,
+        ),
+        sa.Column("center_id", sa.Uuid(), nullable=True),
+        sa.Column("slot_id", sa.Uuid(), nullable=True),
+        sa.Column("reminders", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_enrollment_drafts_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["center_id"], ["service_centers.id"], name=op.f("fk_enrollment_drafts_center_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["slot_id"], ["slots.id"], name=op.f("fk_enrollment_drafts_slot_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_enrollment_drafts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_enrollment_drafts")),
+        sa.UniqueConstraint("account_id", name=op.f("uq_enrollment_drafts_account_id")),
+    )
+    op.create_table(
         "form_submissions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
