@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Column, Index, String
 from sqlmodel import Field
 
-from milepost.core.i18n import Text
+from milepost.core.i18n import Text, build_text
 from milepost.core.models import Record, Table
 
 
@@ -33,11 +33,11 @@ class Alert(Record, table=True):
 
     @property
     def title_text(self) -> Text:
-        return Text(en=self.title, es=self.title_es or self.title)
+        return build_text(self.title, self.title_es)
 
     @property
     def body_text(self) -> Text:
-        return Text(en=self.body, es=self.body_es or self.body)
+        return build_text(self.body, self.body_es)
 
 
 class AlertReceipt(Table, table=True):

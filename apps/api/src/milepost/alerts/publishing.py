@@ -26,7 +26,8 @@ async def publish_alert(session: AsyncSession, request: AlertCreate) -> Alert:
     alert = Alert(**request.model_dump())
     session.add(alert)
     await session.flush()
-    boundaries = [*await list_batch_start_ids(session, alert), None]
+    # The first and last ranges are open-ended, to include devices that register meanwhile.
+    boundaries = [UUID(int=0), *await list_batch_boundaries(session, alert), None]
     batches = [
         {"alert_id": alert.id, "start_id": start_id, "end_id": end_id}
         for start_id, end_id in pairwise(boundaries)
@@ -41,12 +42,15 @@ async def expire_alert(session: AsyncSession, alert_id: UUID) -> None:
     alert.expires_at = min(alert.expires_at, get_current_time())
 
 
-async def list_batch_start_ids(session: AsyncSession, alert: Alert) -> list[UUID]:
+async def list_batch_boundaries(session: AsyncSession, alert: Alert) -> list[UUID]:
+    """Return the id of the first device of each batch after the first."""
     position = func.row_number().over(order_by=col(PushDevice.id)) - 1
     devices = (
         select(col(PushDevice.id), position.label("position"))
         .where(is_push_recipient(alert.kind, alert.regions))
         .subquery()
     )
-    statement = select(devices.c.id).where(devices.c.position % MAX_BATCH_SIZE == 0)
+    statement = select(devices.c.id).where(
+        devices.c.position > 0, devices.c.position % MAX_BATCH_SIZE == 0
+    )
     return list(await session.exec(statement.order_by(devices.c.id)))

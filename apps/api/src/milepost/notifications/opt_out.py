@@ -16,7 +16,7 @@ OPT_OUT_WORDS = frozenset(
     re.findall(
         r"\w+",
         """stop stopall unsubscribe cancel end quit revoke optout opt out remove
-        alto parar pare para detener detenga baja cancelar salir fin basta""",
+        alto parar pare para detener detenga deten baja cancelar salir fin basta""",
     )
 )
 FILLER_WORDS = frozenset(

@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlmodel import col, delete
+from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from milepost.core.clock import get_current_time
@@ -59,6 +59,10 @@ async def delete_old_messages(runtime: Runtime) -> None:
 async def is_obsolete(session: AsyncSession, message: OutboundMessage) -> bool:
     if message.expires_at is not None and message.expires_at <= get_current_time():
         return True
+    if message.channel is Channel.push:
+        # The phone may have been signed out, or passed to another user, since this was queued.
+        devices = select(PushDevice.user_id).where(PushDevice.token == message.destination)
+        return (await session.exec(devices)).first() != message.user_id
     return message.channel in PHONE_CHANNELS and await is_opted_out(
         session, phone=message.destination, channel=message.channel
     )
