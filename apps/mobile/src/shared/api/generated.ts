@@ -15,6 +15,7 @@ export const addTagTypes = [
   "documents",
   "enrollment",
   "forms",
+  "home",
   "notes",
   "training",
 ] as const;
@@ -478,6 +479,10 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["forms"],
       }),
+      getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
+        query: () => ({ url: `/home` }),
+        providesTags: ["home"],
+      }),
       listNotes: build.query<ListNotesApiResponse, ListNotesApiArg>({
         query: (queryArg) => ({
           url: `/notes`,
@@ -763,6 +768,8 @@ export type SubmitFormApiArg = {
   formId: string;
   formAnswers: FormAnswers;
 };
+export type GetHomeApiResponse = /** status 200 Successful Response */ HomeRead;
+export type GetHomeApiArg = void;
 export type ListNotesApiResponse = /** status 200 Successful Response */ PageNoteRead;
 export type ListNotesApiArg = {
   accountId: string;
@@ -1329,6 +1336,74 @@ export type FormAnswers = {
     [key: string]: string | boolean;
   };
 };
+export type AutopayRead = {
+  accountId: string;
+  enabled: boolean;
+  methodId: string | null;
+  dayOfMonth: number;
+  limitCents: number;
+  nextRunOn: string | null;
+  /** An estimate; 0 if the run will be skipped. */
+  nextAmountCents: number | null;
+  failureCount: number;
+};
+export type BillingSummary = {
+  autopay: AutopayRead;
+  pendingPayment: PaymentRead | null;
+  /** The latest payment toward the balance, if it failed and money is still due. */
+  failedPayment: PaymentRead | null;
+  /** Valid, or being issued. */
+  unlockCode: UnlockCodeRead | null;
+  latestEntries: LedgerEntryRead[];
+  totalPaidCents: number;
+  monthlyFeeCents: number;
+};
+export type VisitSummary = {
+  /** Earliest first */
+  openVisits: AppointmentRead[];
+  bookableKinds: VisitKind[];
+  offer: VisitOffer | null;
+};
+export type RejectedDocument = {
+  id: string;
+  title: string;
+  rejectReason: string;
+};
+export type Paperwork = {
+  rejectedDocuments: RejectedDocument[];
+  unfinishedVideoCount: number;
+};
+export type ProgramProgress = {
+  startsOn: string;
+  /** An estimate, which staff can move. */
+  endsOn: string;
+  paidCents: number;
+  /** An estimate: the balance plus the monthly fees to come, without visit fees. */
+  remainingCents: number;
+};
+export type HomeAccount = {
+  id: string;
+  accountNumber: string;
+  programType: ProgramType;
+  status: AccountStatus;
+  holderName: string;
+  timeZone: string;
+  balanceCents: number;
+  currency: "USD";
+  nextDueDate: string | null;
+  isUnlockBarred: boolean;
+  nextServiceOn: string | null;
+  lockoutOn: string | null;
+  billing: BillingSummary;
+  visits: VisitSummary;
+  paperwork: Paperwork;
+  progress: ProgramProgress | null;
+};
+export type HomeRead = {
+  accounts: HomeAccount[];
+  isEnrolling: boolean;
+  inbox: InboxSummary;
+};
 export type NoteAuthor = "client" | "staff";
 export type NoteRead = {
   id: string;
@@ -1465,6 +1540,8 @@ export const {
   useLazyListFormsQuery,
   useSaveFormDraftMutation,
   useSubmitFormMutation,
+  useGetHomeQuery,
+  useLazyGetHomeQuery,
   useListNotesQuery,
   useLazyListNotesQuery,
   useCreateNoteMutation,
