@@ -26,7 +26,8 @@ module.exports = {
   preset: "jest-expo/ios",
   resolver: "react-native-worklets/jest/resolver",
   setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
-  testTimeout: 30_000,
+  // With a cold cache, the first test that renders the router also transforms the whole app.
+  testTimeout: 120_000,
   transform: {
     "\\.mjs$": "babel-jest",
     "\\.(css|tsv)$": "jest-expo/src/preset/assetFileTransformer.js",
