@@ -1,4 +1,5 @@
 import asyncio
+from datetime import timedelta
 from typing import Annotated
 from uuid import UUID
 
@@ -17,10 +18,14 @@ from milepost.core.dependencies import AppRuntime, ReadSession, RequestLanguage,
 from milepost.core.idempotency import IdempotencyKey, claim_idempotency_key
 from milepost.core.ownership import get_owned
 from milepost.core.pagination import Page, PageQuery
+from milepost.core.rate_limits import RateLimit, count_attempt
 
 router = APIRouter(tags=["payments"])
 
 PaymentId = Annotated[UUID, Path(alias="paymentId")]
+
+# Rendering a PDF is the costliest thing that a client can ask of billing.
+RECEIPT_LIMIT = RateLimit("receipt", max_attempts=20, window=timedelta(minutes=1))
 
 
 class PdfResponse(Response):
@@ -62,6 +67,7 @@ async def download_receipt(
     runtime: AppRuntime,
     language: RequestLanguage,
 ) -> PdfResponse:
+    await count_attempt(runtime, RECEIPT_LIMIT, user.id)
     async with runtime.database.connect() as session:
         payment = await get_owned(session, Payment, payment_id, user_id=user.id)
         account = await session.get_one(Account, payment.account_id)
