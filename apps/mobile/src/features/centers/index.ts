@@ -1,0 +1,5 @@
+export { CenterPicker } from "./components/center-picker";
+export { DataCredits } from "./components/data-credits";
+export { openDirections } from "./lib/directions";
+export { lookUpZipCode } from "./lib/zip-codes";
+export { FinderScreen } from "./screens/finder-screen";

@@ -1,0 +1,46 @@
+import { openFinder } from "../support/centers";
+import { expect, test } from "../support/gallery";
+
+const ZIP_CODE_PLACES = [
+  ["07837", "Glasser, NJ"],
+  ["60601", "Chicago, IL"],
+  ["90401", "Santa Monica, CA"],
+  ["79101", "Amarillo, TX"],
+  ["75201", "Dallas, TX"],
+] as const;
+
+test("finder", async ({ app, capture, network, page, t }) => {
+  const releaseCenters = await network.holdRequests("GET /centers");
+  await openFinder(app, page, t);
+  await expect(page.getByText(t("centers:origin.permissionDenied"))).toBeVisible();
+  await capture("finder-loading");
+
+  await releaseCenters();
+  await expect(page.getByText("New York City").first()).toBeAttached();
+  await capture("finder-location-denied");
+
+  const zipCodeField = page.getByLabel(t("centers:origin.label"));
+  for (const [zipCode, place] of ZIP_CODE_PLACES) {
+    await zipCodeField.fill(zipCode);
+    await expect(page.getByText(t("centers:origin.nearPlace", { place }))).toBeVisible();
+    await zipCodeField.blur();
+    await capture(`finder-near-${zipCode}`);
+  }
+
+  await page
+    .getByRole("button", { name: t("centers:map.pin", { number: 1, name: "Uptown" }) })
+    .click();
+  await capture("finder-selected");
+
+  await network.goOffline();
+  await zipCodeField.fill("00000");
+  await expect(page.getByText(t("centers:origin.unknownZipCode"))).toBeVisible();
+  await capture("finder-offline-unknown-zip-code");
+});
+
+test("finder error", async ({ app, capture, network, page, t }) => {
+  await network.failRequests("GET /centers");
+  await openFinder(app, page, t);
+  await expect(page.getByRole("button", { name: t("common:actions.retry") })).toBeVisible();
+  await capture("finder-error");
+});
