@@ -14,10 +14,10 @@ export interface ApiRequest {
   headers?: Record<string, string | null | undefined>;
 }
 
-const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = (
-  { body, ...request },
-  { extra, signal },
-) => (extra as { http: HttpClient }).http.send({ ...request, data: body, signal });
+export type BaseQuery = BaseQueryFn<ApiRequest, unknown, ApiError>;
+
+const sendRequest: BaseQuery = ({ body, ...request }, { extra, signal }) =>
+  (extra as { http: HttpClient }).http.send({ ...request, data: body, signal });
 
 /** The generated endpoints are injected into this API. Screens draw from its cache and refetch. */
 export const baseApi = createApi({

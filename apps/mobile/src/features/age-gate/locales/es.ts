@@ -1,3 +1,21 @@
 import type { en } from "./en";
 
-export const es: typeof en = {};
+export const es: typeof en = {
+  question: {
+    title: "¿Tiene 18 años o más?",
+    message:
+      "Milepost es para adultos. Preguntamos una vez y solo guardamos su sí o no, en este teléfono.",
+    yes: "Sí, tengo 18 años o más",
+    no: "No, tengo menos de 18",
+  },
+  confirmMinor: {
+    title: "¿Tiene menos de 18 años?",
+    message: "No podrá usar Milepost en este teléfono.",
+    confirm: "Tengo menos de 18",
+    cancel: "Volver",
+  },
+  blocked: {
+    title: "Milepost es para personas de 18 años o más",
+    message: "Podemos ayudarle por teléfono. Llámenos también si cree que es un error.",
+  },
+};

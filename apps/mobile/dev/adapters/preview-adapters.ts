@@ -1,0 +1,20 @@
+import type { Adapters } from "@/shared/adapters/adapters";
+import { createEncryption } from "@/shared/adapters/encryption";
+import { deviceNetwork } from "@/shared/adapters/network";
+
+import { previewAgeSignal } from "./age-signal";
+import { previewFileSharing } from "./file-sharing";
+import { previewFileUploader } from "./file-uploader";
+import { previewSecureStore } from "./secure-store";
+
+/** Adapters for the browser preview. A device adapter is reused where its library runs there. */
+export function createPreviewAdapters(): Adapters {
+  return {
+    ageSignal: previewAgeSignal,
+    encryption: createEncryption(previewSecureStore),
+    fileSharing: previewFileSharing,
+    fileUploader: previewFileUploader,
+    network: deviceNetwork,
+    secureStore: previewSecureStore,
+  };
+}

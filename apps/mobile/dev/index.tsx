@@ -1,0 +1,29 @@
+import { registerRootComponent } from "expo";
+import { type ReactElement, Suspense, use } from "react";
+import { Platform } from "react-native";
+
+import { AppRoot } from "@/root/app-root";
+import { createDeviceAdapters } from "@/root/device-adapters";
+import type { Adapters } from "@/shared/adapters/adapters";
+
+import { createPreviewAdapters } from "./adapters/preview-adapters";
+import { signInWithPresetToken } from "./preset-session";
+import { devConfig } from "./settings";
+
+async function createDevAdapters(): Promise<Adapters> {
+  const adapters = Platform.OS === "web" ? createPreviewAdapters() : createDeviceAdapters();
+  await signInWithPresetToken(adapters.secureStore);
+  return adapters;
+}
+
+const adaptersPromise = createDevAdapters();
+
+function DevApp(): ReactElement {
+  return <AppRoot adapters={use(adaptersPromise)} config={devConfig} />;
+}
+
+registerRootComponent(() => (
+  <Suspense>
+    <DevApp />
+  </Suspense>
+));

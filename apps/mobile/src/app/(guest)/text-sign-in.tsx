@@ -1,0 +1,1 @@
+export { TextSignInScreen as default } from "@/features/auth";

@@ -1,0 +1,75 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { z } from "zod";
+
+import { FormCodeInput, PageHeading } from "@/shared/components";
+import { formatPhone } from "@/shared/lib/phone";
+
+import { buildCodeSchema, buildNewPasswordSchema } from "../lib/schemas";
+import type { SubmitResult } from "../lib/types";
+import { useRequestForm } from "../lib/use-request-form";
+import { FormError, SubmitButton } from "./form-parts";
+import { NewPasswordField } from "./new-password-field";
+import { ResendButton } from "./resend-button";
+
+interface CodeFormProps {
+  /** The phone number or email address that received the code. */
+  destination: string;
+  /** Adds a password field, whose value is the second argument of `onSubmit`. */
+  asksNewPassword?: boolean;
+  onSubmit: (code: string, newPassword?: string) => SubmitResult;
+  onResend: () => SubmitResult;
+}
+
+/** The body of a screen that asks for a one-time code. The last digit submits it. */
+export function CodeForm({
+  destination,
+  asksNewPassword = false,
+  onSubmit,
+  onResend,
+}: CodeFormProps): ReactElement {
+  const { t } = useTranslation("auth");
+  const { t: commonT } = useTranslation();
+  const { form, submit } = useRequestForm({
+    schema: z.object({
+      code: buildCodeSchema(commonT),
+      newPassword: asksNewPassword ? buildNewPasswordSchema(commonT) : z.string(),
+    }),
+    defaultValues: { code: "", newPassword: "" },
+    onSubmit: ({ code, newPassword }) =>
+      asksNewPassword ? onSubmit(code, newPassword) : onSubmit(code),
+  });
+
+  return (
+    <>
+      <PageHeading
+        title={t("code.title")}
+        description={t("code.description", { destination: formatPhone(destination) })}
+      />
+      <FormCodeInput
+        control={form.control}
+        name="code"
+        label={t("fields.code")}
+        onComplete={asksNewPassword ? () => form.setFocus("newPassword") : submit}
+      />
+      {asksNewPassword && (
+        <NewPasswordField
+          control={form.control}
+          name="newPassword"
+          returnKeyType="go"
+          onSubmitEditing={submit}
+        />
+      )}
+      <FormError control={form.control} />
+      <View className="gap-1">
+        <SubmitButton
+          control={form.control}
+          label={t(asksNewPassword ? "resetPassword.submit" : "code.submit")}
+          onPress={submit}
+        />
+        <ResendButton onResend={onResend} />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ComponentProps, ReactElement } from "react";
+import { type FieldValues, useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { formatWithMask, Masks } from "react-native-mask-input";
+
+import { FormTextField, type TextField } from "@/shared/components";
+
+import type { FormFieldProps } from "../lib/types";
+
+export type AuthFieldProps<Values extends FieldValues, Output> = FormFieldProps<Values, Output> &
+  Partial<ComponentProps<typeof TextField>>;
+
+export function EmailField<Values extends FieldValues, Output>(
+  props: AuthFieldProps<Values, Output>,
+): ReactElement {
+  const { t } = useTranslation("auth");
+
+  return (
+    <FormTextField
+      label={t("fields.email")}
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}
+
+/** No area code starts with 1, so a leading 1 is the country code of a typed or autofilled number. */
+function maskPhone(text: string): string {
+  const digits = text.replace(/\D/g, "").replace(/^1/, "");
+  return formatWithMask({ text: digits, mask: Masks.USA_PHONE }).masked;
+}
+
+export function PhoneField<Values extends FieldValues, Output>(
+  props: AuthFieldProps<Values, Output>,
+): ReactElement {
+  const { t } = useTranslation("auth");
+  const { field } = useController({ control: props.control, name: props.name });
+
+  return (
+    <FormTextField
+      label={t("fields.phone")}
+      inputMode="tel"
+      autoComplete="tel"
+      onChangeText={(text) => field.onChange(maskPhone(text))}
+      {...props}
+    />
+  );
+}

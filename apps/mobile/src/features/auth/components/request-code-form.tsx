@@ -1,0 +1,61 @@
+import { router } from "expo-router";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+
+import { useRequestCodeMutation } from "@/shared/api/generated";
+
+import { buildEmailSchema, buildPhoneSchema } from "../lib/schemas";
+import { useRequestForm } from "../lib/use-request-form";
+import { EmailField, PhoneField } from "./contact-fields";
+import { FormScreen } from "./form-screen";
+
+interface RequestCodeFormProps {
+  channel: "phone" | "email";
+  purpose?: "reset";
+  title: string;
+  description: string;
+  initialValue?: string;
+  alternative?: ReactNode;
+}
+
+/** Asks for a phone number or an email address, sends a code to it and opens /verify-code. */
+export function RequestCodeForm({
+  channel,
+  purpose,
+  initialValue = "",
+  ...screenProps
+}: RequestCodeFormProps): ReactElement {
+  const { t } = useTranslation("auth");
+  const { t: commonT } = useTranslation();
+  const [requestCode] = useRequestCodeMutation();
+  const isPhone = channel === "phone";
+
+  const requestForm = useRequestForm<Record<string, string>>({
+    schema: z.object({ [channel]: (isPhone ? buildPhoneSchema : buildEmailSchema)(commonT) }),
+    defaultValues: { [channel]: initialValue },
+    onSubmit: async (contact) => {
+      const result = await requestCode({ contact });
+      if (!result.error) router.push({ pathname: "/verify-code", params: { ...contact, purpose } });
+      return result;
+    },
+  });
+  const ContactField = isPhone ? PhoneField : EmailField;
+
+  return (
+    <FormScreen
+      {...screenProps}
+      submitLabel={t(`requestCode.${channel}`)}
+      requestForm={requestForm}
+    >
+      <ContactField
+        control={requestForm.form.control}
+        name={channel}
+        hint={isPhone ? t("requestCode.phoneHint") : undefined}
+        autoFocus
+        returnKeyType="send"
+        onSubmitEditing={requestForm.submit}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,46 @@
+import { type ReactElement, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useErrorMessage } from "@/shared/api/errors";
+import { Button, useToast } from "@/shared/components";
+
+import type { SubmitResult } from "../lib/types";
+
+// A new code cancels the last one, which may still be on its way.
+const RESEND_DELAY_MS = 30_000;
+
+export function ResendButton({ onResend }: { onResend: () => SubmitResult }): ReactElement {
+  const { t } = useTranslation("auth");
+  const toast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const [now, setNow] = useState(Date.now);
+  const [sentAt, setSentAt] = useState(now);
+  // Read from the clock, because timers stop while the client is in their messages app.
+  const seconds = Math.ceil((RESEND_DELAY_MS - Math.max(now - sentAt, 0)) / 1000);
+  const isWaiting = seconds > 0;
+
+  useEffect(() => {
+    if (!isWaiting) return;
+    const interval = setInterval(() => setNow(Date.now()), 1000);
+    return () => clearInterval(interval);
+  }, [isWaiting]);
+
+  async function resendCode(): Promise<void> {
+    const { error } = await onResend();
+    if (error !== undefined) {
+      toast.showError(getErrorMessage(error));
+      return;
+    }
+    setSentAt(Date.now());
+    toast.showSuccess(t("code.resent"));
+  }
+
+  return (
+    <Button
+      variant="text"
+      label={isWaiting ? t("code.resendIn", { seconds }) : t("code.resend")}
+      isDisabled={isWaiting}
+      onPress={resendCode}
+    />
+  );
+}

@@ -1,0 +1,11 @@
+export { CodeForm } from "./components/code-form";
+export { EmailField, PhoneField } from "./components/contact-fields";
+export { NewPasswordField } from "./components/new-password-field";
+export { buildEmailSchema, buildNewPasswordSchema, buildPhoneSchema } from "./lib/schemas";
+export { useSignOut } from "./lib/use-sign-out";
+export { ResetPasswordScreen } from "./screens/reset-password-screen";
+export { SignInScreen } from "./screens/sign-in-screen";
+export { SignUpScreen } from "./screens/sign-up-screen";
+export { TextSignInScreen } from "./screens/text-sign-in-screen";
+export { VerifyCodeScreen } from "./screens/verify-code-screen";
+export { WelcomeScreen } from "./screens/welcome-screen";

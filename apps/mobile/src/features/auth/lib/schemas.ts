@@ -1,0 +1,52 @@
+import type { TFunction } from "i18next";
+import { z } from "zod";
+
+import { parsePhone } from "@/shared/lib/phone";
+import { parseTypedDate } from "@/shared/lib/plain-date";
+
+export const MIN_PASSWORD_LENGTH = 12;
+const MAX_PASSWORD_LENGTH = 128;
+
+/** Counts code points, as the server does. */
+export function countCharacters(text: string): number {
+  return [...text].length;
+}
+
+export function buildEmailSchema(t: TFunction): z.ZodType<string, string> {
+  return z
+    .string()
+    .trim()
+    .pipe(z.email({ pattern: z.regexes.unicodeEmail, error: t("validation.email") }));
+}
+
+/** The output is in E.164. */
+export function buildPhoneSchema(t: TFunction): z.ZodType<string, string> {
+  return z
+    .string()
+    .transform(parsePhone)
+    .pipe(z.string(t("validation.phone")));
+}
+
+export function buildDobSchema(t: TFunction): z.ZodType<string, string> {
+  return z
+    .string()
+    .transform(parseTypedDate)
+    .pipe(z.string(t("validation.date")));
+}
+
+export function buildCodeSchema(t: TFunction): z.ZodType<string, string> {
+  return z.string().regex(/^\d{6}$/, t("validation.code", { ns: "auth" }));
+}
+
+export function buildNewPasswordSchema(t: TFunction): z.ZodType<string, string> {
+  return z
+    .string()
+    .refine(
+      (password) => countCharacters(password) >= MIN_PASSWORD_LENGTH,
+      t("validation.passwordTooShort", { ns: "auth", count: MIN_PASSWORD_LENGTH }),
+    )
+    .refine(
+      (password) => countCharacters(password) <= MAX_PASSWORD_LENGTH,
+      t("validation.passwordTooLong", { ns: "auth", count: MAX_PASSWORD_LENGTH }),
+    );
+}

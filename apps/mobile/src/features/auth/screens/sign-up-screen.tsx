@@ -1,0 +1,31 @@
+import Mail from "lucide-react-native/icons/mail";
+import Smartphone from "lucide-react-native/icons/smartphone";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/shared/components";
+
+import { RequestCodeForm } from "../components/request-code-form";
+
+export function SignUpScreen(): ReactElement {
+  const { t } = useTranslation("auth");
+  const [channel, setChannel] = useState<"phone" | "email">("phone");
+  const isPhone = channel === "phone";
+
+  return (
+    <RequestCodeForm
+      key={channel}
+      channel={channel}
+      title={t("signUp.title")}
+      description={t(`signUp.${channel}Description`)}
+      alternative={
+        <Button
+          variant="text"
+          icon={isPhone ? Mail : Smartphone}
+          label={t(isPhone ? "signUp.useEmail" : "signUp.usePhone")}
+          onPress={() => setChannel(isPhone ? "email" : "phone")}
+        />
+      }
+    />
+  );
+}

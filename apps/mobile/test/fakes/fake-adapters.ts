@@ -1,0 +1,27 @@
+import type { Adapters } from "@/shared/adapters/adapters";
+import type { AgeSignal } from "@/shared/adapters/age-signal";
+import type { FileSharing } from "@/shared/adapters/file-sharing";
+import type { FileUploader } from "@/shared/adapters/file-uploader";
+
+import { fakeEncryption } from "./encryption";
+import { createFakeNetwork } from "./network";
+import { createFakeSecureStore } from "./secure-store";
+
+function mockFunction<Fn extends (...args: never[]) => unknown>(implementation: Fn) {
+  return jest.fn(implementation) as unknown as jest.MockedFunction<Fn>;
+}
+
+export function createFakeAdapters() {
+  return {
+    ageSignal: { getAgeStatus: mockFunction<AgeSignal["getAgeStatus"]>(async () => "unknown") },
+    encryption: fakeEncryption,
+    fileSharing: { share: mockFunction<FileSharing["share"]>(async () => undefined) },
+    fileUploader: {
+      upload: mockFunction<FileUploader["upload"]>(async () => ({ status: 201, body: "{}" })),
+    },
+    network: createFakeNetwork(),
+    secureStore: createFakeSecureStore(),
+  } satisfies Adapters;
+}
+
+export type FakeAdapters = ReturnType<typeof createFakeAdapters>;

@@ -1,0 +1,97 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, render } from "@testing-library/react-native";
+import { ExpoRoot, useGlobalSearchParams, usePathname } from "expo-router";
+import { getMockContext } from "expo-router/testing-library";
+import type { PropsWithChildren, ReactElement, ReactNode } from "react";
+
+import { AppProviders } from "@/root/app-providers";
+import { type AppStore, createStore } from "@/root/create-store";
+import { OverlayProvider } from "@/shared/components";
+import type { Language } from "@/shared/i18n/language";
+import { AGE_GATE_KEY, restoreDevice, savePreferences } from "@/shared/store/device-thunks";
+import type { Session } from "@/shared/store/session-slice";
+import { storeSession } from "@/shared/store/session-storage";
+import { restoreSession } from "@/shared/store/session-thunks";
+
+import { createFakeAdapters, type FakeAdapters } from "./fakes/fake-adapters";
+import { API_URL } from "./server";
+
+export const TEST_SESSION: Session = { userId: "user-1", token: "token-1" };
+
+const CONFIG = { apiUrl: API_URL, helpPhone: "+18005550100" };
+
+// expo-router's matchers call these getters on `screen`.
+const routeGetters = { getPathname: jest.fn(), getSearchParams: jest.fn() };
+
+function RouteProbe({ children }: PropsWithChildren): ReactNode {
+  routeGetters.getPathname.mockReturnValue(usePathname());
+  routeGetters.getSearchParams.mockReturnValue(useGlobalSearchParams());
+  return children;
+}
+
+interface RenderOptions {
+  adapters?: FakeAdapters;
+  /** Null stores no session, so the app starts for a guest. */
+  session?: Session | null;
+  /** False stores no result, so the age gate runs. */
+  hasPassedAgeGate?: boolean;
+  language?: Language;
+  /** What `useLocalSearchParams` returns in a rendered element. */
+  params?: Record<string, string>;
+}
+
+/**
+ * Renders an element, or the whole app at a path, with the real store and fake adapters. An element
+ * that navigates lands on a blank route, so `expect(screen).toHavePathname` works for both. A
+ * second call in one test finds the storage of the first, like a restart.
+ */
+export async function renderApp(
+  target: ReactElement | string,
+  {
+    adapters = createFakeAdapters(),
+    session = TEST_SESSION,
+    hasPassedAgeGate = true,
+    language,
+    params,
+  }: RenderOptions = {},
+): Promise<{ store: AppStore; adapters: FakeAdapters }> {
+  const store = createStore(adapters, API_URL);
+  if (hasPassedAgeGate) await AsyncStorage.setItem(AGE_GATE_KEY, "true");
+  if (language) await store.dispatch(savePreferences({ language }));
+  if (session) await storeSession(adapters.secureStore, session);
+
+  await store.dispatch(restoreDevice());
+  await store.dispatch(restoreSession());
+
+  const isPath = typeof target === "string";
+  const routes = isPath ? "./src/app" : { index: () => target, "[...path]": () => null };
+  // expo-router's own renderRouter installs fake timers, under which no response would arrive.
+  const view = render(
+    <AppProviders adapters={adapters} config={CONFIG} store={store}>
+      <OverlayProvider>
+        <ExpoRoot
+          context={getMockContext(routes)}
+          location={isPath ? target : `/?${new URLSearchParams(params)}`}
+          wrapper={RouteProbe}
+        />
+      </OverlayProvider>
+    </AppProviders>,
+  );
+  Object.assign(view, routeGetters);
+  await act(async () => undefined);
+
+  return { store, adapters };
+}
+
+/** Runs `useHook` inside the app, as `renderHook` does. */
+export async function renderAppHook<Result>(useHook: () => Result, options?: RenderOptions) {
+  const result = {} as { current: Result };
+  const report = (value: Result) => void (result.current = value);
+
+  function HookProbe(): null {
+    report(useHook());
+    return null;
+  }
+
+  return { result, ...(await renderApp(<HookProbe />, options)) };
+}
