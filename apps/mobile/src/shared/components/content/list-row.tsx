@@ -4,8 +4,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Touchable } from "../controls/touchable";
+import { useBusyHandler } from "../use-busy-handler";
 import { Icon } from "./icon";
 import { ROW_CLASS_NAME, RowContent, type RowContentProps } from "./row-content";
+import { Spinner } from "./spinner";
 import { Text } from "./text";
 
 interface RowEndProps {
@@ -32,6 +34,7 @@ export function ListRow({
   ...contentProps
 }: ListRowProps): ReactElement {
   const { t } = useTranslation("ui");
+  const { isBusy, runHandler } = useBusyHandler(onPress);
   const hasEnd = [value, trailing, actionLabel].some(Boolean);
   const content = (
     <>
@@ -41,13 +44,13 @@ export function ListRow({
         <View role="img" aria-label={t("unread")} className="h-2.5 w-2.5 rounded-full bg-primary" />
       )}
       {hasEnd && <RowEnd value={value} trailing={trailing} actionLabel={actionLabel} />}
-      {!hasEnd && onPress && <Icon icon={ChevronRight} size={18} tone="secondary" />}
+      {!hasEnd && onPress && (isBusy ? <Spinner /> : <Icon icon={ChevronRight} size={18} tone="secondary" />)}
     </>
   );
 
   if (!onPress) return <View className={ROW_CLASS_NAME}>{content}</View>;
   return (
-    <Touchable className={ROW_CLASS_NAME} disabled={isDisabled} onPress={onPress}>
+    <Touchable className={ROW_CLASS_NAME} disabled={isDisabled} onPress={runHandler}>
       {content}
     </Touchable>
   );

@@ -15,6 +15,7 @@ const appearances = {
   success: { icon: Check, tone: "success" },
   failure: { icon: X, tone: "danger" },
   waiting: { icon: Clock, tone: "warning" },
+  neutral: { icon: Check, tone: "neutral" },
 } as const;
 
 interface ResultViewProps extends PropsWithChildren {
