@@ -1,4 +1,5 @@
 import type { Adapters } from "@/shared/adapters/adapters";
+import { savedCardBilling } from "@/shared/adapters/billing";
 import { createEncryption } from "@/shared/adapters/encryption";
 import { deviceNetwork } from "@/shared/adapters/network";
 
@@ -11,6 +12,7 @@ import { previewSecureStore } from "./secure-store";
 export function createPreviewAdapters(): Adapters {
   return {
     ageSignal: previewAgeSignal,
+    billing: savedCardBilling,
     encryption: createEncryption(previewSecureStore),
     fileSharing: previewFileSharing,
     fileUploader: previewFileUploader,

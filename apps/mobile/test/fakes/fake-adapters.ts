@@ -3,6 +3,7 @@ import type { AgeSignal } from "@/shared/adapters/age-signal";
 import type { FileSharing } from "@/shared/adapters/file-sharing";
 import type { FileUploader } from "@/shared/adapters/file-uploader";
 
+import { createFakeBilling } from "./billing";
 import { fakeEncryption } from "./encryption";
 import { createFakeNetwork } from "./network";
 import { createFakeSecureStore } from "./secure-store";
@@ -14,6 +15,7 @@ function mockFunction<Fn extends (...args: never[]) => unknown>(implementation: 
 export function createFakeAdapters() {
   return {
     ageSignal: { getAgeStatus: mockFunction<AgeSignal["getAgeStatus"]>(async () => "unknown") },
+    billing: createFakeBilling(),
     encryption: fakeEncryption,
     fileSharing: { share: mockFunction<FileSharing["share"]>(async () => undefined) },
     fileUploader: {

@@ -3,6 +3,7 @@ import { createContext } from "react";
 import { useRequiredContext } from "@/shared/lib/use-required-context";
 
 import type { AgeSignal } from "./age-signal";
+import type { Billing } from "./billing";
 import type { Encryption } from "./encryption";
 import type { FileSharing } from "./file-sharing";
 import type { FileUploader } from "./file-uploader";
@@ -12,6 +13,7 @@ import type { SecureStore } from "./secure-store";
 /** Everything that needs a real device. The entry point chooses the implementations. */
 export interface Adapters {
   ageSignal: AgeSignal;
+  billing: Billing;
   encryption: Encryption;
   fileSharing: FileSharing;
   fileUploader: FileUploader;

@@ -44,7 +44,9 @@ export function ListRow({
         <View role="img" aria-label={t("unread")} className="h-2.5 w-2.5 rounded-full bg-primary" />
       )}
       {hasEnd && <RowEnd value={value} trailing={trailing} actionLabel={actionLabel} />}
-      {!hasEnd && onPress && (isBusy ? <Spinner /> : <Icon icon={ChevronRight} size={18} tone="secondary" />)}
+      {!hasEnd &&
+        onPress &&
+        (isBusy ? <Spinner /> : <Icon icon={ChevronRight} size={18} tone="secondary" />)}
     </>
   );
 

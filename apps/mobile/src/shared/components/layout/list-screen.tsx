@@ -51,7 +51,6 @@ export function ListScreen<Item>({
   return (
     <ScreenFrame {...frameProps}>
       <FlashList
-        tabIndex={0}
         data={items}
         renderItem={({ item, index }) => renderItem(item, index)}
         keyExtractor={getKey}

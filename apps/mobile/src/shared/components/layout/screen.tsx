@@ -23,7 +23,6 @@ export function Screen({
     <ScreenFrame {...frameProps}>
       {isScrollable ? (
         <ScrollView
-          tabIndex={0}
           contentContainerStyle={{ flexGrow: 1 }}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
