@@ -1,0 +1,1 @@
+export { AutopayScreen as default } from "@/features/billing";

@@ -1,0 +1,1 @@
+export { CardReturnScreen as default } from "@/features/billing";

@@ -1,0 +1,1 @@
+export { UnlockCodeScreen as default } from "@/features/billing";

@@ -1,0 +1,94 @@
+import DollarSign from "lucide-react-native/icons/dollar-sign";
+import Repeat from "lucide-react-native/icons/repeat";
+import type { ReactElement } from "react";
+import { Controller } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import type { AutopayDetail } from "@/shared/api/generated";
+import {
+  Button,
+  FormCheckbox,
+  FormTextField,
+  OfflineLine,
+  Screen,
+  Section,
+  SwitchRow,
+  Text,
+} from "@/shared/components";
+import { useIsOnline } from "@/shared/lib/use-is-online";
+
+import { useAutopayForm } from "../lib/use-autopay-form";
+import { AccountCaption } from "./account-caption";
+import { AutopayBenefits } from "./autopay-benefits";
+import { AutopayStatus } from "./autopay-status";
+import { CardPicker } from "./card-picker";
+import { DayPicker } from "./day-picker";
+
+export function AutopaySettings({ autopay }: { autopay: AutopayDetail }): ReactElement {
+  const { t } = useTranslation("billing");
+  const isOnline = useIsOnline();
+  const { form, cardChoice, isSwitchOn, hasChanges, setSwitch, save } = useAutopayForm(autopay);
+
+  return (
+    <Screen
+      title={t("autopay.title")}
+      footer={
+        hasChanges && (
+          <>
+            <FormCheckbox control={form.control} name="isAuthorized" label={t("autopay.agree")} />
+            <Button
+              label={t(autopay.enabled ? "autopay.saveChanges" : "autopay.turnOn")}
+              isDisabled={!isOnline}
+              onPress={save}
+            />
+          </>
+        )
+      }
+    >
+      <AccountCaption accountId={autopay.accountId} />
+      <OfflineLine message={t("autopay.offline")} />
+      <AutopayStatus autopay={autopay} />
+      <Section>
+        <SwitchRow
+          icon={Repeat}
+          tone="primary"
+          title={t("autopay.title")}
+          subtitle={t(isSwitchOn && !autopay.enabled ? "autopay.notSaved" : "autopay.hint")}
+          value={isSwitchOn}
+          isDisabled={!isOnline}
+          onChange={setSwitch}
+        />
+        {isSwitchOn && (
+          <>
+            <CardPicker choice={cardChoice} />
+            <Controller
+              control={form.control}
+              name="dayOfMonth"
+              render={({ field }) => <DayPicker value={field.value} onChange={field.onChange} />}
+            />
+          </>
+        )}
+      </Section>
+      {isSwitchOn ? (
+        <>
+          <FormTextField
+            control={form.control}
+            name="limit"
+            icon={DollarSign}
+            label={t("autopay.limit")}
+            hint={t("autopay.limitHint")}
+            inputMode="decimal"
+            returnKeyType="done"
+          />
+          <Section title={t("autopay.authorization")}>
+            <Text variant="label" tone="secondary" className="mt-1">
+              {autopay.authorizationText}
+            </Text>
+          </Section>
+        </>
+      ) : (
+        <AutopayBenefits />
+      )}
+    </Screen>
+  );
+}

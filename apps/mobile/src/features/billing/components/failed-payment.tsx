@@ -1,0 +1,70 @@
+import CreditCard from "lucide-react-native/icons/credit-card";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { PaymentDetail } from "@/shared/api/generated";
+import { Button, HelpLine, ResultView, Screen } from "@/shared/components";
+import { formatMoney } from "@/shared/lib/money";
+
+import { describePaymentSource } from "../lib/card-text";
+import { PaymentFacts } from "./payment-facts";
+
+export type RetryHandler = (options: { shouldChangeCard: boolean }) => void;
+
+interface FailedPaymentProps {
+  title: string;
+  payment: PaymentDetail;
+  onRetry?: RetryHandler;
+}
+
+export function FailedPayment({ title, payment, onRetry }: FailedPaymentProps): ReactElement {
+  const { t } = useTranslation("billing");
+  const { t: tCommon } = useTranslation();
+  const reason = payment.failureReason ?? "processor_error";
+  const isCardUnusable = reason === "card_expired" || reason === "card_blocked";
+
+  const retryButtons = onRetry && (
+    <>
+      <Button
+        label={t("failure.changeCard")}
+        onPress={() => {
+          onRetry({ shouldChangeCard: true });
+        }}
+      />
+      {!isCardUnusable && (
+        <Button
+          variant="secondary"
+          label={tCommon("actions.retry")}
+          onPress={() => {
+            onRetry({ shouldChangeCard: false });
+          }}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={title}
+      leading="close"
+      footer={
+        <>
+          {retryButtons}
+          <HelpLine />
+        </>
+      }
+    >
+      <ResultView
+        status="failure"
+        icon={CreditCard}
+        title={t(reason === "processor_error" ? "failure.title" : "failure.declinedTitle")}
+        message={t(`failure.messages.${reason}`, {
+          card: describePaymentSource(payment, t),
+          amount: formatMoney(payment.amountCents),
+        })}
+      >
+        {!onRetry && <PaymentFacts payment={payment} />}
+      </ResultView>
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import KeyRound from "lucide-react-native/icons/key-round";
+import Wind from "lucide-react-native/icons/wind";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useAdapters } from "@/shared/adapters/adapters";
+import type { PaymentMethodRead } from "@/shared/api/generated";
+import { IconTile, ListRow, Screen, Section, Text, useConfirm } from "@/shared/components";
+import { formatMoney } from "@/shared/lib/money";
+import { useAppDispatch } from "@/shared/store/hooks";
+
+import { formatCardName } from "../lib/card-text";
+import type { CardChoice } from "../lib/use-card-choice";
+import type { Charge } from "../lib/use-charge";
+import { AccountCaption } from "./account-caption";
+import { CardPicker } from "./card-picker";
+import { ChargeFooter } from "./charge-footer";
+
+interface UnlockOfferProps {
+  accountId: string;
+  feeCents: number;
+  charge: Charge;
+  cardChoice: CardChoice;
+}
+
+export function UnlockOffer({
+  accountId,
+  feeCents,
+  charge,
+  cardChoice,
+}: UnlockOfferProps): ReactElement {
+  const { t } = useTranslation("billing");
+  const { billing } = useAdapters();
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const amount = formatMoney(feeCents);
+
+  async function buyCode(card: PaymentMethodRead): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t("unlock.confirmTitle", { amount }),
+      message: t("pay.confirmMessage", { card: formatCardName(card, t) }),
+      confirmLabel: t("pay.confirm"),
+    });
+    if (!isConfirmed) return;
+    const purchase = { accountId, methodId: card.id, expectedFeeCents: feeCents };
+    await charge.submit((idempotencyKey) =>
+      billing.purchaseUnlockCode(purchase, { idempotencyKey, dispatch }),
+    );
+  }
+
+  return (
+    <Screen
+      title={t("unlock.title")}
+      footer={
+        <ChargeFooter
+          label={t("unlock.buy", { amount })}
+          charge={charge}
+          cardChoice={cardChoice}
+          onSubmit={buyCode}
+        />
+      }
+    >
+      <AccountCaption accountId={accountId} />
+      <View className="items-center gap-1">
+        <IconTile icon={KeyRound} tone="primary" shape="circle" size="lg" />
+        <Text variant="amount" className="mt-2">
+          {amount}
+        </Text>
+        <Text tone="secondary" className="text-center">
+          {t("unlock.feeExplanation")}
+        </Text>
+      </View>
+      <Section>
+        <ListRow icon={Wind} title={t("unlock.testTitle")} subtitle={t("unlock.testHint")} />
+        <ListRow
+          icon={CalendarClock}
+          title={t("unlock.validityTitle")}
+          subtitle={t("unlock.validityHint")}
+        />
+      </Section>
+      <Section title={t("pay.payWith")}>
+        <CardPicker choice={cardChoice} />
+      </Section>
+    </Screen>
+  );
+}

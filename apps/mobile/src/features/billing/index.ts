@@ -1,0 +1,10 @@
+export { LedgerRow } from "./components/ledger-row";
+export { formatUnlockCode, isCodeValid } from "./lib/unlock-code";
+export { AutopayScreen } from "./screens/autopay-screen";
+export { BalanceScreen } from "./screens/balance-screen";
+export { CardReturnScreen } from "./screens/card-return-screen";
+export { PayScreen } from "./screens/pay-screen";
+export { PaymentMethodsScreen } from "./screens/payment-methods-screen";
+export { PaymentsScreen } from "./screens/payments-screen";
+export { ReceiptScreen } from "./screens/receipt-screen";
+export { UnlockCodeScreen } from "./screens/unlock-code-screen";

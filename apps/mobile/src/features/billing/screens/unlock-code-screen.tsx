@@ -1,0 +1,79 @@
+import KeyRound from "lucide-react-native/icons/key-round";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useGetUnlockOfferQuery } from "@/shared/api/generated";
+import { EmptyState, HelpLine, QueryState, Screen } from "@/shared/components";
+
+import { AccountGate } from "../components/account-gate";
+import { AmountSkeleton } from "../components/amount-skeleton";
+import { ChargeProgress } from "../components/charge-progress";
+import { IssuedUnlockCode } from "../components/issued-unlock-code";
+import { UnlockOffer } from "../components/unlock-offer";
+import { isCodeValid } from "../lib/unlock-code";
+import { useCardChoice } from "../lib/use-card-choice";
+import { useCharge } from "../lib/use-charge";
+
+export function UnlockCodeScreen(): ReactElement {
+  const { t } = useTranslation("billing");
+  return (
+    <AccountGate title={t("unlock.title")}>
+      {(accountId) => <UnlockFlow accountId={accountId} />}
+    </AccountGate>
+  );
+}
+
+function UnlockFlow({ accountId }: { accountId: string }): ReactElement {
+  const { t } = useTranslation("billing");
+  const query = useGetUnlockOfferQuery({ accountId });
+  const charge = useCharge(`unlock-code:${accountId}`, query);
+  const cardChoice = useCardChoice();
+  const [isBuyingAnother, setIsBuyingAnother] = useState(false);
+  const offer = query.currentData;
+  const feeCents = offer?.unavailableReason === null ? offer.feeCents : null;
+
+  function renderOffer(): ReactElement {
+    if (!isBuyingAnother && isCodeValid(offer?.validCode)) {
+      const buyAnother = (): void => {
+        setIsBuyingAnother(true);
+      };
+      return (
+        <IssuedUnlockCode
+          unlockCode={offer.validCode}
+          onBuyAnother={feeCents === null ? undefined : buyAnother}
+        />
+      );
+    }
+    if (feeCents !== null) {
+      return (
+        <UnlockOffer
+          accountId={accountId}
+          feeCents={feeCents}
+          charge={charge}
+          cardChoice={cardChoice}
+        />
+      );
+    }
+    return (
+      <Screen title={t("unlock.title")}>
+        <QueryState query={query} skeleton={<AmountSkeleton />}>
+          {({ unavailableMessage }) => (
+            <EmptyState
+              icon={KeyRound}
+              title={t("unlock.unavailable")}
+              message={unavailableMessage ?? undefined}
+            >
+              <HelpLine />
+            </EmptyState>
+          )}
+        </QueryState>
+      </Screen>
+    );
+  }
+
+  return (
+    <ChargeProgress title={t("unlock.title")} charge={charge} cardChoice={cardChoice}>
+      {renderOffer()}
+    </ChargeProgress>
+  );
+}
