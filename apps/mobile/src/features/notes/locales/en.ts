@@ -1,1 +1,29 @@
-export const en = {};
+export const en = {
+  title: "Notes",
+  account: "{{program}} · {{accountNumber}}",
+  offline: "Offline · notes send when you reconnect",
+  staff: "Staff",
+  queued: "Queued",
+  sending: "Sending",
+  notSent: "Not sent",
+  empty: {
+    title: "No notes yet",
+    message: "Tell us about a repair, a trip or anything else. We reply here.",
+  },
+  noAccount: {
+    title: "No account to write about",
+    message: "Notes belong to an account, and this one isn't linked to your sign-in.",
+    action: "Go to Home",
+  },
+  composer: {
+    label: "Write a note",
+    send: "Send",
+    length: "{{length}} of {{maxLength}} characters",
+    tooLong_one: "Remove {{count}} character to send.",
+    tooLong_other: "Remove {{count}} characters to send.",
+  },
+  discard: {
+    title: "Delete this note?",
+    message: "It was never sent, so staff won't see it.",
+  },
+};

@@ -1,3 +1,31 @@
 import type { en } from "./en";
 
-export const es: typeof en = {};
+export const es: typeof en = {
+  title: "Notas",
+  account: "{{program}} · {{accountNumber}}",
+  offline: "Sin conexión · las notas se envían al reconectarse",
+  staff: "Personal",
+  queued: "En espera",
+  sending: "Enviando",
+  notSent: "No se envió",
+  empty: {
+    title: "Aún no hay notas",
+    message: "Avísenos de una reparación, un viaje o cualquier otra cosa. Le respondemos aquí.",
+  },
+  noAccount: {
+    title: "No hay una cuenta para esta nota",
+    message: "Las notas pertenecen a una cuenta, y esta no está vinculada a su usuario.",
+    action: "Ir a Inicio",
+  },
+  composer: {
+    label: "Escriba una nota",
+    send: "Enviar",
+    length: "{{length}} de {{maxLength}} caracteres",
+    tooLong_one: "Quite {{count}} carácter para enviar.",
+    tooLong_other: "Quite {{count}} caracteres para enviar.",
+  },
+  discard: {
+    title: "¿Eliminar esta nota?",
+    message: "Nunca se envió, así que el personal no la verá.",
+  },
+};

@@ -1,0 +1,45 @@
+import { isFuture } from "date-fns/isFuture";
+import { type Href, router } from "expo-router";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import Megaphone from "lucide-react-native/icons/megaphone";
+import Siren from "lucide-react-native/icons/siren";
+import User from "lucide-react-native/icons/user";
+import Wallet from "lucide-react-native/icons/wallet";
+
+import type { InboxItem } from "@/shared/api/generated";
+import type { IconComponent, Tone } from "@/shared/components";
+
+interface Appearance {
+  icon: IconComponent;
+  tone: Tone;
+}
+
+const APPEARANCES = {
+  emergency_alert: { icon: Siren, tone: "danger" },
+  service_alert: { icon: Megaphone, tone: "warning" },
+  billing: { icon: Wallet, tone: "primary" },
+  appointments: { icon: CalendarDays, tone: "primary" },
+  account: { icon: User, tone: "primary" },
+} satisfies Record<string, Appearance>;
+
+export function hasEnded({ expiresAt }: InboxItem): boolean {
+  return expiresAt !== null && !isFuture(expiresAt);
+}
+
+export function getAppearance(item: InboxItem): Appearance {
+  const appearance = APPEARANCES[item.category ?? item.kind];
+  return hasEnded(item) ? { ...appearance, tone: "neutral" } : appearance;
+}
+
+/** Rejects URLs, "//host" included, which the router would open outside the app. */
+function isAppRoute(link: string | null): link is Extract<Href, string> {
+  return link !== null && /^\/[a-z]/.test(link);
+}
+
+export function openLink(link: string | null): void {
+  router.navigate(isAppRoute(link) ? link : "/inbox");
+}
+
+export function openItemDetail({ id }: InboxItem): void {
+  router.navigate({ pathname: "/inbox/[itemId]", params: { itemId: id } });
+}

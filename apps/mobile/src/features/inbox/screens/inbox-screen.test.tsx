@@ -1,0 +1,66 @@
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+
+import type { InboxItem } from "@/shared/api/generated";
+
+import { buildAlert, buildNotification } from "../../../../test/inbox-factories";
+import { renderApp } from "../../../../test/render-app";
+import { buildNetworkFailure, buildPage, mockApi } from "../../../../test/server";
+import { InboxItemScreen } from "./inbox-item-screen";
+import { InboxScreen } from "./inbox-screen";
+
+function mockInbox(items: InboxItem[]) {
+  mockApi("GET /notifications", buildPage(items));
+  mockApi("GET /notifications/summary", { unreadCount: items.length, alerts: [] });
+}
+
+test("a notification opens its screen and is marked read", async () => {
+  mockInbox([buildNotification()]);
+  const requests = mockApi("POST /notifications/:id/read");
+  await renderApp(<InboxScreen />);
+
+  await userEvent.press(await screen.findByText("Payment received"));
+
+  expect(screen).toHavePathname("/payments");
+  await waitFor(() => expect(requests[0]?.params.id).toBe("notification-1"));
+});
+
+test("an alert opens its detail", async () => {
+  mockInbox([buildAlert()]);
+  await renderApp(<InboxScreen />);
+
+  await userEvent.press(await screen.findByText("Centers closed today"));
+
+  expect(screen).toHavePathname("/inbox/alert-1");
+});
+
+test("marking all read clears the dots before the server answers", async () => {
+  mockInbox([buildNotification(), buildAlert()]);
+  mockApi("POST /notifications/read", () => new Promise(() => undefined));
+  await renderApp(<InboxScreen />);
+  expect(await screen.findAllByLabelText("Unread")).toHaveLength(2);
+
+  await userEvent.press(await screen.findByText("Mark all read"));
+
+  expect(screen.queryByLabelText("Unread")).toBeNull();
+});
+
+test("a failure to mark all read is shown and undone", async () => {
+  mockInbox([buildNotification()]);
+  mockApi("POST /notifications/read", buildNetworkFailure());
+  await renderApp(<InboxScreen />);
+
+  await userEvent.press(await screen.findByText("Mark all read"));
+
+  expect(await screen.findByText(/can't reach Milepost/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Unread")).toBeOnTheScreen();
+});
+
+test("the detail shows an alert and marks it read", async () => {
+  mockApi("GET /notifications/:id", buildAlert());
+  const requests = mockApi("POST /notifications/:id/read");
+
+  await renderApp(<InboxItemScreen />, { params: { itemId: "alert-1" } });
+
+  expect(await screen.findByText("Ice storm. Visits move at no charge.")).toBeOnTheScreen();
+  await waitFor(() => expect(requests).toHaveLength(1));
+});

@@ -1,0 +1,103 @@
+import { router } from "expo-router";
+import Inbox from "lucide-react-native/icons/inbox";
+import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useErrorMessage } from "@/shared/api/errors";
+import { type InboxItem, useGetInboxSummaryQuery } from "@/shared/api/generated";
+import { getKeysetItems } from "@/shared/api/keyset";
+import {
+  EmptyState,
+  IconButton,
+  ListScreen,
+  OfflineLine,
+  QueryState,
+  Section,
+  useToast,
+} from "@/shared/components";
+
+import { InboxRow } from "../components/inbox-row";
+import { PushPrompt } from "../components/push-prompt";
+import {
+  useInboxPagesInfiniteQuery,
+  useMarkAllNotificationsReadMutation,
+  useMarkNotificationReadMutation,
+} from "../lib/inbox-api";
+import { openItemDetail, openLink } from "../lib/inbox-items";
+
+function openPreferences(): void {
+  router.push("/preferences");
+}
+
+function UnreadHeader(): ReactElement | null {
+  const { t } = useTranslation("inbox");
+  const toast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const count = useGetInboxSummaryQuery().data?.unreadCount ?? 0;
+  const [markAllRead] = useMarkAllNotificationsReadMutation();
+
+  async function handleMarkAllRead(): Promise<void> {
+    const { error } = await markAllRead();
+    if (error) toast.showError(getErrorMessage(error));
+  }
+
+  if (count === 0) return null;
+  return (
+    <Section
+      title={t("unreadCount", { count })}
+      action={{ label: t("markAllRead"), onPress: handleMarkAllRead }}
+    />
+  );
+}
+
+export function InboxScreen(): ReactElement {
+  const { t } = useTranslation("inbox");
+  const query = useInboxPagesInfiniteQuery(undefined);
+  const [markRead] = useMarkNotificationReadMutation();
+
+  function openItem(item: InboxItem): void {
+    if (!item.link) return openItemDetail(item);
+    if (item.isUnread) void markRead({ notificationId: item.id });
+    openLink(item.link);
+  }
+
+  return (
+    <ListScreen
+      title={t("title")}
+      headerRight={
+        <IconButton
+          icon={SlidersHorizontal}
+          label={t("preferences.title")}
+          onPress={openPreferences}
+        />
+      }
+      items={getKeysetItems(query.currentData)}
+      getKey={({ id }) => id}
+      renderItem={(item) => <InboxRow item={item} onOpen={openItem} />}
+      listHeader={
+        <>
+          <OfflineLine updatedAt={query.fulfilledTimeStamp} />
+          <PushPrompt />
+          <UnreadHeader />
+        </>
+      }
+      empty={
+        <QueryState query={query}>
+          {() => (
+            <EmptyState
+              icon={Inbox}
+              title={t("empty.title")}
+              message={t("empty.message")}
+              action={{ label: t("empty.action"), onPress: openPreferences }}
+            />
+          )}
+        </QueryState>
+      }
+      onRefresh={query.refetch}
+      onEndReached={query.hasNextPage ? () => void query.fetchNextPage() : undefined}
+      isLoadingMore={query.isFetchingNextPage}
+      onRetryMore={query.isFetchNextPageError ? query.fetchNextPage : undefined}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+
+import type { PreferencesRead } from "@/shared/api/generated";
+
+import { buildPreferences } from "../../../../test/inbox-factories";
+import { renderApp } from "../../../../test/render-app";
+import { buildNetworkFailure, mockApi } from "../../../../test/server";
+import { PreferencesScreen } from "./preferences-screen";
+
+async function renderPreferences(overrides: Partial<PreferencesRead> = {}) {
+  mockApi("GET /preferences", buildPreferences(overrides));
+  const requests = mockApi("PUT /preferences");
+  const { adapters } = await renderApp(<PreferencesScreen />);
+  await screen.findByText("Always on");
+  return { adapters, requests };
+}
+
+function setSwitch(channel: string, value: boolean) {
+  fireEvent(screen.getByLabelText(`Billing: ${channel}`), "valueChange", value);
+}
+
+function buildUpdate(channels: string[]) {
+  return { items: [{ category: "billing", channels }] };
+}
+
+test("turning a channel off saves its category", async () => {
+  const { requests } = await renderPreferences();
+
+  setSwitch("Email", false);
+
+  await waitFor(() => expect(requests[0]?.body).toEqual(buildUpdate(["push"])));
+});
+
+test("texts are saved only after consent", async () => {
+  const { requests } = await renderPreferences();
+
+  setSwitch("Text", true);
+  expect(await screen.findByText("Get texts at (214) 555-0110?")).toBeOnTheScreen();
+  expect(requests).toHaveLength(0);
+  await userEvent.press(screen.getByRole("button", { name: "I agree" }));
+
+  await waitFor(() => expect(requests[0]?.body).toEqual(buildUpdate(["push", "email", "sms"])));
+});
+
+test("declining consent saves nothing", async () => {
+  const { requests } = await renderPreferences();
+
+  setSwitch("Phone call", true);
+  await userEvent.press(await screen.findByRole("button", { name: "Cancel" }));
+
+  expect(requests).toHaveLength(0);
+});
+
+test("consent already on record is not asked again", async () => {
+  const { requests } = await renderPreferences({ consentedChannels: ["sms"] });
+
+  setSwitch("Text", true);
+
+  await waitFor(() => expect(requests).toHaveLength(1));
+});
+
+test("a failed save is shown and the switch goes back", async () => {
+  await renderPreferences();
+  mockApi("PUT /preferences", buildNetworkFailure());
+
+  setSwitch("Email", false);
+
+  expect(await screen.findByText(/can't reach Milepost/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Billing: Email")).toHaveProp("value", true);
+});
+
+test("text is unavailable without a phone number", async () => {
+  await renderPreferences({ phone: null });
+
+  expect(screen.getByLabelText("Billing: Text")).toHaveProp("disabled", true);
+  expect(screen.getByText("Add a phone number to get texts and calls.")).toBeOnTheScreen();
+});
+
+test("switches are disabled offline, with the reason", async () => {
+  const { adapters } = await renderPreferences();
+
+  act(() => adapters.network.setOnline(false));
+
+  expect(await screen.findByText("Offline · connect to make changes")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Billing: Push")).toHaveProp("disabled", true);
+});

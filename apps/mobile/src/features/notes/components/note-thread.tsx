@@ -1,0 +1,81 @@
+import NotebookPen from "lucide-react-native/icons/notebook-pen";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { PushPrompt } from "@/features/inbox";
+import { createIdempotencyKey } from "@/shared/api/idempotency";
+import { getKeysetItems } from "@/shared/api/keyset";
+import { EmptyState, HelpLine, ListScreen, OfflineLine, QueryState, Text } from "@/shared/components";
+import { useOutbox } from "@/shared/store/use-outbox";
+
+import { notesApi } from "../lib/notes-api";
+import { buildThread } from "../lib/thread";
+import { NoteComposer } from "./note-composer";
+import { SentNoteBubble } from "./sent-note-bubble";
+import { UnsentNoteBubble } from "./unsent-note-bubble";
+
+// A reply also shows up on a phone that gets no pushes.
+const POLLING_OPTIONS = { pollingInterval: 30_000, skipPollingIfUnfocused: true };
+
+interface NoteThreadProps {
+  accountId: string;
+  /** Names the account for a client who has several. */
+  accountLabel?: string;
+}
+
+export function NoteThread({ accountId, accountLabel }: NoteThreadProps): ReactElement {
+  const { t } = useTranslation("notes");
+  const query = notesApi.useNotePagesInfiniteQuery({ accountId }, POLLING_OPTIONS);
+  const outbox = useOutbox(notesApi.endpoints.createNote);
+  const entries = buildThread(
+    getKeysetItems(query.currentData),
+    outbox.items.filter(({ args }) => args.noteCreate.accountId === accountId),
+  );
+
+  function queueNote(body: string): void {
+    outbox.enqueue({ "Idempotency-Key": createIdempotencyKey(), noteCreate: { accountId, body } });
+  }
+
+  return (
+    <ListScreen
+      title={t("title")}
+      startsAtBottom
+      items={entries}
+      getKey={({ key }) => key}
+      getItemType={({ type }) => type}
+      renderItem={(entry) =>
+        entry.type === "sent" ? (
+          <SentNoteBubble note={entry.note} />
+        ) : (
+          <UnsentNoteBubble item={entry.item} onRemove={outbox.remove} />
+        )
+      }
+      listHeader={entries.length > 0 && <PushPrompt />}
+      empty={
+        <QueryState query={query}>
+          {() => (
+            <>
+              <EmptyState icon={NotebookPen} title={t("empty.title")} message={t("empty.message")} />
+              <HelpLine />
+            </>
+          )}
+        </QueryState>
+      }
+      onRefresh={query.refetch}
+      onEndReached={query.hasNextPage ? () => void query.fetchNextPage() : undefined}
+      isLoadingMore={query.isFetchingNextPage}
+      onRetryMore={query.isFetchNextPageError ? query.fetchNextPage : undefined}
+      footer={
+        <>
+          <OfflineLine message={t("offline")} />
+          {accountLabel && (
+            <Text variant="label" tone="secondary" className="text-center">
+              {accountLabel}
+            </Text>
+          )}
+          <NoteComposer accountId={accountId} onSend={queueNote} />
+        </>
+      }
+    />
+  );
+}
