@@ -17,7 +17,7 @@ async def list_items(client, **options):
 
 
 async def get_summary(client):
-    return (await client.get("/notifications/summary")).json()
+    return (await client.get("/home")).json()["inbox"]
 
 
 async def test_pages_merge_notifications_and_alerts_newest_first(client, session, user):

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Path
 
 from milepost.alerts import inbox
-from milepost.alerts.schemas import InboxItem, InboxSummary
+from milepost.alerts.schemas import InboxItem
 from milepost.auth.dependencies import CurrentUser
 from milepost.core.dependencies import ReadSession, RequestLanguage, WriteSession
 from milepost.core.pagination import Page, PageQuery
@@ -20,13 +20,6 @@ async def list_notifications(
 ) -> Page[InboxItem]:
     """List the user's notifications and alerts together, newest first."""
     return await inbox.list_inbox_items(session, user_id=user.id, language=language, page=page)
-
-
-@router.get("/summary")
-async def get_inbox_summary(
-    user: CurrentUser, session: ReadSession, language: RequestLanguage
-) -> InboxSummary:
-    return await inbox.get_inbox_summary(session, user_id=user.id, language=language)
 
 
 @router.post("/read", status_code=204)

@@ -55,10 +55,6 @@ const injectedRtkApi = api
         }),
         providesTags: ["notifications"],
       }),
-      getInboxSummary: build.query<GetInboxSummaryApiResponse, GetInboxSummaryApiArg>({
-        query: () => ({ url: `/notifications/summary` }),
-        providesTags: ["notifications"],
-      }),
       markAllNotificationsRead: build.mutation<
         MarkAllNotificationsReadApiResponse,
         MarkAllNotificationsReadApiArg
@@ -548,8 +544,6 @@ export type ListNotificationsApiArg = {
   cursor?: string | null;
   limit?: number;
 };
-export type GetInboxSummaryApiResponse = /** status 200 Successful Response */ InboxSummary;
-export type GetInboxSummaryApiArg = void;
 export type MarkAllNotificationsReadApiResponse = unknown;
 export type MarkAllNotificationsReadApiArg = void;
 export type GetNotificationApiResponse = /** status 200 Successful Response */ InboxItem;
@@ -848,10 +842,6 @@ export type InboxItem = {
 export type PageInboxItem = {
   items: InboxItem[];
   nextCursor: string | null;
-};
-export type InboxSummary = {
-  unreadCount: number;
-  alerts: InboxItem[];
 };
 export type Channel = "push" | "email" | "sms" | "voice";
 export type CategoryPreference = {
@@ -1399,6 +1389,10 @@ export type HomeAccount = {
   paperwork: Paperwork;
   progress: ProgramProgress | null;
 };
+export type InboxSummary = {
+  unreadCount: number;
+  alerts: InboxItem[];
+};
 export type HomeRead = {
   accounts: HomeAccount[];
   isEnrolling: boolean;
@@ -1464,8 +1458,6 @@ export const {
   useRegisterPushDeviceMutation,
   useListNotificationsQuery,
   useLazyListNotificationsQuery,
-  useGetInboxSummaryQuery,
-  useLazyGetInboxSummaryQuery,
   useMarkAllNotificationsReadMutation,
   useGetNotificationQuery,
   useLazyGetNotificationQuery,

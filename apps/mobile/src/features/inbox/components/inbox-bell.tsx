@@ -3,12 +3,13 @@ import Bell from "lucide-react-native/icons/bell";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useGetInboxSummaryQuery } from "@/shared/api/generated";
 import { IconButton } from "@/shared/components";
+
+import { useUnreadCount } from "../lib/inbox-api";
 
 export function InboxBell(): ReactElement {
   const { t } = useTranslation("inbox");
-  const unreadCount = useGetInboxSummaryQuery().data?.unreadCount ?? 0;
+  const unreadCount = useUnreadCount();
 
   return (
     <IconButton

@@ -37,9 +37,13 @@ export const {
   },
 });
 
+export function useUnreadCount(): number {
+  return api.useGetHomeQuery().data?.inbox.unreadCount ?? 0;
+}
+
 /** The copy of an item that the inbox or the alert banner already holds, for reading offline. */
 export function useCachedInboxItem(itemId: string): InboxItem | undefined {
   const { data: pages } = inboxApi.endpoints.inboxPages.useInfiniteQueryState(undefined);
-  const { data: summary } = inboxApi.endpoints.getInboxSummary.useQueryState(undefined);
-  return [...getKeysetItems(pages), ...(summary?.alerts ?? [])].find(({ id }) => id === itemId);
+  const { data: home } = inboxApi.endpoints.getHome.useQueryState(undefined);
+  return [...getKeysetItems(pages), ...(home?.inbox.alerts ?? [])].find(({ id }) => id === itemId);
 }

@@ -22,10 +22,10 @@ function PushHost() {
 async function renderHost(permission: PushPermission) {
   const adapters = createFakeAdapters();
   adapters.pushGateway.state.permission = permission;
-  const summaryRequests = mockApi("GET /notifications/summary", { unreadCount: 0, alerts: [] });
+  const homeRequests = mockApi("GET /home", { inbox: { unreadCount: 0, alerts: [] } });
   const registrations = mockApi("PUT /push-device");
   await renderApp(<PushHost />, { adapters });
-  await waitFor(() => expect(summaryRequests).toHaveLength(1));
+  await waitFor(() => expect(homeRequests).toHaveLength(1));
   return { gateway: adapters.pushGateway, registrations };
 }
 
@@ -58,7 +58,7 @@ test("a denial registers nothing and points to the phone's settings", async () =
 
 test("a push refreshes the unread count", async () => {
   const { gateway } = await renderHost("granted");
-  mockApi("GET /notifications/summary", { unreadCount: 2, alerts: [] });
+  mockApi("GET /home", { inbox: { unreadCount: 2, alerts: [] } });
 
   gateway.deliverMessage("/payments");
 

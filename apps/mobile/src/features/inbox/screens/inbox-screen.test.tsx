@@ -10,7 +10,7 @@ import { InboxScreen } from "./inbox-screen";
 
 function mockInbox(items: InboxItem[]) {
   mockApi("GET /notifications", buildPage(items));
-  mockApi("GET /notifications/summary", { unreadCount: items.length, alerts: [] });
+  mockApi("GET /home", { inbox: { unreadCount: items.length, alerts: [] } });
 }
 
 test("a notification opens its screen and is marked read", async () => {

@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useErrorMessage } from "@/shared/api/errors";
-import { type InboxItem, useGetInboxSummaryQuery } from "@/shared/api/generated";
+import type { InboxItem } from "@/shared/api/generated";
 import { getKeysetItems } from "@/shared/api/keyset";
 import {
   EmptyState,
@@ -23,6 +23,7 @@ import {
   useInboxPagesInfiniteQuery,
   useMarkAllNotificationsReadMutation,
   useMarkNotificationReadMutation,
+  useUnreadCount,
 } from "../lib/inbox-api";
 import { openItemDetail, openLink } from "../lib/inbox-items";
 
@@ -34,7 +35,7 @@ function UnreadHeader(): ReactElement | null {
   const { t } = useTranslation("inbox");
   const toast = useToast();
   const getErrorMessage = useErrorMessage();
-  const count = useGetInboxSummaryQuery().data?.unreadCount ?? 0;
+  const count = useUnreadCount();
   const [markAllRead] = useMarkAllNotificationsReadMutation();
 
   async function handleMarkAllRead(): Promise<void> {
