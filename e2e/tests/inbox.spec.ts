@@ -16,7 +16,10 @@ test(
     for (const category of ["Billing", "Appointments", "Account"]) {
       for (const channel of ["Push", "Email"]) {
         await page.getByRole("switch", { name: `${category}: ${channel}` }).click();
-        await page.waitForResponse((response) => response.request().method() === "GET" && response.url().endsWith("/preferences"));
+        await page.waitForResponse(
+          (response) =>
+            response.request().method() === "GET" && response.url().endsWith("/preferences"),
+        );
       }
     }
     const { items } = await server.callApi<Preferences>(client, "/preferences");

@@ -5,7 +5,14 @@ import { useTranslation } from "react-i18next";
 import { PushPrompt } from "@/features/inbox";
 import { createIdempotencyKey } from "@/shared/api/idempotency";
 import { getKeysetItems } from "@/shared/api/keyset";
-import { EmptyState, HelpLine, ListScreen, OfflineLine, QueryState, Text } from "@/shared/components";
+import {
+  EmptyState,
+  HelpLine,
+  ListScreen,
+  OfflineLine,
+  QueryState,
+  Text,
+} from "@/shared/components";
 import { useOutbox } from "@/shared/store/use-outbox";
 
 import { notesApi } from "../lib/notes-api";
@@ -55,7 +62,11 @@ export function NoteThread({ accountId, accountLabel }: NoteThreadProps): ReactE
         <QueryState query={query}>
           {() => (
             <>
-              <EmptyState icon={NotebookPen} title={t("empty.title")} message={t("empty.message")} />
+              <EmptyState
+                icon={NotebookPen}
+                title={t("empty.title")}
+                message={t("empty.message")}
+              />
               <HelpLine />
             </>
           )}
