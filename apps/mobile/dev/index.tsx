@@ -7,11 +7,12 @@ import { createDeviceAdapters } from "@/root/device-adapters";
 import type { Adapters } from "@/shared/adapters/adapters";
 
 import { createPreviewAdapters } from "./adapters/preview-adapters";
+import { createDevPushGateway } from "./adapters/push-gateway";
 import { signInWithPresetToken } from "./preset-session";
 import { devConfig } from "./settings";
 
 async function createDevAdapters(): Promise<Adapters> {
-  const adapters = Platform.OS === "web" ? createPreviewAdapters() : createDeviceAdapters();
+  const adapters = Platform.OS === "web" ? createPreviewAdapters() : createDeviceAdapters(createDevPushGateway());
   await signInWithPresetToken(adapters.secureStore);
   return adapters;
 }

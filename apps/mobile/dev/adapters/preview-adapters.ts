@@ -6,6 +6,7 @@ import { deviceNetwork } from "@/shared/adapters/network";
 import { previewAgeSignal } from "./age-signal";
 import { previewFileSharing } from "./file-sharing";
 import { previewFileUploader } from "./file-uploader";
+import { createDevPushGateway } from "./push-gateway";
 import { previewSecureStore } from "./secure-store";
 
 /** Adapters for the browser preview. A device adapter is reused where its library runs there. */
@@ -17,6 +18,7 @@ export function createPreviewAdapters(): Adapters {
     fileSharing: previewFileSharing,
     fileUploader: previewFileUploader,
     network: deviceNetwork,
+    pushGateway: createDevPushGateway(),
     secureStore: previewSecureStore,
   };
 }

@@ -5,9 +5,11 @@ import { createEncryption } from "@/shared/adapters/encryption";
 import { createDeviceFileSharing } from "@/shared/adapters/file-sharing";
 import { deviceFileUploader } from "@/shared/adapters/file-uploader";
 import { deviceNetwork } from "@/shared/adapters/network";
+import type { PushGateway } from "@/shared/adapters/push-gateway";
 import { deviceSecureStore } from "@/shared/adapters/secure-store";
 
-export function createDeviceAdapters(): Adapters {
+/** `pushGateway` is passed in because importing expo-notifications throws in Expo Go on Android. */
+export function createDeviceAdapters(pushGateway: PushGateway): Adapters {
   return {
     ageSignal: deviceAgeSignal,
     billing: savedCardBilling,
@@ -15,6 +17,7 @@ export function createDeviceAdapters(): Adapters {
     fileSharing: createDeviceFileSharing(),
     fileUploader: deviceFileUploader,
     network: deviceNetwork,
+    pushGateway,
     secureStore: deviceSecureStore,
   };
 }

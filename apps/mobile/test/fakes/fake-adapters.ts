@@ -6,6 +6,7 @@ import type { FileUploader } from "@/shared/adapters/file-uploader";
 import { createFakeBilling } from "./billing";
 import { fakeEncryption } from "./encryption";
 import { createFakeNetwork } from "./network";
+import { createFakePushGateway } from "./push-gateway";
 import { createFakeSecureStore } from "./secure-store";
 
 function mockFunction<Fn extends (...args: never[]) => unknown>(implementation: Fn) {
@@ -22,6 +23,7 @@ export function createFakeAdapters() {
       upload: mockFunction<FileUploader["upload"]>(async () => ({ status: 201, body: "{}" })),
     },
     network: createFakeNetwork(),
+    pushGateway: createFakePushGateway(),
     secureStore: createFakeSecureStore(),
   } satisfies Adapters;
 }

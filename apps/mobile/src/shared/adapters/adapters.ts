@@ -8,6 +8,7 @@ import type { Encryption } from "./encryption";
 import type { FileSharing } from "./file-sharing";
 import type { FileUploader } from "./file-uploader";
 import type { Network } from "./network";
+import type { PushGateway } from "./push-gateway";
 import type { SecureStore } from "./secure-store";
 
 /** Everything that needs a real device. The entry point chooses the implementations. */
@@ -18,6 +19,7 @@ export interface Adapters {
   fileSharing: FileSharing;
   fileUploader: FileUploader;
   network: Network;
+  pushGateway: PushGateway;
   secureStore: SecureStore;
 }
 
