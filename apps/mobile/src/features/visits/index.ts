@@ -4,3 +4,7 @@ export { useDefaultReminders } from "./lib/reminders";
 export { useAvailableSlot } from "./lib/use-available-slot";
 export { useVisitText } from "./lib/use-visit-text";
 export { VISIT_ICONS } from "./lib/visit-kinds";
+export { LockoutBanner } from "./components/lockout-banner";
+export { VisitDetails } from "./components/visit-details";
+export { BookVisitScreen } from "./screens/book-visit-screen";
+export { VisitsScreen } from "./screens/visits-screen";

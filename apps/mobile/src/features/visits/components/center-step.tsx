@@ -1,0 +1,70 @@
+import { type ReactElement, useEffect, useMemo, useState } from "react";
+import { BackHandler, Platform } from "react-native";
+import { useTranslation } from "react-i18next";
+
+import { CenterPicker } from "@/features/centers";
+import type { CenterService, CenterSummary, VisitKind } from "@/shared/api/generated";
+import { Button, PageHeading, Screen } from "@/shared/components";
+
+const SERVICE_BY_KIND: Record<VisitKind, CenterService> = {
+  install: "install",
+  calibration: "calibrate",
+  removal: "remove",
+};
+
+interface CenterStepProps {
+  title: string;
+  kind: VisitKind;
+  currentCenter: CenterSummary | undefined;
+  onChoose: (center: CenterSummary) => void;
+}
+
+export function CenterStep({ title, kind, currentCenter, onChoose }: CenterStepProps): ReactElement {
+  const { t } = useTranslation(["visits", "common"]);
+  const [center, setCenter] = useState(currentCenter);
+  const keepCenter = useMemo(
+    () =>
+      currentCenter &&
+      (() => {
+        onChoose(currentCenter);
+      }),
+    [currentCenter, onChoose],
+  );
+
+  useEffect(() => {
+    if (Platform.OS !== "android" || !keepCenter) return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      keepCenter();
+      return true;
+    });
+    return () => {
+      subscription.remove();
+    };
+  }, [keepCenter]);
+
+  return (
+    <Screen
+      title={title}
+      onLeadingPress={keepCenter}
+      footer={
+        <Button
+          label={
+            center ? t("booking.continueWith", { center: center.name }) : t("common:actions.continue")
+          }
+          isDisabled={!center}
+          onPress={() => {
+            if (center) onChoose(center);
+          }}
+        />
+      }
+    >
+      <PageHeading title={t("booking.chooseCenter")} />
+      <CenterPicker
+        service={SERVICE_BY_KIND[kind]}
+        initialZipCode={currentCenter?.addressText.match(/\b\d{5}(?=(-\d{4})?$)/)?.[0]}
+        selectedId={center?.id}
+        onSelect={setCenter}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { useTranslation } from "react-i18next";
+
+import { getErrorCode, useErrorMessage } from "@/shared/api/errors";
+import type { AccountRead, AppointmentRead } from "@/shared/api/generated";
+import { useConfirm, useToast } from "@/shared/components";
+import { callPhone, formatPhone } from "@/shared/lib/phone";
+import { useFormatters } from "@/shared/lib/use-formatters";
+
+import { useCancelAppointmentMutation } from "../api";
+import { useVisitText } from "./use-visit-text";
+import { isChangeable } from "./visit-status";
+
+interface CancelVisit {
+  cancelVisit: () => Promise<void>;
+  isCancelling: boolean;
+}
+
+/** Asks before cancelling `visit`. Inside 24 hours it refuses, and offers to call the center. */
+export function useCancelVisit(visit: AppointmentRead, { lockoutOn }: AccountRead): CancelVisit {
+  const { t } = useTranslation(["visits", "common"]);
+  const { formatDate } = useFormatters();
+  const { formatVisitTime } = useVisitText();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const [cancelAppointment, { isLoading }] = useCancelAppointmentMutation();
+  const { center } = visit;
+
+  async function offerCall(): Promise<void> {
+    const phone = formatPhone(center.phone);
+    const shouldCall = await confirm({
+      title: t("cancel.refusedTitle"),
+      message: t("cancel.refusedMessage", { center: center.name, phone }),
+      confirmLabel: t("cancel.call", { phone }),
+      cancelLabel: t("common:actions.close"),
+    });
+    if (shouldCall) callPhone(center.phone);
+  }
+
+  function confirmCancellation(): Promise<boolean> {
+    const values = { time: formatVisitTime(visit.startsAt, center.timeZone), center: center.name };
+    return confirm({
+      title: t("cancel.title"),
+      message:
+        visit.kind === "calibration" && lockoutOn
+          ? t("cancel.lockoutMessage", { ...values, date: formatDate(lockoutOn, "short") })
+          : t("cancel.message", values),
+      confirmLabel: t("visit.cancel"),
+      cancelLabel: t("cancel.keep"),
+      isDestructive: true,
+    });
+  }
+
+  async function cancelVisit(): Promise<void> {
+    if (!isChangeable(visit, Date.now())) return offerCall();
+    if (!(await confirmCancellation())) return;
+
+    const { error } = await cancelAppointment({ appointmentId: visit.id });
+    if (getErrorCode(error) === "too_late_to_change") return offerCall();
+    if (error) toast.showError(getErrorMessage(error));
+    else toast.showSuccess(t("cancel.done"));
+  }
+
+  return { cancelVisit, isCancelling: isLoading };
+}

@@ -1,0 +1,122 @@
+import { skipToken } from "@reduxjs/toolkit/query";
+import { router, useLocalSearchParams } from "expo-router";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import { type ReactElement, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+
+import { InboxBell } from "@/features/inbox";
+import { useGetVisitOverviewQuery } from "@/shared/api/generated";
+import { getKeysetItems } from "@/shared/api/keyset";
+import { useSelectedAccount } from "@/shared/api/use-accounts";
+import {
+  ChipGroup,
+  EmptyState,
+  ListScreen,
+  OfflineLine,
+  QueryState,
+  Section,
+  Skeleton,
+  SkeletonGroup,
+} from "@/shared/components";
+
+import { useVisitPagesInfiniteQuery } from "../api";
+import { AccountVisits } from "../components/account-visits";
+import { PastVisitRow } from "../components/past-visit-row";
+import { useVisitText } from "../lib/use-visit-text";
+
+export function VisitsScreen(): ReactElement {
+  const { t } = useTranslation(["visits", "common"]);
+  const { getVisitTitle } = useVisitText();
+  const { account, accounts, selectAccount, query: accountsQuery } = useSelectedAccount();
+  useLinkedAccount(selectAccount);
+
+  const overviewQuery = useGetVisitOverviewQuery(account ? { accountId: account.id } : skipToken);
+  const pastQuery = useVisitPagesInfiniteQuery(
+    account ? { accountId: account.id, isOpen: false } : skipToken,
+  );
+  const pastVisits = getKeysetItems(pastQuery.currentData);
+  const activeQueries = account ? [accountsQuery, overviewQuery, pastQuery] : [accountsQuery];
+
+  const listHeader = (
+    <>
+      <OfflineLine updatedAt={overviewQuery.fulfilledTimeStamp} />
+      {accounts.length > 1 && (
+        <ChipGroup
+          label={t("list.account")}
+          options={accounts.map(({ id, programType, accountNumber }) => ({
+            value: id,
+            label: `${t(`common:programTypes.${programType}`)} · ${accountNumber.slice(-4)}`,
+          }))}
+          value={account?.id}
+          onChange={selectAccount}
+        />
+      )}
+      {account ? (
+        <QueryState query={overviewQuery} skeleton={<VisitsSkeleton />}>
+          {(overview) => <AccountVisits account={account} overview={overview} />}
+        </QueryState>
+      ) : (
+        <QueryState query={accountsQuery} skeleton={<VisitsSkeleton />}>
+          {() => <NoAccountState />}
+        </QueryState>
+      )}
+      {pastVisits.length > 0 && <Section title={t("list.pastTitle")} />}
+    </>
+  );
+
+  return (
+    <ListScreen
+      variant="tab"
+      title={t("common:tabs.visits")}
+      headerRight={<InboxBell />}
+      listHeader={listHeader}
+      items={pastVisits}
+      getKey={({ id }) => id}
+      renderItem={(visit) => <PastVisitRow visit={visit} title={getVisitTitle(visit)} />}
+      onRefresh={() => Promise.all(activeQueries.map(async (query) => query.refetch()))}
+      onEndReached={() => {
+        if (pastQuery.hasNextPage) void pastQuery.fetchNextPage();
+      }}
+      isLoadingMore={pastQuery.isFetchingNextPage}
+      onRetryMore={pastQuery.isFetchNextPageError ? pastQuery.fetchNextPage : undefined}
+    />
+  );
+}
+
+/** A tab keeps its parameters, so a link's account is selected once and then cleared. */
+function useLinkedAccount(selectAccount: (accountId: string) => void): void {
+  const { accountId } = useLocalSearchParams<{ accountId?: string }>();
+  useEffect(() => {
+    if (!accountId) return;
+    selectAccount(accountId);
+    router.setParams({ accountId: undefined });
+  }, [accountId, selectAccount]);
+}
+
+function NoAccountState(): ReactElement {
+  const { t } = useTranslation("visits");
+  return (
+    <EmptyState
+      icon={CalendarDays}
+      title={t("list.noAccountTitle")}
+      message={t("list.noAccountMessage")}
+      action={{
+        label: t("list.noAccountAction"),
+        onPress: () => {
+          router.push("/enroll");
+        },
+      }}
+    />
+  );
+}
+
+function VisitsSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup className="gap-4">
+      <Skeleton className="h-44" />
+      <Skeleton className="h-12" />
+      <Skeleton className="h-12" />
+      <Skeleton className="h-12" />
+    </SkeletonGroup>
+  );
+}
