@@ -32,7 +32,10 @@ test("visit inside 24 hours", async ({ app, capture, network, page, server, t })
 
   await page.getByRole("button", { name: t("visits:visit.cancel") }).click();
   await capture("visits-cancel-refused");
-  await page.getByRole("button", { name: t("common:actions.close") }).last().click();
+  await page
+    .getByRole("button", { name: t("common:actions.close") })
+    .last()
+    .click();
 
   await network.goOffline();
   await capture("visits-offline");
@@ -48,7 +51,10 @@ test("booking", async ({ app, capture, network, page, server, t }) => {
   await page.getByRole("radio", { name: /^9:30/ }).click();
   await capture("book");
 
-  await page.getByRole("radio", { name: t("visits:picker.dayAfterLockout") }).first().click();
+  await page
+    .getByRole("radio", { name: t("visits:picker.dayAfterLockout") })
+    .first()
+    .click();
   await page.getByRole("radio", { name: /^9:30/ }).click();
   await network.goOffline();
   await capture("book-after-lockout-offline", { fullHeight: true });
@@ -61,7 +67,10 @@ test("booking", async ({ app, capture, network, page, server, t }) => {
 
 test("nothing to book, and errors", async ({ app, capture, network, page, server, t }) => {
   const restoreOverview = await network.failRequests("GET /appointments/overview");
-  await app.openSignedIn(await server.createScenario("client", { programType: "checkin" }), "/visits");
+  await app.openSignedIn(
+    await server.createScenario("client", { programType: "checkin" }),
+    "/visits",
+  );
   const retry = page.getByRole("button", { name: t("common:actions.retry") });
   await expect(retry).toBeVisible();
   await capture("visits-error");

@@ -86,7 +86,10 @@ test("a client books at another center", async ({ app, page, server }) => {
   await page.getByRole("textbox").fill("80210");
   await page.getByRole("radio", { name: /South Broadway/ }).click();
   await page.getByRole("button", { name: "Continue with South Broadway" }).click();
-  await page.getByRole("radio", { name: /[AP]M$/, disabled: false }).first().click();
+  await page
+    .getByRole("radio", { name: /[AP]M$/, disabled: false })
+    .first()
+    .click();
   await page.getByRole("button", { name: /^Book .* at .* M[SD]T/ }).click();
 
   await expect(page.getByText("You're booked")).toBeVisible();

@@ -15,7 +15,7 @@ from dev.factories.appointments import (
 from dev.factories.centers import create_center, create_slot
 from dev.factories.users import create_profile, create_user
 from dev.scenarios.clients import ScenarioClient, sign_in_client
-from milepost.appointments import staff
+from milepost.account_lifecycle import service as lifecycle
 from milepost.centers.models import ServiceCenter
 from milepost.core.clock import get_current_time, get_local_date
 from milepost.core.dependencies import WriteSession
@@ -92,5 +92,5 @@ async def create_client_with_visits(
 @router.post("/complete-visit")
 async def complete_visit(body: VisitReference, session: WriteSession) -> VisitReference:
     await create_service_policies(session)
-    await staff.complete_visit(session, body.appointment_id)
+    await lifecycle.complete_visit(session, body.appointment_id)
     return body

@@ -4,6 +4,7 @@ import { createEncryption } from "@/shared/adapters/encryption";
 import { deviceNetwork } from "@/shared/adapters/network";
 
 import { previewAgeSignal } from "./age-signal";
+import { previewCalendar } from "./calendar";
 import { previewFileSharing } from "./file-sharing";
 import { previewFileUploader } from "./file-uploader";
 import { createDevPushGateway } from "./push-gateway";
@@ -14,6 +15,7 @@ export function createPreviewAdapters(): Adapters {
   return {
     ageSignal: previewAgeSignal,
     billing: savedCardBilling,
+    calendar: previewCalendar,
     encryption: createEncryption(previewSecureStore),
     fileSharing: previewFileSharing,
     fileUploader: previewFileUploader,

@@ -1,6 +1,7 @@
 import type { Adapters } from "@/shared/adapters/adapters";
 import { deviceAgeSignal } from "@/shared/adapters/age-signal";
 import { savedCardBilling } from "@/shared/adapters/billing";
+import { deviceCalendar } from "@/shared/adapters/calendar";
 import { createEncryption } from "@/shared/adapters/encryption";
 import { createDeviceFileSharing } from "@/shared/adapters/file-sharing";
 import { deviceFileUploader } from "@/shared/adapters/file-uploader";
@@ -13,6 +14,7 @@ export function createDeviceAdapters(pushGateway: PushGateway): Adapters {
   return {
     ageSignal: deviceAgeSignal,
     billing: savedCardBilling,
+    calendar: deviceCalendar,
     encryption: createEncryption(deviceSecureStore),
     fileSharing: createDeviceFileSharing(),
     fileUploader: deviceFileUploader,

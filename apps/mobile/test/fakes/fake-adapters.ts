@@ -1,5 +1,6 @@
 import type { Adapters } from "@/shared/adapters/adapters";
 import type { AgeSignal } from "@/shared/adapters/age-signal";
+import type { Calendar } from "@/shared/adapters/calendar";
 import type { FileSharing } from "@/shared/adapters/file-sharing";
 import type { FileUploader } from "@/shared/adapters/file-uploader";
 
@@ -17,6 +18,7 @@ export function createFakeAdapters() {
   return {
     ageSignal: { getAgeStatus: mockFunction<AgeSignal["getAgeStatus"]>(async () => "unknown") },
     billing: createFakeBilling(),
+    calendar: { addEvent: mockFunction<Calendar["addEvent"]>(async () => "saved") },
     encryption: fakeEncryption,
     fileSharing: { share: mockFunction<FileSharing["share"]>(async () => undefined) },
     fileUploader: {

@@ -4,6 +4,7 @@ import { useRequiredContext } from "@/shared/lib/use-required-context";
 
 import type { AgeSignal } from "./age-signal";
 import type { Billing } from "./billing";
+import type { Calendar } from "./calendar";
 import type { Encryption } from "./encryption";
 import type { FileSharing } from "./file-sharing";
 import type { FileUploader } from "./file-uploader";
@@ -15,6 +16,7 @@ import type { SecureStore } from "./secure-store";
 export interface Adapters {
   ageSignal: AgeSignal;
   billing: Billing;
+  calendar: Calendar;
   encryption: Encryption;
   fileSharing: FileSharing;
   fileUploader: FileUploader;

@@ -1,10 +1,10 @@
-import { type ReactElement, useEffect, useMemo, useState } from "react";
-import { BackHandler, Platform } from "react-native";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { CenterPicker } from "@/features/centers";
 import type { CenterService, CenterSummary, VisitKind } from "@/shared/api/generated";
 import { Button, PageHeading, Screen } from "@/shared/components";
+import { useAndroidBack } from "@/shared/lib/use-android-back";
 
 const SERVICE_BY_KIND: Record<VisitKind, CenterService> = {
   install: "install",
@@ -19,28 +19,20 @@ interface CenterStepProps {
   onChoose: (center: CenterSummary) => void;
 }
 
-export function CenterStep({ title, kind, currentCenter, onChoose }: CenterStepProps): ReactElement {
+export function CenterStep({
+  title,
+  kind,
+  currentCenter,
+  onChoose,
+}: CenterStepProps): ReactElement {
   const { t } = useTranslation(["visits", "common"]);
   const [center, setCenter] = useState(currentCenter);
-  const keepCenter = useMemo(
-    () =>
-      currentCenter &&
-      (() => {
-        onChoose(currentCenter);
-      }),
-    [currentCenter, onChoose],
-  );
-
-  useEffect(() => {
-    if (Platform.OS !== "android" || !keepCenter) return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      keepCenter();
-      return true;
+  const keepCenter =
+    currentCenter &&
+    (() => {
+      onChoose(currentCenter);
     });
-    return () => {
-      subscription.remove();
-    };
-  }, [keepCenter]);
+  useAndroidBack(keepCenter);
 
   return (
     <Screen
@@ -49,7 +41,9 @@ export function CenterStep({ title, kind, currentCenter, onChoose }: CenterStepP
       footer={
         <Button
           label={
-            center ? t("booking.continueWith", { center: center.name }) : t("common:actions.continue")
+            center
+              ? t("booking.continueWith", { center: center.name })
+              : t("common:actions.continue")
           }
           isDisabled={!center}
           onPress={() => {

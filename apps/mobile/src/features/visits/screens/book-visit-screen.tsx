@@ -24,7 +24,9 @@ export function BookVisitScreen(): ReactElement {
   const params = useLocalSearchParams<BookingParams>();
   const { account, query: accountsQuery } = useSelectedAccount(params.accountId);
   const overviewQuery = useGetVisitOverviewQuery(account ? { accountId: account.id } : skipToken);
-  const centerQuery = useGetCenterQuery(params.centerId ? { centerId: params.centerId } : skipToken);
+  const centerQuery = useGetCenterQuery(
+    params.centerId ? { centerId: params.centerId } : skipToken,
+  );
   const [bookedVisit, setBookedVisit] = useState<AppointmentRead>();
   if (bookedVisit) return <BookingResult visit={bookedVisit} />;
 

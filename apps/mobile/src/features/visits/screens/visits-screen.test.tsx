@@ -1,10 +1,15 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import type { AppointmentRead } from "@/shared/api/generated";
 
+import { press } from "../../../../test/press";
 import { renderApp } from "../../../../test/render-app";
 import { buildPage, buildRefusal, mockApi } from "../../../../test/server";
-import { buildVisit, buildVisitOverview, getInstantInHours } from "../../../../test/visit-factories";
+import {
+  buildVisit,
+  buildVisitOverview,
+  getInstantInHours,
+} from "../../../../test/visit-factories";
 import { VisitsScreen } from "./visits-screen";
 
 jest.mock("@/features/inbox", () => ({ InboxBell: () => null }));
@@ -17,15 +22,11 @@ async function renderVisits(visit: AppointmentRead) {
   return renderApp(<VisitsScreen />);
 }
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
-
 test("cancelling inside 24 hours shows the center's phone and sends nothing", async () => {
   const requests = mockApi("POST /appointments/:id/cancel");
   await renderVisits(buildVisit({ startsAt: getInstantInHours(20) }));
 
-  await pressButton(/Cancel visit/);
+  await press(/Cancel visit/);
 
   expect(await screen.findByRole("button", { name: "Call (214) 555-0142" })).toBeOnTheScreen();
   expect(requests).toHaveLength(0);
@@ -35,8 +36,8 @@ test("the server's 24-hour refusal also shows the center's phone", async () => {
   mockApi("POST /appointments/:id/cancel", buildRefusal(409, "too_late_to_change", "Too late."));
   await renderVisits(buildVisit());
 
-  await pressButton(/Cancel visit/);
-  await pressButton(/^Cancel visit$/);
+  await press(/Cancel visit/);
+  await press(/^Cancel visit$/);
 
   expect(await screen.findByRole("button", { name: "Call (214) 555-0142" })).toBeOnTheScreen();
 });
@@ -44,7 +45,7 @@ test("the server's 24-hour refusal also shows the center's phone", async () => {
 test("the calendar event has a discreet title and the visit's time", async () => {
   const { adapters } = await renderVisits(buildVisit({ startsAt: "2099-01-14T15:30:00Z" }));
 
-  await pressButton(/Add to calendar/);
+  await press(/Add to calendar/);
 
   expect(adapters.calendar.addEvent).toHaveBeenCalledWith({
     title: "Appointment",
@@ -65,9 +66,9 @@ test("a failed reminder save keeps the choice and shows the reason", async () =>
   const requests = mockApi("PUT /appointments/:id/reminders", buildRefusal(503, "busy", "Later."));
   await renderVisits(buildVisit({ reminderChannels: ["sms"] }));
 
-  await pressButton(/Reminders/);
-  await userEvent.press(await screen.findByRole("checkbox", { name: "2 hours before" }));
-  await pressButton("Save");
+  await press(/Reminders/);
+  await press("2 hours before", "checkbox");
+  await press("Save");
 
   expect(await screen.findByText("Later.")).toBeOnTheScreen();
   expect(screen.getByRole("checkbox", { name: "2 hours before" })).not.toBeChecked();
