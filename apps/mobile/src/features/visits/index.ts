@@ -1,10 +1,11 @@
+export { LockoutBanner } from "./components/lockout-banner";
 export { ReminderFields } from "./components/reminder-fields";
 export { SlotPicker } from "./components/slot-picker";
+export { VisitDetails } from "./components/visit-details";
+export { getLockoutRisk } from "./lib/lockout";
 export { useDefaultReminders } from "./lib/reminders";
 export { useAvailableSlot } from "./lib/use-available-slot";
 export { useVisitText } from "./lib/use-visit-text";
 export { VISIT_ICONS } from "./lib/visit-kinds";
-export { LockoutBanner } from "./components/lockout-banner";
-export { VisitDetails } from "./components/visit-details";
 export { BookVisitScreen } from "./screens/book-visit-screen";
 export { VisitsScreen } from "./screens/visits-screen";

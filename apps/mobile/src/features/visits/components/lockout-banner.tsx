@@ -26,18 +26,18 @@ export function LockoutBanner({
   const risk = getLockoutRisk(account, openVisits, useCurrentMinute());
   if (!risk) return null;
 
-  const { daysLeft, lockoutOn } = risk;
+  const { daysLeft, hasLateVisit, lockoutOn } = risk;
+  const messageKey = hasLateVisit ? "lockout.moveBy" : "lockout.bookBy";
+  const overdueMessageKey = hasLateVisit ? "lockout.keepVisit" : "lockout.bookNow";
   const urgentTitle = t(daysLeft === 0 ? "lockout.today" : "lockout.passed");
   return (
     <Banner
       icon={TriangleAlert}
       tone={daysLeft > 1 ? "warning" : "danger"}
       title={daysLeft > 0 ? t("lockout.inDays", { count: daysLeft }) : urgentTitle}
-      message={
-        daysLeft > 0
-          ? t("lockout.bookBy", { date: formatDate(lockoutOn, "short") })
-          : t("lockout.bookNow")
-      }
+      message={t(daysLeft >= 0 ? messageKey : overdueMessageKey, {
+        date: formatDate(lockoutOn, "short"),
+      })}
       onPress={onPress}
     />
   );

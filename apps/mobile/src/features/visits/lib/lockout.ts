@@ -10,6 +10,8 @@ interface LockoutRisk {
   lockoutOn: PlainDate;
   /** Negative once `lockoutOn` has passed. */
   daysLeft: number;
+  /** Whether a visit is booked, but for after `lockoutOn`. */
+  hasLateVisit: boolean;
 }
 
 /** The risk of a lockout that is a week away or less, unless a visit is booked in time. */
@@ -21,8 +23,10 @@ export function getLockoutRisk(
   if (!lockoutOn || status !== "active") return undefined;
   const today = getDateInZone(now, timeZone);
   const daysLeft = countDaysBetween(today, lockoutOn);
-  const hasVisitInTime = openVisits
+  const visitDates = openVisits
     .map(({ startsAt }) => getDateInZone(startsAt, timeZone))
-    .some((date) => date >= today && !isAfterLockout(date, lockoutOn));
-  return daysLeft > WARNING_DAY_COUNT || hasVisitInTime ? undefined : { lockoutOn, daysLeft };
+    .filter((date) => date >= today);
+  const hasVisitInTime = visitDates.some((date) => !isAfterLockout(date, lockoutOn));
+  if (daysLeft > WARNING_DAY_COUNT || hasVisitInTime) return undefined;
+  return { lockoutOn, daysLeft, hasLateVisit: visitDates.length > 0 };
 }

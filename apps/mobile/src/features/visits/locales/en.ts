@@ -103,6 +103,8 @@ export const en = {
     today: "Your lockout date is today",
     passed: "Your lockout date has passed",
     bookBy: "Get a calibration by {{date}} to keep your device working.",
+    moveBy: "Your visit is too late. Move it to {{date}} or earlier.",
+    keepVisit: "Keep your visit, and call us if your device locks first.",
     bookNow: "Take the first opening, or call us for help.",
   },
   booking: {

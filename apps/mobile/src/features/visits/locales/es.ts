@@ -108,6 +108,8 @@ export const es: typeof en = {
     passed: "Su fecha de bloqueo ya pasó",
     bookBy:
       "Haga la calibración a más tardar el {{date}} para que su dispositivo siga funcionando.",
+    moveBy: "Su cita queda muy tarde. Cámbiela al {{date}} o antes.",
+    keepVisit: "Asista a su cita y llámenos si su dispositivo se bloquea antes.",
     bookNow: "Elija el primer horario o llámenos para recibir ayuda.",
   },
   booking: {
