@@ -38,6 +38,7 @@ test("a code is readable after a relaunch that cannot reach the server", async (
     "/unlock-code",
   );
   const code = await page.getByText(CODE_PATTERN).innerText();
+  // The cache is written to storage shortly after a response.
   await page.waitForTimeout(1500);
   await network.failRequests("GET /*");
   await network.failRequests("GET /unlock-codes/offer");

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import CreditCard from "lucide-react-native/icons/credit-card";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -22,6 +23,11 @@ export function FailedPayment({ title, payment, onRetry }: FailedPaymentProps): 
   const { t: tCommon } = useTranslation();
   const reason = payment.failureReason ?? "processor_error";
   const isCardUnusable = reason === "card_expired" || reason === "card_blocked";
+
+  function openForm(): void {
+    const pathname = payment.kind === "unlock_code" ? "/unlock-code" : "/pay";
+    router.replace({ pathname, params: { accountId: payment.accountId } });
+  }
 
   const retryButtons = onRetry && (
     <>
@@ -49,7 +55,7 @@ export function FailedPayment({ title, payment, onRetry }: FailedPaymentProps): 
       leading="close"
       footer={
         <>
-          {retryButtons}
+          {retryButtons ?? <Button label={t("balance.pay")} onPress={openForm} />}
           <HelpLine />
         </>
       }

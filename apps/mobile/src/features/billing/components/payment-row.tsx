@@ -52,7 +52,7 @@ export function PaymentRow({ payment, isAccountShown }: PaymentRowProps): ReactE
         )
       }
       onPress={() => {
-        dispatch(cachePayment(payment));
+        dispatch(cachePayment({ ...payment, unlockCode: null }));
         router.push({ pathname: "/receipts/[paymentId]", params: { paymentId: payment.id } });
       }}
     />

@@ -133,9 +133,9 @@ export const en = {
     feeExplanation:
       "A one-time fee for a code that ends a lockout. It isn't added to your balance.",
     testTitle: "You still take a breath test",
-    testHint: "The code unlocks the device. It doesn't skip the test.",
+    testHint: "The code only unlocks the device",
     validityTitle: "Valid for 7 days",
-    validityHint: "If we can't issue the code, we refund the fee.",
+    validityHint: "If we can't issue the code, we refund the fee",
     buy: "Buy code for {{amount}}",
     confirmTitle: "Buy a code for {{amount}}?",
     validUntil: "Valid until {{time}}",

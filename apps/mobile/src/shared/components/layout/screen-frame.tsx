@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { KeyboardAvoidingView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ProgressBar } from "../content/progress-bar";
@@ -14,25 +14,35 @@ export interface ScreenFrameProps extends ScreenHeaderProps {
   footer?: ReactNode;
 }
 
+interface KeyboardProps {
+  /** The body scrolls clear of the keyboard by itself, so only the footer moves. */
+  isBodyKeyboardAware?: boolean;
+  onFooterLayout?: (height: number) => void;
+}
+
 const KEYBOARD_GAP = 12;
 
 /** The header, the pinned footer and the keyboard avoidance around a screen's body. */
 export function ScreenFrame({
   progress,
   footer,
+  isBodyKeyboardAware = false,
+  onFooterLayout,
   children,
   ...headerProps
-}: PropsWithChildren<ScreenFrameProps>): ReactElement {
+}: PropsWithChildren<ScreenFrameProps & KeyboardProps>): ReactElement {
   const { t } = useTranslation("ui");
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset(headerProps.variant);
+  // The keyboard covers the bottom inset, so only a small gap is kept above it.
+  const coveredHeight = footer ? bottomInset - KEYBOARD_GAP : 0;
 
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: top }}>
       <KeyboardAvoidingView
         behavior="padding"
-        // The keyboard covers the bottom inset, so only a small gap is kept above it.
-        keyboardVerticalOffset={footer ? KEYBOARD_GAP - bottomInset : 0}
+        enabled={!isBodyKeyboardAware}
+        keyboardVerticalOffset={-coveredHeight}
         style={{ flex: 1 }}
       >
         <ScreenHeader {...headerProps} />
@@ -43,9 +53,15 @@ export function ScreenFrame({
         )}
         <View className="flex-1">{children}</View>
         {footer ? (
-          <View className="gap-2.5 px-gutter pt-3" style={{ paddingBottom: bottomInset }}>
-            {footer}
-          </View>
+          <KeyboardStickyView enabled={isBodyKeyboardAware} offset={{ opened: coveredHeight }}>
+            <View
+              className="gap-2.5 bg-background px-gutter pt-3"
+              style={{ paddingBottom: bottomInset }}
+              onLayout={({ nativeEvent }) => onFooterLayout?.(nativeEvent.layout.height)}
+            >
+              {footer}
+            </View>
+          </KeyboardStickyView>
         ) : null}
       </KeyboardAvoidingView>
     </View>

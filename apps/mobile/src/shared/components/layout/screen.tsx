@@ -1,5 +1,6 @@
-import type { PropsWithChildren, ReactElement } from "react";
-import { ScrollView, View } from "react-native";
+import { type PropsWithChildren, type ReactElement, useState } from "react";
+import { View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
 import { ScreenFrame, type ScreenFrameProps } from "./screen-frame";
 import { useContentPadding } from "./use-insets";
@@ -10,6 +11,9 @@ interface ScreenProps extends PropsWithChildren<ScreenFrameProps> {
   isScrollable?: boolean;
 }
 
+// Leaves room under the focused input for its hint or error.
+const FIELD_CLEARANCE = 48;
+
 export function Screen({
   onRefresh,
   isScrollable = true,
@@ -18,11 +22,12 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const padding = useContentPadding(frameProps.variant, Boolean(frameProps.footer));
   const refreshControl = useRefreshControl(onRefresh);
+  const [footerHeight, setFooterHeight] = useState(0);
 
   return (
-    <ScreenFrame {...frameProps}>
+    <ScreenFrame {...frameProps} isBodyKeyboardAware={isScrollable} onFooterLayout={setFooterHeight}>
       {isScrollable ? (
-        <ScrollView
+        <KeyboardAwareScrollView bottomOffset={footerHeight + FIELD_CLEARANCE}
           contentContainerStyle={{ flexGrow: 1 }}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
@@ -30,7 +35,7 @@ export function Screen({
           <View className="grow gap-4" style={padding}>
             {children}
           </View>
-        </ScrollView>
+        </KeyboardAwareScrollView>
       ) : (
         <View className="flex-1 gap-4" style={padding}>
           {children}
