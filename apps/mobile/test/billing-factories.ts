@@ -66,7 +66,7 @@ export function buildPayment(overrides: Partial<PaymentDetail> = {}): PaymentDet
     balanceAfterCents: 0,
     createdAt: "2027-01-10T15:41:00Z",
     refundedAt: null,
- unlockCode: null,
+    unlockCode: null,
     ...overrides,
   };
 }

@@ -16,6 +16,7 @@ import { ReceiptScreen } from "./receipt-screen";
 
 beforeEach(() => {
   mockApi("GET /payment-methods", buildPage([]));
+  mockApi("GET /home", { inbox: { unreadCount: 0, alerts: [] } });
   mockApi("GET /autopay", buildAutopay());
 });
 

@@ -2,6 +2,7 @@ import ReceiptText from "lucide-react-native/icons/receipt-text";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { InboxBell } from "@/features/inbox";
 import { api, type PaymentRead } from "@/shared/api/generated";
 import { useSelectedAccount } from "@/shared/api/use-accounts";
 import { EmptyState, OfflineLine, Section, SelectSheet } from "@/shared/components";
@@ -42,6 +43,7 @@ export function PaymentsScreen(): ReactElement {
       <MonthListScreen
         variant="tab"
         title={t("common:tabs.payments")}
+        headerRight={<InboxBell />}
         query={query}
         getDate={getPaymentDate}
         renderItem={(payment) => (

@@ -25,9 +25,14 @@ export function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
-    <ScreenFrame {...frameProps} isBodyKeyboardAware={isScrollable} onFooterLayout={setFooterHeight}>
+    <ScreenFrame
+      {...frameProps}
+      isBodyKeyboardAware={isScrollable}
+      onFooterLayout={setFooterHeight}
+    >
       {isScrollable ? (
-        <KeyboardAwareScrollView bottomOffset={footerHeight + FIELD_CLEARANCE}
+        <KeyboardAwareScrollView
+          bottomOffset={footerHeight + FIELD_CLEARANCE}
           contentContainerStyle={{ flexGrow: 1 }}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}

@@ -5,8 +5,10 @@ import {
 } from "@gorhom/bottom-sheet";
 import { type PropsWithChildren, type ReactElement, useCallback, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Keyboard, Platform, Pressable, View } from "react-native";
+import { Keyboard, Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useAndroidBack } from "@/shared/lib/use-android-back";
 
 import { Text } from "../content/text";
 import { useBottomInset } from "../layout/use-insets";
@@ -36,16 +38,7 @@ function OpenSheet({
     sheetRef.current?.present();
   }, []);
 
-  useEffect(() => {
-    if (Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
-      return true;
-    });
-    return () => {
-      subscription.remove();
-    };
-  }, [onClose]);
+  useAndroidBack(onClose);
 
   const renderBackdrop = useCallback(
     () => (

@@ -1,16 +1,16 @@
-import type { PropsWithChildren, ReactElement } from "react";
+import { type PropsWithChildren, type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import Animated, { useReducedMotion } from "react-native-reanimated";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from "react-native-reanimated";
 
 import { ROW_CLASS_NAME } from "../content/row-content";
 
-const PULSE_STYLE = {
-  animationName: { from: { opacity: 1 }, to: { opacity: 0.5 } },
-  animationDuration: 800,
-  animationDirection: "alternate",
-  animationIterationCount: "infinite",
-} as const;
+const PULSE_DURATION_MS = 800;
 
 export function Skeleton({ className }: { className: string }): ReactElement {
   return <View className={`rounded-md bg-muted ${className}`} />;
@@ -22,9 +22,16 @@ export function SkeletonGroup({
   children,
 }: PropsWithChildren<{ className?: string }>): ReactElement {
   const { t } = useTranslation("ui");
-  const isMotionReduced = useReducedMotion();
+  const opacity = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  // Reanimated skips the pulse when the system asks for reduced motion.
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true));
+  }, [opacity]);
+
   return (
-    <Animated.View style={isMotionReduced ? undefined : PULSE_STYLE}>
+    <Animated.View style={pulseStyle}>
       <View accessible role="progressbar" aria-label={t("loading")} className={className}>
         {children}
       </View>
