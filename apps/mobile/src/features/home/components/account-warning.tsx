@@ -1,0 +1,48 @@
+import { router } from "expo-router";
+import Archive from "lucide-react-native/icons/archive";
+import CirclePause from "lucide-react-native/icons/circle-pause";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { LockoutBanner } from "@/features/visits";
+import type { HomeAccount } from "@/shared/api/generated";
+import { Banner, HelpLine } from "@/shared/components";
+
+import { buildBookingHref } from "../lib/schedule";
+
+/** The one state of the account that could strand the driver, if there is one. */
+export function AccountWarning({ account }: { account: HomeAccount }): ReactElement {
+  const { t } = useTranslation("home");
+
+  if (account.status === "suspended") {
+    return (
+      <>
+        <Banner
+          tone="warning"
+          icon={CirclePause}
+          title={t("suspended.title")}
+          message={t("suspended.message")}
+        />
+        <HelpLine />
+      </>
+    );
+  }
+  if (account.status === "closed") {
+    return (
+      <Banner
+        tone="neutral"
+        icon={Archive}
+        title={t("closed.title")}
+        message={t("closed.message")}
+      />
+    );
+  }
+  const { openVisits } = account.visits;
+  return (
+    <LockoutBanner
+      account={account}
+      openVisits={openVisits}
+      onPress={() => router.navigate(openVisits.length > 0 ? "/visits" : buildBookingHref(account))}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import { router } from "expo-router";
+import Check from "lucide-react-native/icons/check";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { HomeAccount } from "@/shared/api/generated";
+import { ListRow, Section } from "@/shared/components";
+import { PROGRAM_ICONS } from "@/shared/lib/program-icons";
+import { useCurrentMinute } from "@/shared/lib/use-current-minute";
+
+import { needsAttention } from "../lib/up-next";
+import { useUpNextRows } from "../lib/use-up-next-rows";
+
+interface UpNextSectionProps {
+  account: HomeAccount;
+  allAccounts: HomeAccount[];
+  onSelectAccount: (accountId: string) => void;
+}
+
+export function UpNextSection({
+  account,
+  allAccounts,
+  onSelectAccount,
+}: UpNextSectionProps): ReactElement {
+  const { t } = useTranslation("home");
+  const now = useCurrentMinute();
+  const rows = useUpNextRows(account);
+  const otherAccounts = allAccounts.filter(
+    (other) => other.id !== account.id && needsAttention(other, now),
+  );
+
+  return (
+    <Section title={t("upNext.title")}>
+      {rows.map(({ href, ...row }, index) => (
+        <ListRow key={index} {...row} onPress={() => router.navigate(href)} />
+      ))}
+      {otherAccounts.map(({ id, programType, accountNumber }) => (
+        <ListRow
+          key={id}
+          icon={PROGRAM_ICONS[programType]}
+          tone="warning"
+          title={t("upNext.otherAccount")}
+          subtitle={t("switcher.number", { number: accountNumber })}
+          onPress={() => onSelectAccount(id)}
+        />
+      ))}
+      {rows.length + otherAccounts.length === 0 && (
+        <ListRow
+          icon={Check}
+          tone="success"
+          title={t("upNext.emptyTitle")}
+          subtitle={t("upNext.emptyMessage")}
+        />
+      )}
+    </Section>
+  );
+}

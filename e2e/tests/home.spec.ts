@@ -1,0 +1,79 @@
+import { expect, test } from "../support/fixtures";
+import { API_URL } from "../support/server-urls";
+
+const BALANCE = /Balance due, \$120\.00/;
+
+test("a launch draws Home from one request", async ({ app, page, server }) => {
+  await app.openSignedIn(await server.createScenario("billing", { hasSecondAccount: true }));
+  await expect(page.getByRole("button", { name: BALANCE })).toBeVisible();
+  const requests: string[] = [];
+  page.on("request", (request) => {
+    if (request.url().startsWith(API_URL) && request.method() === "GET")
+      requests.push(request.url());
+  });
+
+  await page.goto("/", { waitUntil: "networkidle" });
+
+  // The dev entry reads GET /me to turn its token into a session.
+  expect(requests.filter((url) => url !== `${API_URL}/me`)).toEqual([`${API_URL}/home`]);
+});
+
+test("the switcher shows another account", async ({ app, page, server }) => {
+  await app.openSignedIn(await server.createScenario("billing", { hasSecondAccount: true }));
+
+  await page.getByRole("button", { name: /Switch account/ }).click();
+  await page.getByRole("radio", { name: /Mobile breath test/ }).click();
+
+  await expect(page.getByRole("button", { name: /Mobile breath test, account/ })).toBeVisible();
+});
+
+test("offline, Home keeps its data and disables Pay", async ({ app, network, page, server }) => {
+  await app.openSignedIn(await server.createScenario("billing"));
+  await expect(page.getByRole("button", { name: BALANCE })).toBeVisible();
+
+  await network.goOffline();
+
+  await expect(page.getByText(/last updated/)).toBeVisible();
+  await expect(page.getByRole("button", { name: BALANCE })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Pay", exact: true })).toBeDisabled();
+});
+
+test("with the server unreachable, a launch shows the cache", async ({
+  app,
+  network,
+  page,
+  server,
+}) => {
+  await app.openSignedIn(await server.createScenario("billing"));
+  await expect(page.getByRole("button", { name: BALANCE })).toBeVisible();
+  await page.waitForLoadState("networkidle");
+  await network.failRequests("GET /home");
+
+  await page.goto("/");
+
+  await expect(page.getByText(/Can't reach Milepost · last updated/)).toBeVisible();
+  await expect(page.getByRole("button", { name: BALANCE })).toBeVisible();
+});
+
+test("a launch draws Home before the server answers", async ({ app, network, page, server }) => {
+  await app.openSignedIn(await server.createScenario("billing"));
+  await expect(page.getByRole("button", { name: BALANCE })).toBeVisible();
+  await page.waitForLoadState("networkidle");
+  await network.holdRequests("GET /home");
+
+  await page.goto("/");
+
+  await expect(page.getByRole("button", { name: BALANCE })).toBeVisible();
+});
+
+test("five days from lockout, a client books in 3 taps", async ({ app, page, server }) => {
+  await app.openSignedIn(await server.createScenario("visits", { daysUntilLockout: 5 }));
+  const warning = page.getByRole("button", { name: /Lockout in 5 days/i });
+
+  await warning.click();
+  await page.getByRole("button", { name: /^Book .* at / }).click();
+  await page.getByRole("button", { name: "Done" }).click();
+
+  await expect(page.getByRole("button", { name: /^Calibration/ })).toBeVisible();
+  await expect(warning).toBeHidden();
+});
