@@ -1,1 +1,31 @@
-export const en = {};
+export const en = {
+  title: "Forms",
+  formTitle: "Form",
+  noneRequired: "Your program has no forms to fill in.",
+  questionCount_one: "{{count}} question",
+  questionCount_other: "{{count}} questions",
+  optionalForm: "Optional",
+  draftSaved: "Your answers are saved",
+  submittedOn: "Sent {{date}}",
+  status: { draft: "Draft", submitted: "Done" },
+  optionalLabel: "{{label}} (optional)",
+  datePlaceholder: "MM/DD/YYYY",
+  signatureHint: "Type your full name. It counts as your signature.",
+  submit: "Submit",
+  signAndSubmit: "Sign and submit",
+  submitted: "Form sent",
+  offline: "Offline · your answers are saved. Connect to submit.",
+  record: "You sent version {{version}} of this form on {{time}}.",
+  answers: { yes: "Yes", no: "No", none: "No answer" },
+  validation: {
+    summary: "Check the marked answers.",
+    checkbox: "Check this box to continue.",
+    choice: "Choose one of the options.",
+    number: "Enter a number.",
+    signature: "Type your full name.",
+  },
+  notFound: {
+    title: "This form is no longer needed",
+    message: "Go back to see your current forms.",
+  },
+};

@@ -1,0 +1,129 @@
+import { router } from "expo-router";
+import Folder from "lucide-react-native/icons/folder";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import {
+  type AccountRead,
+  type DocumentRead,
+  useGetDocumentChecklistQuery,
+} from "@/shared/api/generated";
+import { getKeysetItems } from "@/shared/api/keyset";
+import { useSelectedAccount } from "@/shared/api/use-accounts";
+import {
+  ChipGroup,
+  EmptyState,
+  ListScreen,
+  OfflineLine,
+  QueryState,
+  Screen,
+  Section,
+} from "@/shared/components";
+import { useFormatters } from "@/shared/lib/use-formatters";
+
+import { DocumentActions } from "../components/document-actions";
+import { DocumentRow } from "../components/document-row";
+import { DocumentSheet } from "../components/document-sheet";
+import { OutstandingDocuments } from "../components/outstanding-documents";
+import { UploadSheet } from "../components/upload-sheet";
+import { useDocumentPagesInfiniteQuery } from "../lib/queries";
+import { useUploadFlow } from "../lib/use-upload-flow";
+
+export function DocumentsScreen(): ReactElement {
+  const { t } = useTranslation("documents");
+  const { account, query } = useSelectedAccount();
+  if (account) return <AccountDocuments account={account} />;
+
+  return (
+    <Screen variant="tab" title={t("title")} onRefresh={query.refetch}>
+      <QueryState query={query}>
+        {() => (
+          <EmptyState
+            icon={Folder}
+            title={t("noAccount.title")}
+            message={t("noAccount.message")}
+            action={{ label: t("noAccount.action"), onPress: () => router.push("/enroll") }}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function AccountDocuments({ account }: { account: AccountRead }): ReactElement {
+  const { t } = useTranslation("documents");
+  const { formatInstant } = useFormatters();
+  const pagesQuery = useDocumentPagesInfiniteQuery({ accountId: account.id });
+  const checklistQuery = useGetDocumentChecklistQuery({ accountId: account.id });
+  const flow = useUploadFlow(account.id);
+  const [openDocument, setOpenDocument] = useState<DocumentRead>();
+  const documents = getKeysetItems(pagesQuery.currentData);
+  const checklist = checklistQuery.currentData?.items ?? [];
+
+  return (
+    <>
+      <ListScreen
+        variant="tab"
+        title={t("title")}
+        items={documents}
+        getKey={(document) => document.id}
+        renderItem={(document) => (
+          <DocumentRow
+            document={document}
+            subtitle={`${formatInstant(document.uploadedAt, "medium")} · ${document.reference}`}
+            onPress={() => setOpenDocument(document)}
+          />
+        )}
+        listHeader={
+          <>
+            <OfflineLine message={t("offline")} />
+            <AccountChips />
+            <OutstandingDocuments
+              account={account}
+              checklist={checklist}
+              documents={documents}
+              onUpload={flow.start}
+            />
+            <DocumentActions accountId={account.id} checklist={checklist} onUpload={flow.start} />
+            {documents.length > 0 && <Section title={t("history")} />}
+          </>
+        }
+        empty={
+          <QueryState query={pagesQuery}>
+            {() => <EmptyState icon={Folder} title={t("empty.title")} message={t("empty.message")} />}
+          </QueryState>
+        }
+        onRefresh={() => Promise.all([pagesQuery.refetch(), checklistQuery.refetch()])}
+        onEndReached={pagesQuery.hasNextPage ? pagesQuery.fetchNextPage : undefined}
+        isLoadingMore={pagesQuery.isFetchingNextPage}
+        onRetryMore={pagesQuery.isFetchNextPageError ? pagesQuery.fetchNextPage : undefined}
+      />
+      {openDocument && (
+        <DocumentSheet
+          document={openDocument}
+          onClose={() => setOpenDocument(undefined)}
+          onUpload={flow.start}
+        />
+      )}
+      <UploadSheet flow={flow} checklist={checklist} />
+    </>
+  );
+}
+
+function AccountChips(): ReactElement | null {
+  const { t } = useTranslation(["documents", "common"]);
+  const { account, accounts, selectAccount } = useSelectedAccount();
+  if (!account || accounts.length < 2) return null;
+
+  return (
+    <ChipGroup
+      label={t("account")}
+      value={account.id}
+      onChange={selectAccount}
+      options={accounts.map(({ id, programType, accountNumber }) => ({
+        value: id,
+        label: `${t(`common:programTypes.${programType}`)} · ${accountNumber.slice(-4)}`,
+      }))}
+    />
+  );
+}

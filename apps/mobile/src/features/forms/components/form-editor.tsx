@@ -1,0 +1,102 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { type ReactElement, useEffect, useEffectEvent } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { useShowFormError } from "@/shared/api/errors";
+import type { FormRead } from "@/shared/api/generated";
+import {
+  Banner,
+  Button,
+  goBack,
+  OfflineLine,
+  PageHeading,
+  Screen,
+  useToast,
+} from "@/shared/components";
+import { useIsOnline } from "@/shared/lib/use-is-online";
+
+import { type Answers, buildFormSchema, type FormValues, toInputValues } from "../lib/answers";
+import { useSubmitFormMutation } from "../lib/queries";
+import { useFormDraft } from "../lib/use-form-draft";
+import { AnswerField } from "./answer-field";
+
+interface FormEditorProps {
+  accountId: string;
+  definition: FormRead;
+}
+
+export function FormEditor({ accountId, definition }: FormEditorProps): ReactElement {
+  const { t } = useTranslation(["forms", "common"]);
+  const toast = useToast();
+  const isOnline = useIsOnline();
+  const [submitForm] = useSubmitFormMutation();
+  const { draft, saveAnswer, discardDraft } = useFormDraft(accountId, definition.id);
+  const form = useForm<FormValues>({
+    resolver: zodResolver(buildFormSchema(definition.fields, t)),
+    defaultValues: { answers: { ...toInputValues(definition), ...draft } },
+  });
+  const showError = useShowFormError(form);
+  const { errors } = form.formState;
+
+  const saveChange = useEffectEvent((name: string, answers: Answers) => {
+    const key = name.replace("answers.", "");
+    saveAnswer(key, answers[key] ?? "");
+  });
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ name, type, values }) => {
+          if (name && type === "change") saveChange(name, values.answers);
+        },
+      }),
+    [form],
+  );
+
+  // The form opens from the cache. A newer response fills in only what the client has not changed.
+  const applyServerAnswers = useEffectEvent((latestDefinition: FormRead) => {
+    for (const [key, answer] of Object.entries(toInputValues(latestDefinition))) {
+      if (draft?.[key] === undefined) form.setValue(`answers.${key}`, answer);
+    }
+  });
+  useEffect(() => applyServerAnswers(definition), [definition]);
+
+  async function submit({ answers }: FormValues) {
+    const { error } = await submitForm({
+      formId: definition.id,
+      formAnswers: { accountId, answers },
+    });
+    if (error) {
+      showError(error);
+      return;
+    }
+    discardDraft();
+    toast.showSuccess(t("submitted"));
+    goBack();
+  }
+
+  const errorMessage = errors.root?.message ?? (errors.answers && t("validation.summary"));
+  const hasSignature = definition.fields.some(({ type }) => type === "signature");
+  return (
+    <Screen
+      title={t("formTitle")}
+      footer={
+        <>
+          {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+          <OfflineLine message={t("offline")} />
+          <Button
+            label={t(hasSignature ? "signAndSubmit" : "submit")}
+            isDisabled={!isOnline}
+            onPress={form.handleSubmit(submit)}
+          />
+        </>
+      }
+    >
+      <PageHeading title={definition.title} description={definition.body ?? undefined} />
+      {definition.fields.map((field) => (
+        <AnswerField key={field.key} control={form.control} field={field} />
+      ))}
+    </Screen>
+  );
+}

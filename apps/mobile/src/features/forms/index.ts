@@ -1,0 +1,4 @@
+export { FormList } from "./components/form-list";
+export { useFormsComplete } from "./lib/queries";
+export { FormScreen } from "./screens/form-screen";
+export { FormsScreen } from "./screens/forms-screen";

@@ -1,0 +1,72 @@
+import { router } from "expo-router";
+import CirclePlay from "lucide-react-native/icons/circle-play";
+import Play from "lucide-react-native/icons/play";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { type TrainingVideoRead, useListTrainingVideosQuery } from "@/shared/api/generated";
+import {
+  EmptyState,
+  GradientCard,
+  Icon,
+  ListRow,
+  OfflineLine,
+  QueryState,
+  SkeletonRows,
+  Text,
+} from "@/shared/components";
+
+import { formatVideoTime } from "../lib/playback";
+import { WatchProgress } from "./watch-progress";
+
+const GRADIENTS = ["brand", "blue", "teal"] as const;
+
+/** The videos of one account's program, or of all. It belongs inside a scrolling `Screen`. */
+export function TrainingList({ accountId }: { accountId?: string }): ReactElement {
+  const { t } = useTranslation("training");
+  const query = useListTrainingVideosQuery({ accountId });
+
+  return (
+    <View className="gap-2">
+      <OfflineLine message={t("offline")} />
+      <QueryState query={query} skeleton={<SkeletonRows count={3} />}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <EmptyState icon={CirclePlay} title={t("empty.title")} message={t("empty.message")} />
+          ) : (
+            <View>
+              {items.map((video, index) => (
+                <VideoRow key={video.id} video={video} index={index} />
+              ))}
+            </View>
+          )
+        }
+      </QueryState>
+    </View>
+  );
+}
+
+function VideoRow({ video, index }: { video: TrainingVideoRead; index: number }): ReactElement {
+  const thumbnail = (
+    <GradientCard
+      gradient={GRADIENTS[index % GRADIENTS.length]}
+      className="min-h-16 w-24 items-center justify-center gap-0.5 !rounded-md !p-2"
+    >
+      <Icon icon={Play} size={22} tone="inverse" />
+      <Text variant="meta" tone="inverse">
+        {formatVideoTime(video.durationSec)}
+      </Text>
+    </GradientCard>
+  );
+
+  return (
+    <ListRow
+      leading={thumbnail}
+      title={video.title}
+      onPress={() => router.push({ pathname: "/training/[videoId]", params: { videoId: video.id } })}
+    >
+      <WatchProgress video={video} />
+    </ListRow>
+  );
+}

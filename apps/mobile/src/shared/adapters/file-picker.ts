@@ -1,0 +1,56 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import {
+  getPendingResultAsync,
+  type ImagePickerResult,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from "expo-image-picker";
+
+export type FileSource = "camera" | "library" | "files";
+
+/** It has no size or type, because pickers report those wrongly or not at all. */
+export type PickResult =
+  { status: "picked"; uri: string } | { status: "canceled" } | { status: "denied" };
+
+export interface FilePicker {
+  pick: (source: FileSource) => Promise<PickResult>;
+  /** The photo that was being taken or chosen when Android ended the app. */
+  recoverPick: () => Promise<PickResult>;
+  /** Returns the URI of an upright JPEG copy that is at most `maxSide` pixels on each side. */
+  resizePhoto: (uri: string, maxSide: number) => Promise<string>;
+}
+
+const JPEG_QUALITY = 0.8;
+
+function toPickResult({ assets }: { assets: { uri: string }[] | null }): PickResult {
+  return assets?.[0] ? { status: "picked", uri: assets[0].uri } : { status: "canceled" };
+}
+
+export const deviceFilePicker: FilePicker = {
+  async pick(source) {
+    if (source === "files") {
+      return toPickResult(await getDocumentAsync({ type: ["application/pdf", "image/*"] }));
+    }
+    if (source === "library") return toPickResult(await launchImageLibraryAsync());
+    const { granted } = await requestCameraPermissionsAsync();
+    return granted ? toPickResult(await launchCameraAsync()) : { status: "denied" };
+  },
+
+  async recoverPick() {
+    const result = (await getPendingResultAsync()) as Partial<ImagePickerResult> | null;
+    return toPickResult({ assets: result?.assets ?? null });
+  },
+
+  async resizePhoto(uri, maxSide) {
+    // Loading applies the EXIF orientation, so these dimensions are those of the upright photo.
+    const context = ImageManipulator.manipulate(uri);
+    const { width, height } = await context.renderAsync();
+    if (Math.max(width, height) > maxSide) {
+      context.resize(width > height ? { width: maxSide } : { height: maxSide });
+    }
+    const image = await context.renderAsync();
+    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+  },
+};
