@@ -1,6 +1,6 @@
 """What an account has provided and still owes."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_
@@ -99,18 +99,6 @@ async def build_checklist(
             )
         )
     return items
-
-
-async def list_rejected_documents(
-    session: AsyncSession, *, user_id: UUID, account_ids: Collection[UUID]
-) -> Sequence[Document]:
-    """Return the rejected documents that await a replacement, oldest first."""
-    statement = (
-        select_owned(Document, user_id)
-        .where(col(Document.account_id).in_(account_ids), AWAITS_REPLACEMENT)
-        .order_by(col(Document.created_at))
-    )
-    return (await session.exec(statement)).all()
 
 
 async def delete_documents(

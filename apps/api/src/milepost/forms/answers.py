@@ -82,7 +82,7 @@ def normalize_text_answer(field: FieldDefinition, value: str | bool) -> str:
 def normalize_answers(
     fields: Sequence[FieldDefinition], answers: Mapping[str, str | bool]
 ) -> Answers:
-    """Return one answer per field, or raise with a message for each invalid field's key."""
+    """Return one answer per field, or raise with a message for each invalid one."""
     normalized_answers: Answers = {}
     errors: dict[str, Text] = {}
     for field in fields:
@@ -91,7 +91,7 @@ def normalize_answers(
         try:
             normalized_answers[field.key] = normalize_answer(field, answers.get(field.key, ""))
         except InvalidValueError as error:
-            errors[field.key] = error.message
+            errors[f"answers.{field.key}"] = error.message
     if errors:
         raise InvalidInputError(errors)
     return normalized_answers

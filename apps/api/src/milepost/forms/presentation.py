@@ -7,10 +7,10 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from milepost.accounts.models import Account
 from milepost.core.i18n import Language, build_text
 from milepost.forms.answers import Answers, get_max_length
-from milepost.forms.definitions import FieldDefinition, FieldType, PrefillKey, parse_fields
+from milepost.forms.definitions import FieldDefinition, PrefillKey, parse_fields
 from milepost.forms.models import FormDefinition, FormSubmission
 from milepost.forms.schemas import FormField, FormOption, FormRead
-from milepost.forms.service import is_editable
+from milepost.forms.service import get_saved_answers, is_editable
 from milepost.users.models import Profile, User
 
 PrefillValues = Mapping[PrefillKey, str | None]
@@ -56,17 +56,12 @@ def build_form_field(field: FieldDefinition, language: Language) -> FormField:
 def build_answers(
     form: FormDefinition, submission: FormSubmission | None, prefill_values: PrefillValues
 ) -> Answers:
-    answers: Answers = {}
-    for field in parse_fields(form):
-        if field.prefill and (prefill_value := prefill_values[field.prefill]):
-            answers[field.key] = prefill_value
-        if submission is None or field.key not in submission.answers:
-            continue
-        # Consent given to one version's wording does not carry over to the next.
-        is_consent = field.type in (FieldType.checkbox, FieldType.signature)
-        if submission.form_id == form.id or not is_consent:
-            answers[field.key] = submission.answers[field.key]
-    return answers
+    prefilled_answers: Answers = {
+        field.key: prefill_value
+        for field in parse_fields(form)
+        if field.prefill and (prefill_value := prefill_values[field.prefill])
+    }
+    return prefilled_answers | (get_saved_answers(form, submission) if submission else {})
 
 
 def build_form_read(

@@ -36,6 +36,7 @@ async def list_forms(
 async def save_form_draft(
     form_id: FormId, body: FormAnswers, user: CurrentUser, session: WriteSession
 ) -> None:
+    """Saves the given answers and keeps the draft's others."""
     account = await get_owned(session, Account, body.account_id, user_id=user.id, lock=True)
     form = await service.get_form(session, account, form_id)
     await service.save_draft(session, account, form, body.answers)
@@ -49,7 +50,7 @@ async def submit_form(
     session: WriteSession,
     language: RequestLanguage,
 ) -> FormRead:
-    """A 422 names each invalid field by its key. Repeating a submission changes nothing."""
+    """A 422 names each invalid field as `answers.<key>`. Repeating a submission changes nothing."""
     account = await get_owned(session, Account, body.account_id, user_id=user.id, lock=True)
     form = await service.get_form(session, account, form_id)
     submission = await service.submit_form(session, account, form, body.answers, language)

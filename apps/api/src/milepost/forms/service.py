@@ -10,8 +10,8 @@ from milepost.core.clock import get_current_time
 from milepost.core.errors import NotFoundError
 from milepost.core.i18n import Language
 from milepost.core.ownership import is_owned_by
-from milepost.forms.answers import normalize_answers
-from milepost.forms.definitions import parse_fields
+from milepost.forms.answers import Answers, normalize_answers
+from milepost.forms.definitions import FieldType, parse_fields
 from milepost.forms.errors import AlreadySubmittedError, FormChangedError
 from milepost.forms.models import FormDefinition, FormSubmission, SubmissionStatus
 
@@ -89,6 +89,17 @@ async def get_or_build_submission(
     )
 
 
+def get_saved_answers(form: FormDefinition, submission: FormSubmission) -> Answers:
+    """Return the answers that hold for `form`: consent does not carry over to a new version."""
+    is_same_version = submission.form_id == form.id
+    return {
+        field.key: submission.answers[field.key]
+        for field in parse_fields(form)
+        if field.key in submission.answers
+        and (is_same_version or field.type not in (FieldType.checkbox, FieldType.signature))
+    }
+
+
 async def save_draft(
     session: AsyncSession, account: Account, form: FormDefinition, answers: Mapping[str, str | bool]
 ) -> None:
@@ -100,8 +111,9 @@ async def save_draft(
     if is_submitted(submission):
         return
     field_keys = {field.key for field in parse_fields(form)}
+    new_answers = {key: value for key, value in answers.items() if key in field_keys}
+    submission.answers = get_saved_answers(form, submission) | new_answers
     submission.form_id = form.id
-    submission.answers = {key: value for key, value in answers.items() if key in field_keys}
     session.add(submission)
 
 

@@ -45,13 +45,6 @@ async def list_videos(
     return (await session.exec(statement)).all()
 
 
-async def list_unfinished_videos(
-    session: AsyncSession, *, user_id: UUID, program_types: Collection[ProgramType]
-) -> list[TrainingVideo]:
-    videos = await list_videos(session, user_id=user_id, program_types=program_types)
-    return [video for video, progress in videos if not (progress and progress.completed_at)]
-
-
 def merge_ranges(ranges: Iterable[Sequence[int]]) -> list[list[int]]:
     """Return the union of `[start, end]` pairs as sorted, disjoint pairs."""
     merged_ranges: list[list[int]] = []
