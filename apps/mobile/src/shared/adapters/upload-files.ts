@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from "expo-file-system";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
 
 export const FILE_HEADER_BYTES = 1024;
 
@@ -21,12 +21,12 @@ function getDirectory(userId: string): Directory {
 }
 
 export const deviceUploadFiles: UploadFiles = {
-  async inspect(uri) {
+  inspect(uri) {
     const file = new File(uri);
-    const handle = file.open();
+    const handle = file.open(FileMode.ReadOnly);
     try {
-      const header = await handle.readBytes(Math.min(file.size, FILE_HEADER_BYTES));
-      return { sizeBytes: file.size, header };
+      const header = handle.readBytes(Math.min(file.size, FILE_HEADER_BYTES));
+      return Promise.resolve({ sizeBytes: file.size, header });
     } finally {
       handle.close();
     }

@@ -1,3 +1,4 @@
+import { LinearGradient } from "expo-linear-gradient";
 import { router } from "expo-router";
 import CirclePlay from "lucide-react-native/icons/circle-play";
 import Play from "lucide-react-native/icons/play";
@@ -8,7 +9,6 @@ import { View } from "react-native";
 import { type TrainingVideoRead, useListTrainingVideosQuery } from "@/shared/api/generated";
 import {
   EmptyState,
-  GradientCard,
   Icon,
   ListRow,
   OfflineLine,
@@ -16,6 +16,7 @@ import {
   SkeletonRows,
   Text,
 } from "@/shared/components";
+import { gradients, radii } from "@/shared/theme";
 
 import { formatVideoTime } from "../lib/playback";
 import { WatchProgress } from "./watch-progress";
@@ -49,15 +50,17 @@ export function TrainingList({ accountId }: { accountId?: string }): ReactElemen
 
 function VideoRow({ video, index }: { video: TrainingVideoRead; index: number }): ReactElement {
   const thumbnail = (
-    <GradientCard
-      gradient={GRADIENTS[index % GRADIENTS.length]}
-      className="min-h-16 w-24 items-center justify-center gap-0.5 !rounded-md !p-2"
-    >
+    <LinearGradient
+      colors={gradients[GRADIENTS[index % GRADIENTS.length] ?? "brand"]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={{ borderRadius: radii.md }}
+    ><View className="min-h-16 w-24 items-center justify-center gap-0.5 p-2">
       <Icon icon={Play} size={22} tone="inverse" />
       <Text variant="meta" tone="inverse">
         {formatVideoTime(video.durationSec)}
       </Text>
-    </GradientCard>
+    </View></LinearGradient>
   );
 
   return (
