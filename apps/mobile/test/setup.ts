@@ -20,6 +20,7 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("expo-video", () => jest.requireActual("./fakes/expo-video"));
 jest.mock("expo-crypto", () => ({ randomUUID: () => crypto.randomUUID() }));
 
 beforeAll(() => server.listen({ onUnhandledRequest: "error" }));

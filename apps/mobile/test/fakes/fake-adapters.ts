@@ -6,6 +6,7 @@ import type { FileUploader } from "@/shared/adapters/file-uploader";
 
 import { createFakeBilling } from "./billing";
 import { fakeEncryption } from "./encryption";
+import { createFakeFileAdapters } from "./files";
 import { createFakeNetwork } from "./network";
 import { createFakePushGateway } from "./push-gateway";
 import { createFakeSecureStore } from "./secure-store";
@@ -20,6 +21,7 @@ export function createFakeAdapters() {
     billing: createFakeBilling(),
     calendar: { addEvent: mockFunction<Calendar["addEvent"]>(async () => "saved") },
     encryption: fakeEncryption,
+    ...createFakeFileAdapters(),
     fileSharing: { share: mockFunction<FileSharing["share"]>(async () => undefined) },
     fileUploader: {
       upload: mockFunction<FileUploader["upload"]>(async () => ({ status: 201, body: "{}" })),

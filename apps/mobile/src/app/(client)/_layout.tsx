@@ -1,12 +1,15 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
+import { useUploadResumption } from "@/features/documents";
+
 import { usePushNotifications } from "@/features/inbox";
 
 // Puts the tabs under a screen that a link opens from a cold start, so Back leads to Home.
 export const unstable_settings = { anchor: "(tabs)" };
 
 export default function ClientLayout(): ReactElement {
+  useUploadResumption();
   usePushNotifications();
 
   return <Stack screenOptions={{ headerShown: false }} />;

@@ -8,6 +8,7 @@ import { idempotencySlice } from "./idempotency-slice";
 import { outboxSlice } from "./outbox-slice";
 import { selectedAccountSlice } from "./selected-account-slice";
 import { sessionSlice } from "./session-slice";
+import { uploadAttemptsSlice } from "./upload-attempts-slice";
 
 export const rootReducer = combineSlices(
   baseApi,
@@ -17,4 +18,5 @@ export const rootReducer = combineSlices(
   outboxSlice,
   selectedAccountSlice,
   sessionSlice,
+  uploadAttemptsSlice,
 );

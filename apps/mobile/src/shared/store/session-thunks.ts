@@ -24,6 +24,7 @@ const endSession =
     await Promise.all([
       deleteStoredSession(adapters.secureStore),
       userStorage.remove(session.userId, hasExpired ? SERVER_DATA_RECORD_NAMES : RECORD_NAMES),
+      !hasExpired && adapters.uploadFiles.remove(session.userId),
     ]);
   };
 

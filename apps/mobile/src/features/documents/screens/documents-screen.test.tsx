@@ -17,6 +17,7 @@ const rejectedDocument = buildDocument({
 });
 
 beforeEach(() => {
+  mockApi("GET /home", { inbox: { unreadCount: 0, alerts: [] } });
   mockApi("GET /documents/checklist", buildPage([buildChecklistItem()]));
   mockApi("GET /documents", buildPage([]));
 });

@@ -3,6 +3,8 @@ import Folder from "lucide-react-native/icons/folder";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { InboxBell } from "@/features/inbox";
+
 import {
   type AccountRead,
   type DocumentRead,
@@ -35,7 +37,7 @@ export function DocumentsScreen(): ReactElement {
   if (account) return <AccountDocuments account={account} />;
 
   return (
-    <Screen variant="tab" title={t("title")} onRefresh={query.refetch}>
+    <Screen variant="tab" title={t("title")} headerRight={<InboxBell />} onRefresh={query.refetch}>
       <QueryState query={query}>
         {() => (
           <EmptyState
@@ -65,6 +67,7 @@ function AccountDocuments({ account }: { account: AccountRead }): ReactElement {
       <ListScreen
         variant="tab"
         title={t("title")}
+        headerRight={<InboxBell />}
         items={documents}
         getKey={(document) => document.id}
         renderItem={(document) => (
