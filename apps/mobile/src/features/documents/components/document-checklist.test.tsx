@@ -68,8 +68,8 @@ test("an upload shows its progress", async () => {
   adapters.fileUploader.upload.mockImplementation(({ onProgress }) => {
     onProgress(0.64);
     return new Promise((resolve) => {
- finishUpload = () => resolve({ status: 201, body: JSON.stringify(buildDocument()) });
-});
+      finishUpload = () => resolve({ status: 201, body: JSON.stringify(buildDocument()) });
+    });
   });
 
   await startUpload(adapters);

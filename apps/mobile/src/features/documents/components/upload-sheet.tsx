@@ -128,7 +128,11 @@ function PreviewStep({ flow, step: { target, file } }: StepProps<"preview">): Re
           isDisabled={!isOnline}
           onPress={() => flow.confirm(target, file)}
         />
-        <Button variant="text" label={t("preview.chooseAnother")} onPress={() => flow.start(target)} />
+        <Button
+          variant="text"
+          label={t("preview.chooseAnother")}
+          onPress={() => flow.start(target)}
+        />
       </View>
     </View>
   );

@@ -89,7 +89,14 @@ function postFile(
   onProgress: (fraction: number) => void,
 ): AppThunk<Promise<ApiResult<DocumentRead>>> {
   const fields = { accountId, docType, ...(replacesId && { replacesId }) };
-  return uploadFile({ path: "/documents", idempotencyKey: id, fileUri, mimeType, fields, onProgress });
+  return uploadFile({
+    path: "/documents",
+    idempotencyKey: id,
+    fileUri,
+    mimeType,
+    fields,
+    onProgress,
+  });
 }
 
 /** Makes one attempt, unless one is under way. Resolves to the document if it succeeded. */
@@ -121,4 +128,3 @@ export const sendUpload =
     await dispatch(removeUpload(upload));
     return data;
   };
-

@@ -1,8 +1,4 @@
-import {
-  createAdaptersWithPick,
-  MEGABYTE,
-  PICKED_URI,
-} from "../../../../test/documents-factories";
+import { createAdaptersWithPick, MEGABYTE, PICKED_URI } from "../../../../test/documents-factories";
 import { prepareFile } from "./prepare-file";
 
 const HEIC_HEADER = "\0\0\0\x18ftypheic";

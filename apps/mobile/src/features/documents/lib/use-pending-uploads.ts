@@ -9,7 +9,9 @@ import { useAppDispatch, useAppSelector } from "@/shared/store/hooks";
 import { type PendingUpload, selectPendingUploads, sendUpload } from "./pending-uploads";
 
 export function usePendingUploads(accountId: string): PendingUpload[] {
-  return useAppSelector(selectPendingUploads).filter(({ target }) => target.accountId === accountId);
+  return useAppSelector(selectPendingUploads).filter(
+    ({ target }) => target.accountId === accountId,
+  );
 }
 
 /** Returns a function that sends an upload and, on success, announces its reference. */

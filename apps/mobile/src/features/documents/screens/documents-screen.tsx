@@ -93,7 +93,9 @@ function AccountDocuments({ account }: { account: AccountRead }): ReactElement {
         }
         empty={
           <QueryState query={pagesQuery}>
-            {() => <EmptyState icon={Folder} title={t("empty.title")} message={t("empty.message")} />}
+            {() => (
+              <EmptyState icon={Folder} title={t("empty.title")} message={t("empty.message")} />
+            )}
           </QueryState>
         }
         onRefresh={() => Promise.all([pagesQuery.refetch(), checklistQuery.refetch()])}

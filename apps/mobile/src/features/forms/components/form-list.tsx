@@ -14,9 +14,10 @@ import { useLocalDraft } from "../lib/use-form-draft";
 /** One row per form of the account's program. It belongs inside a scrolling `Screen`. */
 export function FormList({ accountId }: { accountId: string }): ReactElement {
   const { t } = useTranslation("forms");
+  const query = useListFormsQuery({ accountId });
 
   return (
-    <QueryState query={useListFormsQuery({ accountId })} skeleton={<SkeletonRows count={2} />}>
+    <QueryState query={query} skeleton={<SkeletonRows count={2} />}>
       {({ items }) => (
         <View>
           {items.length === 0 && <Text tone="secondary">{t("noneRequired")}</Text>}
@@ -51,7 +52,9 @@ function FormRow({ accountId, form }: { accountId: string; form: FormRead }): Re
   }
 
   const hasDraft = draft !== undefined || form.status === "draft";
-  const summary = form.isRequired ? t("questionCount", { count: form.fields.length }) : t("optionalForm");
+  const summary = form.isRequired
+    ? t("questionCount", { count: form.fields.length })
+    : t("optionalForm");
   return (
     <ListRow
       icon={FilePen}

@@ -16,10 +16,16 @@ const NUMBER_PATTERN = /^-?((\d{1,3}(,\d{3})+|\d+)(\.\d+)?|\.\d+)$/;
 
 /** Each parser returns the text to send, or null if the text is not of its type. */
 const TEXT_RULES = {
-  number: { parse: (text) => (NUMBER_PATTERN.test(text) ? text : null), error: "validation.number" },
+  number: {
+    parse: (text) => (NUMBER_PATTERN.test(text) ? text : null),
+    error: "validation.number",
+  },
   date: { parse: parseTypedDate, error: "common:validation.date" },
   phone: { parse: parsePhone, error: "common:validation.phone" },
-  signature: { parse: (text) => (/\p{L}/u.test(text) ? text : null), error: "validation.signature" },
+  signature: {
+    parse: (text) => (/\p{L}/u.test(text) ? text : null),
+    error: "validation.signature",
+  },
 } as const satisfies Partial<
   Record<FieldType, { parse: (text: string) => string | null; error: string }>
 >;
@@ -34,7 +40,9 @@ export function toInputValue(field: FormField, answer: Answers[string] = ""): An
 }
 
 export function toInputValues({ fields, answers }: FormRead): Answers {
-  return Object.fromEntries(fields.map((field) => [field.key, toInputValue(field, answers[field.key])]));
+  return Object.fromEntries(
+    fields.map((field) => [field.key, toInputValue(field, answers[field.key])]),
+  );
 }
 
 function buildAnswerSchema({ type, required }: FormField, t: Translate) {
@@ -42,7 +50,10 @@ function buildAnswerSchema({ type, required }: FormField, t: Translate) {
     return z.boolean().refine((isChecked) => isChecked || !required, t("validation.checkbox"));
   }
   const emptyMessage = t(type === "choice" ? "validation.choice" : "common:validation.required");
-  const schema = z.string().trim().min(required ? 1 : 0, emptyMessage);
+  const schema = z
+    .string()
+    .trim()
+    .min(required ? 1 : 0, emptyMessage);
   if (type === "choice" || type === "text" || type === "long_text") return schema;
 
   const { parse, error } = TEXT_RULES[type];

@@ -20,5 +20,7 @@ export const { useSubmitFormMutation } = api.enhanceEndpoints({
 /** Whether every required form is submitted. False until that is known. */
 export function useFormsComplete(accountId: string): boolean {
   const { currentData } = useListFormsQuery({ accountId });
-  return currentData?.items.every((form) => form.status === "submitted" || !form.isRequired) ?? false;
+  return (
+    currentData?.items.every((form) => form.status === "submitted" || !form.isRequired) ?? false
+  );
 }

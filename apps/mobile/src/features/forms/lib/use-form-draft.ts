@@ -17,7 +17,10 @@ interface FormDraft {
   discardDraft: () => void;
 }
 
-export function useLocalDraft(accountId: string, formId: string): ReturnType<typeof useDraft<Answers>> {
+export function useLocalDraft(
+  accountId: string,
+  formId: string,
+): ReturnType<typeof useDraft<Answers>> {
   return useDraft(`form:${accountId}:${formId}`, answersSchema);
 }
 

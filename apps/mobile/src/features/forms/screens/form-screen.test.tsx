@@ -66,7 +66,13 @@ test("prefilled and entered answers are submitted in their wire format", async (
   await screen.findByText("Form sent");
   expect(requests[0]?.body).toEqual({
     accountId: "account-1",
-    answers: { ...answers, year: "2018", ignition: "button", agrees: true, signature: "José O’Neil" },
+    answers: {
+      ...answers,
+      year: "2018",
+      ignition: "button",
+      agrees: true,
+      signature: "José O’Neil",
+    },
   });
 });
 

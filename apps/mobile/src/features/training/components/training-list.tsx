@@ -55,19 +55,23 @@ function VideoRow({ video, index }: { video: TrainingVideoRead; index: number })
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
       style={{ borderRadius: radii.md }}
-    ><View className="min-h-16 w-24 items-center justify-center gap-0.5 p-2">
-      <Icon icon={Play} size={22} tone="inverse" />
-      <Text variant="meta" tone="inverse">
-        {formatVideoTime(video.durationSec)}
-      </Text>
-    </View></LinearGradient>
+    >
+      <View className="min-h-16 w-24 items-center justify-center gap-0.5 p-2">
+        <Icon icon={Play} size={22} tone="inverse" />
+        <Text variant="meta" tone="inverse">
+          {formatVideoTime(video.durationSec)}
+        </Text>
+      </View>
+    </LinearGradient>
   );
 
   return (
     <ListRow
       leading={thumbnail}
       title={video.title}
-      onPress={() => router.push({ pathname: "/training/[videoId]", params: { videoId: video.id } })}
+      onPress={() =>
+        router.push({ pathname: "/training/[videoId]", params: { videoId: video.id } })
+      }
     >
       <WatchProgress video={video} />
     </ListRow>

@@ -30,7 +30,12 @@ export function VideoLesson({ video, onReload }: VideoLessonProps): ReactElement
     if (status === "error") return <Button label={t("common:actions.retry")} onPress={onReload} />;
     if (isPlaying) {
       return (
-        <Button variant="secondary" icon={Pause} label={t("pause")} onPress={() => player.pause()} />
+        <Button
+          variant="secondary"
+          icon={Pause}
+          label={t("pause")}
+          onPress={() => player.pause()}
+        />
       );
     }
     return (

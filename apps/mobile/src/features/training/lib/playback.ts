@@ -8,7 +8,10 @@ const RESTART_MARGIN_SEC = 2;
 export function listPlayedSeconds(previousTimeSec: number, timeSec: number): number[] {
   if (timeSec < previousTimeSec || timeSec - previousTimeSec > MAX_STEP_SEC) return [];
   const firstSecond = Math.floor(previousTimeSec);
-  return Array.from({ length: Math.floor(timeSec) - firstSecond }, (_, index) => firstSecond + index);
+  return Array.from(
+    { length: Math.floor(timeSec) - firstSecond },
+    (_, index) => firstSecond + index,
+  );
 }
 
 export function toWatchedRanges(seconds: Iterable<number>): WatchedRange[] {
