@@ -30,7 +30,8 @@ module.exports = {
   testTimeout: 120_000,
   transform: {
     "\\.mjs$": "babel-jest",
-    "\\.(css|tsv)$": "jest-expo/src/preset/assetFileTransformer.js",
+    "\\.css$": "jest-expo/src/preset/assetFileTransformer.js",
+    "\\.tsv$": "<rootDir>/test/tsv-transformer.js",
   },
   transformIgnorePatterns: [
     `/node_modules/(?!${ES_MODULE_PACKAGE_PREFIXES.join("|")})`,
@@ -38,6 +39,7 @@ module.exports = {
     "/node_modules/@react-native/babel-preset/",
   ],
   moduleNameMapper: {
+    "^\\./read-asset-text$": "<rootDir>/test/fakes/read-asset-text.ts",
     "^@/(.*)$": "<rootDir>/src/$1",
     // The package's "react-native" export condition hides this entry point.
     "^msw/node$": require.resolve("msw/node"),

@@ -4,10 +4,10 @@ import { Keyboard, View } from "react-native";
 
 import type { CenterRead } from "@/shared/api/generated";
 import { Button, haptics } from "@/shared/components";
+import { useCurrentMinute } from "@/shared/lib/use-current-minute";
 
 import type { Coordinates } from "../lib/coordinates";
 import { listFramedCenters, rankCenters } from "../lib/rank-centers";
-import { useCurrentMinute } from "../lib/use-current-minute";
 import { CenterCard, type CenterListMode } from "./center-card";
 import { MapView } from "./map/map-view";
 
