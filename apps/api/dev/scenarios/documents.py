@@ -1,5 +1,3 @@
-from uuid import UUID
-
 from fastapi import APIRouter
 
 from dev.factories.accounts import create_account
@@ -8,15 +6,8 @@ from dev.scenarios.clients import ScenarioClient, sign_in_client
 from dev.seed.documents import create_accepted_documents, create_rejected_document
 from dev.seed.forms import submit_missing_forms
 from milepost.core.dependencies import AppRuntime, WriteSession
-from milepost.core.schemas import Schema
-from milepost.documents.staff import reject_document
 
 router = APIRouter(prefix="/scenarios")
-
-
-class Rejection(Schema):
-    document_id: UUID
-    reason: str
 
 
 @router.post("/rejected-document")
@@ -31,8 +22,3 @@ async def create_client_with_rejected_document(
     await create_accepted_documents(session, runtime.gateways.files, account)
     await create_rejected_document(session, runtime.gateways.files, account)
     return sign_in_client(session, user, account)
-
-
-@router.post("/reject-document")
-async def reject_document_as_staff(session: WriteSession, rejection: Rejection) -> None:
-    await reject_document(session, rejection.document_id, reason=rejection.reason)
