@@ -66,6 +66,10 @@ test("pay", async ({ app, capture, network, page, server, t }) => {
   await page.getByRole("button", { name: t("common:actions.retry") }).click();
   await expect(page.getByText(t("billing:pending.title"))).toBeVisible();
   await capture("pay-pending");
+  await network.goOffline();
+  await expect(page.getByText(t("billing:pending.slowTitle"))).toBeVisible();
+  await capture("pay-still-processing");
+  await network.goOnline();
   await releasePoll();
   await expect(page.getByText(t("billing:failure.declinedTitle"))).toBeVisible(SETTLEMENT);
   await capture("pay-declined");

@@ -5,8 +5,9 @@ test(
   { tag: "@acceptance-8" },
   async ({ app, page, server }) => {
     const client = await server.createScenario("billing", { hasAutopay: true });
-    await app.openSignedIn(client, "/payments");
+    await app.openSignedIn(client);
 
+    await page.getByRole("tab", { name: "Payments" }).click();
     await page.getByRole("button", { name: /Payment methods/ }).click();
     await page.getByRole("button", { name: /^Visa ending 4242/ }).click();
     await page.getByRole("button", { name: "Delete card" }).click();

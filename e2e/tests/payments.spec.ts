@@ -18,19 +18,15 @@ test(
   "paying the balance shows the receipt, tops the history and clears the balance",
   { tag: "@acceptance-5" },
   async ({ app, page, server }) => {
-    await app.openSignedIn(
-      await server.createScenario("billing", { paidMonthCount: 2 }),
-      "/payments",
-    );
+    await app.openSignedIn(await server.createScenario("billing", { paidMonthCount: 2 }));
 
-    await page.getByRole("button", { name: /Balance due/ }).click();
-    await page.getByRole("button", { name: "Make a payment" }).click();
+    await page.getByRole("button", { name: "Pay", exact: true }).click();
     await submitPayment(page);
 
     await expectReceipt(page);
     await page.getByRole("button", { name: "Done" }).click();
-    await page.getByRole("button", { name: "Back" }).click();
-    await expect(page.getByRole("button", { name: /Balance due/ })).toContainText("$0.00");
+    await expect(page.getByRole("button", { name: /^Nothing due, \$0\.00/ })).toBeVisible();
+    await page.getByRole("tab", { name: "Payments" }).click();
     await expect(page.getByRole("button", { name: /Visa 4242/ }).first()).toContainText("$120.00");
   },
 );

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 
 import { buildAutopay, buildCard } from "../../../../test/billing-factories";
 import { press } from "../../../../test/press";
@@ -35,7 +35,7 @@ test("turning it on sends the card, the day and the limit", async () => {
 
   await press(/Day 1 of each month/);
   await press("28", "radio");
-  fireEvent.changeText(screen.getByLabelText("Monthly limit"), "200");
+  await userEvent.paste(screen.getByLabelText("Monthly limit"), "200");
   await press("I agree to the authorization", "checkbox");
   await press("Turn on autopay");
 
@@ -61,7 +61,7 @@ test("it is not turned on without the authorization", async () => {
 test("a limit above the maximum names the maximum", async () => {
   await flipSwitch();
 
-  fireEvent.changeText(screen.getByLabelText("Monthly limit"), "5000.01");
+  await userEvent.paste(screen.getByLabelText("Monthly limit"), "5000.01");
   await press("Turn on autopay");
 
   expect(await screen.findByText("The maximum is $5,000.00.")).toBeOnTheScreen();

@@ -7,6 +7,7 @@ import {
   buildPayment,
 } from "../../../../test/billing-factories";
 import { buildAccount } from "../../../../test/factories";
+import { buildHome } from "../../../../test/home-factories";
 import { press } from "../../../../test/press";
 import { renderApp } from "../../../../test/render-app";
 import { buildPage, mockApi } from "../../../../test/server";
@@ -16,7 +17,7 @@ import { ReceiptScreen } from "./receipt-screen";
 
 beforeEach(() => {
   mockApi("GET /payment-methods", buildPage([]));
-  mockApi("GET /home", { inbox: { unreadCount: 0, alerts: [] } });
+  mockApi("GET /home", buildHome());
   mockApi("GET /autopay", buildAutopay());
 });
 

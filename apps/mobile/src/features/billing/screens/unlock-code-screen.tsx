@@ -10,9 +10,9 @@ import { AmountSkeleton } from "../components/amount-skeleton";
 import { ChargeProgress } from "../components/charge-progress";
 import { IssuedUnlockCode } from "../components/issued-unlock-code";
 import { UnlockOffer } from "../components/unlock-offer";
-import { isCodeValid } from "../lib/unlock-code";
 import { useCardChoice } from "../lib/use-card-choice";
 import { useCharge } from "../lib/use-charge";
+import { useValidCode } from "../lib/use-valid-code";
 
 export function UnlockCodeScreen(): ReactElement {
   const { t } = useTranslation("billing");
@@ -28,18 +28,19 @@ function UnlockFlow({ accountId }: { accountId: string }): ReactElement {
   const query = useGetUnlockOfferQuery({ accountId });
   const charge = useCharge(`unlock-code:${accountId}`, query);
   const cardChoice = useCardChoice();
+  const validCode = useValidCode(accountId);
   const [isBuyingAnother, setIsBuyingAnother] = useState(false);
   const offer = query.currentData;
   const feeCents = offer?.unavailableReason === null ? offer.feeCents : null;
 
   function renderOffer(): ReactElement {
-    if (!isBuyingAnother && isCodeValid(offer?.validCode)) {
+    if (!isBuyingAnother && validCode) {
       const buyAnother = (): void => {
         setIsBuyingAnother(true);
       };
       return (
         <IssuedUnlockCode
-          unlockCode={offer.validCode}
+          unlockCode={validCode}
           onBuyAnother={feeCents === null ? undefined : buyAnother}
         />
       );
