@@ -61,16 +61,20 @@ async def sign_in_with_code(
         session.add(user)
         await session.flush()
     else:
-        if proof.phone and get_current_time() - user.last_seen_at > PHONE_REASSIGNMENT_PERIOD:
-            await verify_dob(session, runtime, user, proof.dob)
+        if proof.phone:
+            await verify_phone_owner(session, runtime, user, proof.dob)
         if password_hash:
             await replace_password(session, user, password_hash)
             await reset_attempts(runtime, WRONG_PASSWORDS_PER_EMAIL, user.email)
     return complete_sign_in(session, user, language, proof.device_name)
 
 
-async def verify_dob(session: AsyncSession, runtime: Runtime, user: User, dob: date | None) -> None:
+async def verify_phone_owner(
+    session: AsyncSession, runtime: Runtime, user: User, dob: date | None
+) -> None:
     """Carriers reassign numbers, so after a long absence a text alone proves too little."""
+    if get_current_time() - user.last_seen_at <= PHONE_REASSIGNMENT_PERIOD:
+        return
     profile = await session.get(Profile, user.id)
     if profile is None or profile.dob is None:
         return

@@ -2,14 +2,17 @@
 
 import re
 import unicodedata
+from datetime import date
 from functools import cache
 from typing import Annotated
 from zoneinfo import available_timezones
 
 import phonenumbers
+from dateutil.relativedelta import relativedelta
 from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, StringConstraints
 
+from milepost.core.clock import get_local_date
 from milepost.core.errors import InvalidValueError
 from milepost.core.i18n import Text
 
@@ -21,6 +24,10 @@ STATE_CODES = frozenset(
         NJ NM NY NC ND OH OK OR PA RI SC SD TN TX UT VT VA WA WV WI WY PR VI GU AS MP AA AE AP""",
     )
 )
+
+MIN_AGE, MAX_AGE = 18, 120
+# Nobody in a US state turns 18 before this zone's date says so.
+LAST_STATE_TIME_ZONE = "Pacific/Honolulu"
 
 INVALID_PHONE = Text(
     en="Enter a 10-digit US phone number.", es="Escriba un teléfono de EE. UU. de 10 dígitos."
@@ -34,6 +41,8 @@ INVALID_STATE = Text(
     en="Enter a two-letter state, like TX.", es="Escriba las dos letras del estado, como TX."
 )
 INVALID_NAME = Text(en="Enter a name.", es="Escriba un nombre.")
+UNDERAGE = Text(en="You must be 18 or older.", es="Debe tener 18 años o más.")
+IMPLAUSIBLE_DOB = Text(en="Check the year.", es="Revise el año.")
 INVALID_TIME_ZONE = Text(
     en="Enter a time zone like America/Chicago.",
     es="Escriba una zona horaria como America/Chicago.",
@@ -92,6 +101,15 @@ def normalize_identifier(value: str) -> str:
     return re.sub(r"[^0-9A-Z]", "", value.upper())
 
 
+def validate_adult(dob: date) -> date:
+    age = relativedelta(get_local_date(LAST_STATE_TIME_ZONE), dob).years
+    if age < MIN_AGE:
+        raise InvalidValueError(UNDERAGE)
+    if age > MAX_AGE:
+        raise InvalidValueError(IMPLAUSIBLE_DOB)
+    return dob
+
+
 get_time_zone_names = cache(available_timezones)
 
 
@@ -106,5 +124,6 @@ EmailAddress = Annotated[str, StringConstraints(max_length=254), AfterValidator(
 ZipCode = Annotated[str, StringConstraints(max_length=20), AfterValidator(normalize_zip_code)]
 StateCode = Annotated[str, StringConstraints(max_length=10), AfterValidator(normalize_state)]
 PersonName = Annotated[str, StringConstraints(max_length=200), AfterValidator(normalize_name)]
+AdultBirthDate = Annotated[date, AfterValidator(validate_adult)]
 ShortText = Annotated[str, StringConstraints(min_length=1, max_length=200)]
 TimeZone = Annotated[str, AfterValidator(validate_time_zone)]

@@ -2,16 +2,15 @@ from datetime import date
 from typing import Annotated
 from uuid import UUID
 
-from dateutil.relativedelta import relativedelta
 from pydantic import AfterValidator, StringConstraints
 
 from milepost.accounts.models import ProgramType
 from milepost.accounts.schemas import AccountRead
 from milepost.appointments.schemas import AppointmentRead, ReminderSettings
 from milepost.centers.schemas import CenterSummary
-from milepost.core.clock import get_local_date
 from milepost.core.errors import InvalidValueError
 from milepost.core.field_types import (
+    AdultBirthDate,
     PersonName,
     ShortText,
     StateCode,
@@ -22,27 +21,10 @@ from milepost.core.i18n import Text
 from milepost.core.schemas import Schema
 from milepost.enrollment.models import EnrollmentStep
 
-MIN_AGE, MAX_AGE = 18, 120
-# Nobody in a US state turns 18 before this zone's date says so.
-LAST_STATE_TIME_ZONE = "Pacific/Honolulu"
-
-UNDERAGE = Text(
-    en="You must be 18 or older to enroll.", es="Debe tener 18 años o más para inscribirse."
-)
-IMPLAUSIBLE_DOB = Text(en="Check the year.", es="Revise el año.")
 LICENCE_TOO_SHORT = Text(
     en="Enter the full number on your license or state ID.",
     es="Escriba el número completo de su licencia o identificación estatal.",
 )
-
-
-def validate_adult(dob: date) -> date:
-    age = relativedelta(get_local_date(LAST_STATE_TIME_ZONE), dob).years
-    if age < MIN_AGE:
-        raise InvalidValueError(UNDERAGE)
-    if age > MAX_AGE:
-        raise InvalidValueError(IMPLAUSIBLE_DOB)
-    return dob
 
 
 def normalize_licence_number(value: str) -> str:
@@ -54,7 +36,7 @@ def normalize_licence_number(value: str) -> str:
 
 class PersonalDetails(Schema):
     legal_name: PersonName
-    dob: Annotated[date, AfterValidator(validate_adult)]
+    dob: AdultBirthDate
     address_line: ShortText
     city: ShortText
     region: StateCode

@@ -124,7 +124,7 @@ class OutboundMessage(Record, table=True):
         default=None, foreign_key="users.id", ondelete="CASCADE", index=True
     )
     channel: Channel
-    destination: str
+    destination: str = Field(index=True)
     platform: Platform | None = None
     language: Language
     title: str

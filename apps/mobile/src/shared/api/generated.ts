@@ -17,6 +17,7 @@ export const addTagTypes = [
   "forms",
   "home",
   "notes",
+  "profile",
   "training",
 ] as const;
 const injectedRtkApi = api
@@ -501,6 +502,65 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["notes"],
       }),
+      getDeletionSummary: build.query<GetDeletionSummaryApiResponse, GetDeletionSummaryApiArg>({
+        query: () => ({ url: `/me/deletion` }),
+        providesTags: ["me"],
+      }),
+      requestDeletion: build.mutation<RequestDeletionApiResponse, RequestDeletionApiArg>({
+        query: () => ({ url: `/me/deletion`, method: "POST" }),
+        invalidatesTags: ["me"],
+      }),
+      withdrawDeletion: build.mutation<WithdrawDeletionApiResponse, WithdrawDeletionApiArg>({
+        query: () => ({ url: `/me/deletion`, method: "DELETE" }),
+        invalidatesTags: ["me"],
+      }),
+      listSignedInDevices: build.query<ListSignedInDevicesApiResponse, ListSignedInDevicesApiArg>({
+        query: () => ({ url: `/me/sessions` }),
+        providesTags: ["me"],
+      }),
+      signOutOtherDevices: build.mutation<
+        SignOutOtherDevicesApiResponse,
+        SignOutOtherDevicesApiArg
+      >({
+        query: () => ({ url: `/me/sessions`, method: "DELETE" }),
+        invalidatesTags: ["me"],
+      }),
+      signOutDevice: build.mutation<SignOutDeviceApiResponse, SignOutDeviceApiArg>({
+        query: (queryArg) => ({
+          url: `/me/sessions/${encodeURIComponent(String(queryArg.sessionId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["me"],
+      }),
+      getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
+        query: () => ({ url: `/profile` }),
+        providesTags: ["profile"],
+      }),
+      updateProfile: build.mutation<UpdateProfileApiResponse, UpdateProfileApiArg>({
+        query: (queryArg) => ({ url: `/profile`, method: "PUT", body: queryArg.addressUpdate }),
+        invalidatesTags: ["profile"],
+      }),
+      createChangeRequest: build.mutation<
+        CreateChangeRequestApiResponse,
+        CreateChangeRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/profile/change-requests`,
+          method: "POST",
+          body: queryArg.changeRequestCreate,
+        }),
+        invalidatesTags: ["profile"],
+      }),
+      cancelChangeRequest: build.mutation<
+        CancelChangeRequestApiResponse,
+        CancelChangeRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/profile/change-requests/${encodeURIComponent(String(queryArg.requestId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["profile"],
+      }),
       listTrainingVideos: build.query<ListTrainingVideosApiResponse, ListTrainingVideosApiArg>({
         query: (queryArg) => ({
           url: `/training`,
@@ -774,6 +834,36 @@ export type CreateNoteApiResponse = /** status 201 Successful Response */ NoteRe
 export type CreateNoteApiArg = {
   "Idempotency-Key": string;
   noteCreate: NoteCreate;
+};
+export type GetDeletionSummaryApiResponse = /** status 200 Successful Response */ DeletionSummary;
+export type GetDeletionSummaryApiArg = void;
+export type RequestDeletionApiResponse = /** status 200 Successful Response */ DeletionSummary;
+export type RequestDeletionApiArg = void;
+export type WithdrawDeletionApiResponse = unknown;
+export type WithdrawDeletionApiArg = void;
+export type ListSignedInDevicesApiResponse =
+  /** status 200 Successful Response */ PageSignedInDevice;
+export type ListSignedInDevicesApiArg = void;
+export type SignOutOtherDevicesApiResponse = unknown;
+export type SignOutOtherDevicesApiArg = void;
+export type SignOutDeviceApiResponse = unknown;
+export type SignOutDeviceApiArg = {
+  sessionId: string;
+};
+export type GetProfileApiResponse = /** status 200 Successful Response */ ProfileRead;
+export type GetProfileApiArg = void;
+export type UpdateProfileApiResponse = /** status 200 Successful Response */ ProfileRead;
+export type UpdateProfileApiArg = {
+  addressUpdate: AddressUpdate;
+};
+export type CreateChangeRequestApiResponse =
+  /** status 201 Successful Response */ ChangeRequestRead;
+export type CreateChangeRequestApiArg = {
+  changeRequestCreate: ChangeRequestCreate;
+};
+export type CancelChangeRequestApiResponse = unknown;
+export type CancelChangeRequestApiArg = {
+  requestId: string;
 };
 export type ListTrainingVideosApiResponse =
   /** status 200 Successful Response */ PageTrainingVideoRead;
@@ -1415,6 +1505,64 @@ export type NoteCreate = {
   accountId: string;
   body: string;
 };
+export type RetentionReason = "supervision" | "unsettled_balance";
+export type RetainedAccount = {
+  id: string;
+  accountNumber: string;
+  programType: ProgramType;
+  reason: RetentionReason;
+};
+export type DeletionSummary = {
+  requestedAt: string | null;
+  erasesOn: string;
+  retainedAccounts: RetainedAccount[];
+  hasPaymentRecords: boolean;
+};
+export type SignedInDevice = {
+  id: string;
+  deviceName: string | null;
+  createdAt: string;
+  lastSeenAt: string;
+  isCurrent: boolean;
+};
+export type PageSignedInDevice = {
+  items: SignedInDevice[];
+  nextCursor: string | null;
+};
+export type IdentityField = "legal_name" | "dob";
+export type ChangeRequestStatus = "pending" | "approved" | "declined";
+export type ChangeRequestRead = {
+  id: string;
+  field: IdentityField;
+  legalName: string | null;
+  dob: string | null;
+  status: ChangeRequestStatus;
+  declineReason: string | null;
+  createdAt: string;
+  reviewedAt: string | null;
+};
+export type ProfileRead = {
+  legalName: string | null;
+  dob: string | null;
+  addressLine: string | null;
+  city: string | null;
+  region: string | null;
+  postcode: string | null;
+  licenceLast4: string | null;
+  caseNumber: string | null;
+  changeRequests: ChangeRequestRead[];
+};
+export type AddressUpdate = {
+  addressLine: string;
+  city: string;
+  region: string;
+  postcode: string;
+};
+export type ChangeRequestCreate = {
+  legalName?: string | null;
+  dob?: string | null;
+  reason?: string | null;
+};
 export type TrainingVideoRead = {
   id: string;
   title: string;
@@ -1537,6 +1685,19 @@ export const {
   useListNotesQuery,
   useLazyListNotesQuery,
   useCreateNoteMutation,
+  useGetDeletionSummaryQuery,
+  useLazyGetDeletionSummaryQuery,
+  useRequestDeletionMutation,
+  useWithdrawDeletionMutation,
+  useListSignedInDevicesQuery,
+  useLazyListSignedInDevicesQuery,
+  useSignOutOtherDevicesMutation,
+  useSignOutDeviceMutation,
+  useGetProfileQuery,
+  useLazyGetProfileQuery,
+  useUpdateProfileMutation,
+  useCreateChangeRequestMutation,
+  useCancelChangeRequestMutation,
   useListTrainingVideosQuery,
   useLazyListTrainingVideosQuery,
   useGetTrainingVideoQuery,

@@ -305,6 +305,55 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_card_sessions_user_id"), "card_sessions", ["user_id"], unique=False)
     op.create_table(
+        "change_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("field", sa.Enum("legal_name", "dob", name="identityfield"), nullable=False),
+        sa.Column("legal_name", sqlmodel.AutoString(), nullable=True),
+        sa.Column("dob", sa.Date(), nullable=True),
+        sa.Column("reason", sqlmodel.AutoString(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "approved", "declined", name="changerequeststatus"),
+            nullable=False,
+        ),
+        sa.Column("decline_reason", sqlmodel.AutoString(), nullable=True),
+        sa.Column("reviewed_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.CheckConstraint(
+            "(field = 'legal_name') = (legal_name IS NOT NULL) AND (field = 'dob') = (dob IS NOT NULL)",
+            name=op.f("ck_change_requests_value_matches_field"),
+        ),
+        sa.CheckConstraint(
+            "(status = 'declined') = (decline_reason IS NOT NULL)",
+            name=op.f("ck_change_requests_decline_has_reason"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_change_requests_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_change_requests")),
+    )
+    op.create_index(
+        "ix_change_requests_queue",
+        "change_requests",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
+        op.f("ix_change_requests_user_id_field_created_at"),
+        "change_requests",
+        ["user_id", "field", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_change_requests_pending",
+        "change_requests",
+        ["user_id", "field"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_table(
         "closed_dates",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
@@ -431,6 +480,9 @@ def upgrade() -> None:
             "destination",
             name=op.f("uq_outbound_messages_deduplication_key_channel_destination"),
         ),
+    )
+    op.create_index(
+        op.f("ix_outbound_messages_destination"), "outbound_messages", ["destination"], unique=False
     )
     op.create_index(
         op.f("ix_outbound_messages_status_created_at"),
@@ -1012,6 +1064,22 @@ def upgrade() -> None:
         op.f("ix_push_devices_session_id"), "push_devices", ["session_id"], unique=False
     )
     op.create_index(op.f("ix_push_devices_user_id"), "push_devices", ["user_id"], unique=False)
+    op.create_table(
+        "retained_records",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("is_holder", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_retained_records_account_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_retained_records_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_retained_records")),
+    )
+    op.create_index(
+        op.f("ix_retained_records_account_id"), "retained_records", ["account_id"], unique=False
+    )
     op.create_table(
         "ledger_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
