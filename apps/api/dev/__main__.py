@@ -58,6 +58,7 @@ def main(
             settings = settings.model_copy(update={"public_url": f"http://{lan_host}:{api_port}"})
         print(f"API:           http://localhost:{api_port}")
         print(f"Back office:   http://localhost:{api_port}/admin")
+        print(f"Staff code:    http://localhost:{api_port}/dev/staff-code")
         print(f"Sent messages: http://localhost:{gateway_port}")
         print(f"Logins:        {LOGINS_PATH}", flush=True)
         asyncio.run(

@@ -1,12 +1,18 @@
 import asyncio
 import json
-from typing import TypeVar
+from typing import Annotated, TypeVar
 
 import typer
 import uvicorn
 from fastapi import FastAPI
 from pydantic import ValidationError
 
+from milepost.admin.access.commands import invite_staff_from_command_line
+from milepost.admin.access.credentials import SETUP_LIFETIME_HOURS
+from milepost.admin.access.models import StaffRole
+from milepost.admin.access.schemas import StaffInvitation
+from milepost.admin.errors import FormError
+from milepost.admin.forms import convert_to_refusal
 from milepost.core.logs import configure_logging
 from milepost.core.runtime import create_gateways, create_runtime
 from milepost.core.settings import DatabaseSettings, Settings
@@ -64,6 +70,27 @@ def start_worker() -> None:
 def migrate_database() -> None:
     """Bring the database at DATABASE_URL to this release's schema."""
     upgrade_database(load_settings(DatabaseSettings).database_url)
+
+
+@app.command("create-staff")
+def create_staff_member(
+    email: Annotated[str, typer.Option()],
+    name: Annotated[str, typer.Option()],
+    role: StaffRole = StaffRole.admin,
+    is_reset: Annotated[
+        bool, typer.Option("--reset", help="Replace the sign-in of an existing staff member.")
+    ] = False,
+) -> None:
+    """Add a back office user and print the link where they set up their sign-in."""
+    settings = load_settings(Settings)
+    try:
+        invitation = StaffInvitation(email=email, name=name, role=role)
+        url = asyncio.run(invite_staff_from_command_line(settings, invitation, is_reset=is_reset))
+    except (FormError, ValidationError) as error:
+        for option, message in convert_to_refusal(error).fields.items():
+            typer.echo(f"--{option}: {message.en}", err=True)
+        raise typer.Exit(1) from error
+    typer.echo(f"Open this link within {SETUP_LIFETIME_HOURS} hours:\n{url}")
 
 
 @app.command("openapi")

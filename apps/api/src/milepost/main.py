@@ -5,6 +5,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 
+from milepost.admin.site import mount_admin
 from milepost.core.error_handlers import add_error_handlers
 from milepost.core.middleware import ResponseMiddleware
 from milepost.core.runtime import create_runtime
@@ -48,4 +49,5 @@ def create_api() -> FastAPI:
 def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     app = create_api()
     app.state.runtime = create_runtime(settings, gateways)
+    mount_admin(app, app.state.runtime)
     return app

@@ -177,6 +177,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("program_type", name=op.f("pk_service_policies")),
     )
     op.create_table(
+        "staff_users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("email", sqlmodel.AutoString(), nullable=False),
+        sa.Column("name", sqlmodel.AutoString(), nullable=False),
+        sa.Column("role", sa.Enum("admin", "agent", name="staffrole"), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("password_hash", sqlmodel.AutoString(), nullable=True),
+        sa.Column("encrypted_totp_secret", sqlmodel.AutoString(), nullable=False),
+        sa.Column("last_totp_step", sa.Integer(), nullable=False),
+        sa.Column("setup_token_hash", sa.LargeBinary(), nullable=True),
+        sa.Column("setup_expires_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.Column("last_signed_in_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_staff_users_email")),
+        sa.UniqueConstraint("setup_token_hash", name=op.f("uq_staff_users_setup_token_hash")),
+    )
+    op.create_table(
         "training_videos",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
@@ -291,6 +309,35 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_alert_receipts_alert_id"), "alert_receipts", ["alert_id"], unique=False
+    )
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=True),
+        sa.Column("action", sqlmodel.AutoString(), nullable=False),
+        sa.Column("summary", sqlmodel.AutoString(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=True),
+        sa.Column("ip_address", sqlmodel.AutoString(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["staff_id"], ["staff_users.id"], name=op.f("fk_audit_entries_staff_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_account_id_created_at_id"),
+        "audit_entries",
+        ["account_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_audit_entries_created_at_id"), "audit_entries", ["created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_entries_staff_id_created_at_id"),
+        "audit_entries",
+        ["staff_id", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "card_sessions",
@@ -595,6 +642,22 @@ def upgrade() -> None:
         postgresql_where=sa.text("booked < capacity AND NOT is_closed"),
     )
     op.create_index(op.f("ix_slots_starts_at"), "slots", ["starts_at"], unique=False)
+    op.create_table(
+        "staff_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("last_seen_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["staff_id"], ["staff_users.id"], name=op.f("fk_staff_sessions_staff_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_sessions")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_staff_sessions_token_hash")),
+    )
+    op.create_index(
+        op.f("ix_staff_sessions_staff_id"), "staff_sessions", ["staff_id"], unique=False
+    )
     op.create_table(
         "training_progress",
         sa.Column("user_id", sa.Uuid(), nullable=False),

@@ -1,0 +1,196 @@
+"""Every change that staff make is a form: validated, applied once, and audited."""
+
+from collections.abc import Awaitable, Callable, Mapping, Sequence
+from dataclasses import KW_ONLY, dataclass, field
+from typing import Any
+from uuid import UUID, uuid4
+
+from pydantic import ValidationError
+from pydantic.alias_generators import to_camel
+from sqlalchemy.exc import DataError
+from sqlmodel import func, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+from starlette.datastructures import FormData, UploadFile
+from starlette.requests import Request
+from starlette.responses import Response
+from starlette_admin.flash import flash
+
+from milepost.admin.audit.models import AuditEntry
+from milepost.admin.audit.service import record_event
+from milepost.admin.fields import FormField
+from milepost.admin.pages import (
+    HandlerT,
+    SchemaT,
+    get_return_url,
+    get_runtime,
+    page_route,
+    redirect,
+    render,
+)
+from milepost.core.error_handlers import DEPENDENCY_FAILURES, describe_validation_error
+from milepost.core.errors import AppError, InvalidInputError, UnavailableError
+from milepost.core.schemas import Schema
+
+REFUSALS: tuple[type[Exception], ...] = (AppError, ValidationError, DataError, *DEPENDENCY_FAILURES)
+"""The exceptions after which a form is shown again, with its input."""
+
+
+class NoInput(Schema):
+    """The schema of a form that only confirms."""
+
+
+@dataclass(frozen=True, kw_only=True)
+class Form:
+    title: str
+    subtitle: str | None = None
+    description: str | None = None
+    fields: Sequence[FormField] = ()
+    initial: Mapping[str, Any] = field(default_factory=dict)
+    submit_label: str = "Save"
+    is_destructive: bool = False
+    return_url: str = "/admin/"
+    """The target of Cancel and of a success, unless the URL has a `next` parameter."""
+    template: str = "form.html"
+    context: Mapping[str, Any] = field(default_factory=dict)
+    read_extra_values: Callable[[FormData], Mapping[str, Any]] | None = None
+    """Reads the inputs that a custom `template` has beyond `fields`."""
+
+
+@dataclass(frozen=True)
+class Change:
+    """What a submitted form did. `summary` is both the audit entry and the confirmation."""
+
+    action: str
+    summary: str
+    _: KW_ONLY
+    account_id: UUID | None = None
+    redirect_url: str | None = None
+
+
+@dataclass
+class FormState:
+    form: Form
+    values: Mapping[str, Any] = field(default_factory=dict)
+
+    def validate(self, schema: type[SchemaT]) -> SchemaT:
+        return schema.model_validate(self.values)
+
+    def render(self, request: Request, **context: Any) -> Response:
+        defaults = {
+            "title": self.form.title,
+            "form": self.form,
+            "values": self.values,
+            "errors": {},
+            "return_url": get_return_url(request, self.form.return_url),
+        }
+        return render(request, self.form.template, **{**defaults, **self.form.context, **context})
+
+    def render_refusal(self, request: Request, error: Exception, **context: Any) -> Response:
+        """Show each message beside its input, and the remaining ones above the form."""
+        refusal = convert_to_refusal(error)
+        names = {form_field.name: form_field.name for form_field in self.form.fields}
+        names |= {to_camel(name): name for name in names}
+        errors: dict[str, str] = {}
+        form_errors = [] if refusal.fields else [refusal.message.en]
+        for path, message in refusal.fields.items():
+            name = names.get(path.partition(".")[0])
+            errors[name or path] = message.en
+            if name is None and message.en not in form_errors:
+                form_errors.append(message.en)
+        return self.render(
+            request,
+            status_code=refusal.status_code,
+            errors=errors,
+            form_errors=form_errors,
+            **context,
+        )
+
+
+def convert_to_refusal(error: Exception) -> AppError:
+    if isinstance(error, AppError):
+        return error
+    if isinstance(error, ValidationError):
+        return InvalidInputError(
+            {
+                ".".join(map(str, detail["loc"])): describe_validation_error(detail)
+                for detail in error.errors()
+            }
+        )
+    return InvalidInputError() if isinstance(error, DataError) else UnavailableError()
+
+
+def form_route(path: str) -> Callable[[HandlerT], HandlerT]:
+    return page_route(path, "GET", "POST")
+
+
+async def read_form(request: Request, form: Form) -> FormState:
+    """Blank inputs are left out, so that the schema applies its default or reports them."""
+    form_data = await request.form()
+    values: dict[str, Any] = {}
+    for form_field in form.fields:
+        name, value = form_field.name, form_data.get(form_field.name, "")
+        if form_field.kind == "checkbox":
+            values[name] = name in form_data
+        elif form_field.kind == "checkboxes":
+            values[name] = form_data.getlist(name)
+        elif isinstance(value, UploadFile):
+            if value.filename and form_field.kind == "file":
+                values[name] = value
+        elif value.strip():
+            # Browsers send each line break as CRLF, which would count as two characters.
+            values[name] = value.replace("\r\n", "\n")
+    if form.read_extra_values:
+        values |= form.read_extra_values(form_data)
+    return FormState(form, values)
+
+
+async def get_request_id(request: Request) -> UUID:
+    """Return the id that was generated when the submitted form was shown."""
+    try:
+        return UUID(str((await request.form()).get("request_id")))
+    except ValueError as error:
+        raise InvalidInputError from error
+
+
+async def find_earlier_submission(session: AsyncSession, request_id: UUID) -> AuditEntry | None:
+    """A concurrent request with the same `request_id` waits here until the first one ends."""
+    lock_key = func.hashtextextended(str(request_id), 0)
+    await session.exec(select(func.pg_advisory_xact_lock(lock_key)))
+    return await session.get(AuditEntry, request_id)
+
+
+async def handle_form(
+    request: Request,
+    form: Form,
+    schema: type[SchemaT],
+    submit: Callable[[AsyncSession, SchemaT], Awaitable[Change]],
+) -> Response:
+    """Show `form` on GET. On POST, run `submit` and audit it in one transaction.
+
+    The audit entry takes the form's request id as its key, so a repeated POST changes nothing.
+    """
+    if request.method != "POST":
+        return FormState(form, form.initial).render(request)
+    state = await read_form(request, form)
+    return_url = get_return_url(request, form.return_url)
+    request_id = uuid4()
+    try:
+        request_id = await get_request_id(request)
+        async with get_runtime(request).database.begin() as session:
+            if entry := await find_earlier_submission(session, request_id):
+                flash(request, f"This form was already sent. {entry.summary}", "info")
+                return redirect(return_url)
+            change = await submit(session, state.validate(schema))
+            record_event(
+                session,
+                request,
+                change.action,
+                change.summary,
+                account_id=change.account_id,
+                entry_id=request_id,
+            )
+    except REFUSALS as error:
+        # The id is kept, since a lost connection leaves the outcome of the commit unknown.
+        return state.render_refusal(request, error, request_id=request_id)
+    flash(request, change.summary, "success")
+    return redirect(change.redirect_url or return_url)

@@ -1,0 +1,105 @@
+"""What every page uses: the view base class, the request's context, and rendering."""
+
+from collections.abc import Awaitable, Callable
+from enum import StrEnum
+from typing import Any, TypeVar, cast
+
+from pydantic import BaseModel, ValidationError
+from sqlmodel.ext.asyncio.session import AsyncSession
+from starlette.requests import Request
+from starlette.responses import RedirectResponse, Response
+from starlette.templating import Jinja2Templates
+from starlette_admin import CustomView, route
+from starlette_admin.flash import get_flashed_messages
+from starlette_admin.helpers import safe_redirect_url
+
+from milepost.admin.access.models import StaffUser
+from milepost.core.errors import InvalidInputError, NotFoundError
+from milepost.core.models import Table
+from milepost.core.runtime import Runtime
+
+HandlerT = TypeVar("HandlerT", bound=Callable[[Any, Request], Awaitable[Response]])
+SchemaT = TypeVar("SchemaT", bound=BaseModel)
+TableT = TypeVar("TableT", bound=Table)
+
+
+class MenuGroup(StrEnum):
+    work = "Work"
+    publish = "Publish"
+    manage = "Manage"
+
+
+class StaffView(CustomView):
+    """The routes under `path`. A view without a `menu_group` has no menu item."""
+
+    menu_group: MenuGroup | None = None
+    menu_order = 0
+    is_admin_only = False
+    max_body_size: int | None = None
+    """Replaces the server's request body limit under `path`, for signed-in staff."""
+
+    def is_accessible(self, request: Request) -> bool:
+        return not self.is_admin_only or get_staff(request).is_admin
+
+    def is_active(self, request: Request) -> bool:
+        return f"{request.url.path}/".startswith(f"/admin{self.path}/")
+
+    async def index(self, request: Request) -> Response:
+        """Has no route, unlike the library's; a subclass adds one with `@page_route("")`."""
+        raise NotFoundError
+
+
+def page_route(path: str, *methods: str) -> Callable[[HandlerT], HandlerT]:
+    """The library's `route`, with the handler's type preserved. The default method is GET."""
+    return cast(Callable[[HandlerT], HandlerT], route(path, list(methods)))
+
+
+def get_runtime(request: Request) -> Runtime:
+    runtime: Runtime = request.app.state.runtime
+    return runtime
+
+
+def get_staff(request: Request) -> StaffUser:
+    staff: StaffUser = request.state.staff
+    return staff
+
+
+def get_client_address(request: Request) -> str:
+    return request.client.host if request.client else "unknown"
+
+
+def get_return_url(request: Request, default_url: str) -> str:
+    """Return the `next` query parameter if it is a URL of this server, else `default_url`."""
+    return safe_redirect_url(request.query_params.get("next", default_url), request, default_url)
+
+
+def open_read_session(request: Request) -> AsyncSession:
+    return get_runtime(request).database.connect()
+
+
+async def load_record(request: Request, model: type[TableT], parameter: str = "id") -> TableT:
+    """Return a detached copy of the row whose key is the path parameter `parameter`."""
+    async with open_read_session(request) as session:
+        record = await session.get(model, request.path_params[parameter])
+    if record is None:
+        raise NotFoundError
+    return record
+
+
+def read_query(request: Request, schema: type[SchemaT]) -> SchemaT:
+    """Validate the non-empty query parameters."""
+    values = {name: value for name, value in request.query_params.items() if value}
+    try:
+        return schema.model_validate(values)
+    except ValidationError as error:
+        raise InvalidInputError from error
+
+
+def render(request: Request, template: str, /, status_code: int = 200, **context: Any) -> Response:
+    templates: Jinja2Templates = request.app.state.templates
+    context["flashed_messages"] = get_flashed_messages(request)
+    return templates.TemplateResponse(request, template, context, status_code)
+
+
+def redirect(url: str) -> RedirectResponse:
+    return RedirectResponse(url, status_code=303)

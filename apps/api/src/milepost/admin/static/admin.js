@@ -1,0 +1,72 @@
+// Progressive enhancement only: every page works without this script.
+
+document.documentElement.dataset.bsTheme = matchMedia("(prefers-color-scheme: dark)").matches
+  ? "dark"
+  : "light";
+
+function focusFirstInput(container) {
+  const input =
+    container.querySelector("[aria-invalid]") ??
+    container.querySelector("input:not([type=hidden]), select, textarea");
+  input?.focus();
+}
+
+/** Shows the form at `url` in the dialog, or navigates there if the response has no form. */
+async function openFormDialog(url) {
+  const response = await fetch(url);
+  const page = new DOMParser().parseFromString(await response.text(), "text/html");
+  const form = page.querySelector("[data-form-panel]");
+  if (!form) {
+    location.assign(url);
+    return;
+  }
+  const dialog = document.getElementById("form-dialog");
+  dialog.replaceChildren(form);
+  dialog.showModal();
+  focusFirstInput(dialog);
+}
+
+document.addEventListener("click", (event) => {
+  const link = event.target.closest("a");
+  if (!link || event.metaKey || event.ctrlKey) return;
+  if ("dialog" in link.dataset) {
+    event.preventDefault();
+    openFormDialog(link.href).catch(() => location.assign(link.href));
+  } else if ("closeDialog" in link.dataset && link.closest("dialog")) {
+    event.preventDefault();
+    link.closest("dialog").close();
+  }
+});
+
+document.addEventListener("submit", (event) => {
+  const form = event.target;
+  if (form.method !== "post") return;
+  if (form.ariaBusy) event.preventDefault();
+  form.ariaBusy = "true";
+});
+
+// The back button can restore a page whose form was being submitted.
+addEventListener("pageshow", () => {
+  for (const form of document.forms) form.ariaBusy = null;
+});
+
+document.addEventListener("change", ({ target: input }) => {
+  if ("submitOnChange" in input.dataset) input.form.requestSubmit();
+  if ("maxBytes" in input.dataset) {
+    const maxBytes = Number(input.dataset.maxBytes);
+    const isTooLarge = input.files[0]?.size > maxBytes;
+    input.setCustomValidity(isTooLarge ? `Choose a file up to ${maxBytes / 2 ** 20} MB.` : "");
+    input.reportValidity();
+  }
+});
+
+document.addEventListener("keydown", (event) => {
+  if (event.key !== "/" || event.target.matches("input, select, textarea")) return;
+  event.preventDefault();
+  document.getElementById("account-search")?.focus();
+});
+
+document.addEventListener("DOMContentLoaded", () => {
+  const form = document.querySelector("[data-form-panel], .standalone form");
+  if (form) focusFirstInput(form);
+});

@@ -1,0 +1,25 @@
+{% extends "layout.html" %}
+{% import "macros/forms.html" as forms with context %}
+{% block header %}{% endblock %}
+{% block content %}
+<form class="card form-panel {% block panel_class %}{% endblock %}" method="post" data-form-panel
+      action="{{ request.url.path }}{% if request.url.query %}?{{ request.url.query }}{% endif %}"
+      {% if form.fields | selectattr("kind", "eq", "file") | list %}enctype="multipart/form-data"{% endif %}>
+  {{ forms.tokens(request_id) }}
+  <div class="card-body">
+    <h1 id="form-title">{{ form.title }}</h1>
+    {% if form.subtitle %}<p class="text-secondary">{{ form.subtitle }}</p>{% endif %}
+    {% if form.description %}<p>{{ form.description }}</p>{% endif %}
+    {{ forms.error_summary(form_errors) }}
+    {% block before_fields %}{% endblock %}
+    {% block fields %}{{ forms.fields(form.fields, values, errors) }}{% endblock %}
+    {% block after_fields %}{% endblock %}
+  </div>
+  <div class="card-footer btn-list justify-content-end">
+    <a class="btn" href="{{ return_url }}" data-close-dialog>{{ "Go back" if form.is_destructive else "Cancel" }}</a>
+    {% block submit %}
+      <button class="btn {{ 'btn-danger' if form.is_destructive else 'btn-primary' }}">{{ form.submit_label }}</button>
+    {% endblock %}
+  </div>
+</form>
+{% endblock %}
