@@ -36,7 +36,7 @@ test("preferences", async ({ app, capture, network, page, server, t }) => {
 
   const name = t("inbox:preferences.channels.sms");
   await page.getByRole("switch", { name }).first().click();
-  await expect(page.getByText(t("inbox:preferences.consent.sms.message"))).toBeVisible();
+  await expect(page.getByText(t("inbox:preferences.consent.sms.title"))).toBeVisible();
   await capture("preferences-consent");
 
   await setPushPermission(page, "denied");

@@ -58,3 +58,27 @@ test("a staff reply arrives in the open thread by push", async ({ app, page, ser
 
   await expect(page.getByText("You can.")).toBeVisible();
 });
+
+test("a long thread opens at its newest note and pages upward", async ({
+  app,
+  page,
+  server,
+  t,
+}) => {
+  const client = await server.createScenario("client");
+  for (let index = 1; index <= 25; index += 1) {
+    const data = { accountId: client.accountId, body: `Note ${index}.` };
+    await server.callApi(client, "/notes", { method: "POST", data });
+  }
+  await app.openSignedIn(client, "/notes");
+  await expect(page.getByText("Note 25.")).toBeInViewport();
+  await sendNote(page, t, "Newest");
+  await expect(page.getByText("Newest")).toBeInViewport();
+
+  await page.getByText("Newest").hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, -600);
+    await expect(page.getByText("Note 1.")).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});

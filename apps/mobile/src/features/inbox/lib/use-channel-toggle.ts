@@ -45,8 +45,8 @@ export function useChannelToggle({ phone, consentedChannels }: PreferencesRead):
     if (channel === "push" || channel === "email") return true;
     if (consentedChannels.includes(channel)) return true;
     return confirm({
-      title: t(`preferences.consent.${channel}.title`, { phone: formatPhone(phone ?? "") }),
-      message: t(`preferences.consent.${channel}.message`),
+      title: t(`preferences.consent.${channel}.title`),
+      message: t(`preferences.consent.${channel}.message`, { phone: formatPhone(phone ?? "") }),
       confirmLabel: t("preferences.consent.confirm"),
     });
   }

@@ -53,14 +53,14 @@ export const en = {
     openProfile: "Go to Profile",
     consent: {
       sms: {
-        title: "Get texts at {{phone}}?",
+        title: "Get text messages?",
         message:
-          "You agree to automated texts from Milepost about your account. How often varies, and message and data rates may apply. This is optional. Reply STOP at any time.",
+          "You agree to automated texts from Milepost at {{phone}} about your account. Message frequency varies, and message and data rates may apply. This is optional. Reply STOP at any time.",
       },
       voice: {
-        title: "Get calls at {{phone}}?",
+        title: "Get phone calls?",
         message:
-          "You agree to automated, prerecorded calls from Milepost about your account. This is optional. Turn calls off here, or text STOP, at any time.",
+          "You agree to automated, prerecorded calls from Milepost at {{phone}} about your account. This is optional. Turn calls off here, or text STOP, at any time.",
       },
       confirm: "I agree",
     },

@@ -55,14 +55,14 @@ export const es: typeof en = {
     openProfile: "Ir al Perfil",
     consent: {
       sms: {
-        title: "¿Recibir textos en el {{phone}}?",
+        title: "¿Recibir textos?",
         message:
-          "Acepta recibir mensajes de texto automáticos de Milepost sobre su cuenta. La frecuencia varía y pueden aplicarse tarifas de mensajes y datos. Es opcional. Responda ALTO cuando quiera.",
+          "Acepta recibir mensajes de texto automáticos de Milepost en el {{phone}} sobre su cuenta. La frecuencia varía y pueden aplicarse tarifas de mensajes y datos. Es opcional. Responda ALTO cuando quiera.",
       },
       voice: {
-        title: "¿Recibir llamadas en el {{phone}}?",
+        title: "¿Recibir llamadas?",
         message:
-          "Acepta recibir llamadas automáticas pregrabadas de Milepost sobre su cuenta. Es opcional. Desactívelas aquí o envíe ALTO cuando quiera.",
+          "Acepta recibir llamadas automáticas pregrabadas de Milepost en el {{phone}} sobre su cuenta. Es opcional. Desactívelas aquí o envíe ALTO cuando quiera.",
       },
       confirm: "Acepto",
     },

@@ -35,7 +35,9 @@ test("texts are saved only after consent", async () => {
   const { requests } = await renderPreferences();
 
   setSwitch("Text", true);
-  expect(await screen.findByText("Get texts at (214) 555-0110?")).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/automated texts from Milepost at \(214\) 555-0110/),
+  ).toBeOnTheScreen();
   expect(requests).toHaveLength(0);
   await userEvent.press(screen.getByRole("button", { name: "I agree" }));
 

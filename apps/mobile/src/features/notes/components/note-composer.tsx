@@ -43,6 +43,7 @@ export function NoteComposer({ accountId, onSend }: NoteComposerProps): ReactEle
             placeholder={t("composer.label")}
             isLabelHidden
             multiline
+            numberOfLines={text === "" ? 1 : undefined}
             value={text}
             onChangeText={setText}
           />
