@@ -92,7 +92,15 @@ class BrandedPdf(FPDF):
         self._set_text_style(10.5, SECONDARY_COLOR)
         self._write_lines(text, line_height=16)
 
-    def write_fields(self, fields: Iterable[tuple[str, str]]) -> None:
+    def write_callout(self, text: str) -> None:
+        self.ln(14)
+        self._set_text_style(10, TEXT_COLOR)
+        self.set_fill_color(MUTED_COLOR)
+        self.multi_cell(
+            0, 15, text, align="L", fill=True, padding=10, new_x=XPos.LMARGIN, new_y=YPos.NEXT
+        )
+
+    def write_fields(self, fields: Iterable[tuple[str, str]], *, row_padding: float = 8) -> None:
         """Write divided rows, each with a label on the left and its value on the right."""
         self._set_table_style(10.5)
         label_style = FontFace(color=SECONDARY_COLOR)
@@ -102,7 +110,7 @@ class BrandedPdf(FPDF):
             borders_layout="HORIZONTAL_LINES",
             first_row_as_headings=False,
             line_height=15,
-            padding=(8, 0),
+            padding=(row_padding, 0),
         ) as table:
             for label, value in fields:
                 row = table.row()

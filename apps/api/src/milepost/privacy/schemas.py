@@ -1,9 +1,15 @@
 from datetime import date, datetime
 from enum import StrEnum
+from typing import Annotated
 from uuid import UUID
 
+from pydantic import Field
+
 from milepost.accounts.models import ProgramType
+from milepost.core.i18n import Language
 from milepost.core.schemas import Schema
+
+RecordDate = Annotated[date, Field(ge=date(1990, 1, 1), le=date(2100, 1, 1))]
 
 
 class RetentionReason(StrEnum):
@@ -33,3 +39,14 @@ class SignedInDevice(Schema):
     created_at: datetime
     last_seen_at: datetime
     is_current: bool
+
+
+class ProgramRecordQuery(Schema):
+    account_id: UUID
+    starts_on: RecordDate | None = None
+    """By default, the account's first day."""
+    ends_on: RecordDate | None = None
+    """Inclusive. By default, today in the account's zone."""
+    include_notes: bool = False
+    language: Language | None = None
+    """By default, the language of the request."""

@@ -17,6 +17,7 @@ export const addTagTypes = [
   "forms",
   "home",
   "notes",
+  "privacy",
   "profile",
   "training",
 ] as const;
@@ -514,6 +515,26 @@ const injectedRtkApi = api
         query: () => ({ url: `/me/deletion`, method: "DELETE" }),
         invalidatesTags: ["me"],
       }),
+      downloadMyData: build.query<DownloadMyDataApiResponse, DownloadMyDataApiArg>({
+        query: () => ({ url: `/me/export` }),
+        providesTags: ["privacy"],
+      }),
+      downloadProgramRecord: build.query<
+        DownloadProgramRecordApiResponse,
+        DownloadProgramRecordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/program-record`,
+          params: {
+            accountId: queryArg.accountId,
+            startsOn: queryArg.startsOn,
+            endsOn: queryArg.endsOn,
+            includeNotes: queryArg.includeNotes,
+            language: queryArg.language,
+          },
+        }),
+        providesTags: ["privacy"],
+      }),
       listSignedInDevices: build.query<ListSignedInDevicesApiResponse, ListSignedInDevicesApiArg>({
         query: () => ({ url: `/me/sessions` }),
         providesTags: ["me"],
@@ -841,6 +862,16 @@ export type RequestDeletionApiResponse = /** status 200 Successful Response */ D
 export type RequestDeletionApiArg = void;
 export type WithdrawDeletionApiResponse = unknown;
 export type WithdrawDeletionApiArg = void;
+export type DownloadMyDataApiResponse = /** status 200 Successful Response */ Blob;
+export type DownloadMyDataApiArg = void;
+export type DownloadProgramRecordApiResponse = /** status 200 Successful Response */ Blob;
+export type DownloadProgramRecordApiArg = {
+  accountId: string;
+  startsOn?: string | null;
+  endsOn?: string | null;
+  includeNotes?: boolean;
+  language?: Language | null;
+};
 export type ListSignedInDevicesApiResponse =
   /** status 200 Successful Response */ PageSignedInDevice;
 export type ListSignedInDevicesApiArg = void;
@@ -1689,6 +1720,10 @@ export const {
   useLazyGetDeletionSummaryQuery,
   useRequestDeletionMutation,
   useWithdrawDeletionMutation,
+  useDownloadMyDataQuery,
+  useLazyDownloadMyDataQuery,
+  useDownloadProgramRecordQuery,
+  useLazyDownloadProgramRecordQuery,
   useListSignedInDevicesQuery,
   useLazyListSignedInDevicesQuery,
   useSignOutOtherDevicesMutation,
