@@ -1,4 +1,4 @@
-import type { AccountRead } from "@/shared/api/generated";
+import type { AccountRead, UserRead } from "@/shared/api/generated";
 
 export function buildAccount(overrides: Partial<AccountRead> = {}): AccountRead {
   return {
@@ -14,6 +14,19 @@ export function buildAccount(overrides: Partial<AccountRead> = {}): AccountRead 
     isUnlockBarred: false,
     nextServiceOn: null,
     lockoutOn: null,
+    ...overrides,
+  };
+}
+
+export function buildUser(overrides: Partial<UserRead> = {}): UserRead {
+  return {
+    id: "user-1",
+    email: "jordan@example.com",
+    phone: "+12145550142",
+    language: "en",
+    hasPassword: true,
+    createdAt: "2026-10-01T15:00:00Z",
+    deletionRequestedAt: null,
     ...overrides,
   };
 }

@@ -5,18 +5,12 @@ import { getMockContext } from "expo-router/testing-library";
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 
 import { AppProviders } from "@/root/app-providers";
-import { type AppStore, createStore } from "@/root/create-store";
 import { OverlayProvider } from "@/shared/components";
 import type { Language } from "@/shared/i18n/language";
-import { AGE_GATE_KEY, restoreDevice, savePreferences } from "@/shared/store/device-thunks";
-import type { Session } from "@/shared/store/session-slice";
-import { storeSession } from "@/shared/store/session-storage";
-import { restoreSession } from "@/shared/store/session-thunks";
+import { AGE_GATE_KEY, savePreferences } from "@/shared/store/device-thunks";
 
-import { createFakeAdapters, type FakeAdapters } from "./fakes/fake-adapters";
+import { type LaunchedStore, type LaunchOptions, launchStore } from "./launch-store";
 import { API_URL } from "./server";
-
-export const TEST_SESSION: Session = { userId: "user-1", token: "token-1" };
 
 const CONFIG = { apiUrl: API_URL, helpPhone: "+18005550100" };
 
@@ -29,10 +23,7 @@ function RouteProbe({ children }: PropsWithChildren): ReactNode {
   return children;
 }
 
-interface RenderOptions {
-  adapters?: FakeAdapters;
-  /** Null stores no session, so the app starts for a guest. */
-  session?: Session | null;
+interface RenderOptions extends LaunchOptions {
   /** False stores no result, so the age gate runs. */
   hasPassedAgeGate?: boolean;
   language?: Language;
@@ -47,21 +38,12 @@ interface RenderOptions {
  */
 export async function renderApp(
   target: ReactElement | string,
-  {
-    adapters = createFakeAdapters(),
-    session = TEST_SESSION,
-    hasPassedAgeGate = true,
-    language,
-    params,
-  }: RenderOptions = {},
-): Promise<{ store: AppStore; adapters: FakeAdapters }> {
-  const store = createStore(adapters, API_URL);
+  { hasPassedAgeGate = true, language, params, ...launchOptions }: RenderOptions = {},
+): Promise<LaunchedStore> {
   if (hasPassedAgeGate) await AsyncStorage.setItem(AGE_GATE_KEY, "true");
+  const app = await launchStore(launchOptions);
+  const { adapters, store } = app;
   if (language) await store.dispatch(savePreferences({ language }));
-  if (session) await storeSession(adapters.secureStore, session);
-
-  await store.dispatch(restoreDevice());
-  await store.dispatch(restoreSession());
 
   const isPath = typeof target === "string";
   const routes = isPath ? "./src/app" : { index: () => target, "[...path]": () => null };
@@ -80,7 +62,7 @@ export async function renderApp(
   Object.assign(view, routeGetters);
   await act(async () => undefined);
 
-  return { store, adapters };
+  return app;
 }
 
 /** Runs `useHook` inside the app, as `renderHook` does. */

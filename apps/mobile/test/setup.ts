@@ -3,7 +3,7 @@ import "expo-router/testing-library";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-import { buildAccount } from "./factories";
+import { buildAccount, buildUser } from "./factories";
 import { buildPage, mockApi, server } from "./server";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -29,6 +29,7 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   server.resetHandlers();
   mockApi("GET /accounts", buildPage([buildAccount()]));
+  mockApi("GET /me", buildUser());
 });
 
 afterAll(() => server.close());

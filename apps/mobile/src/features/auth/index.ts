@@ -2,6 +2,7 @@ export { CodeForm } from "./components/code-form";
 export { EmailField, PhoneField } from "./components/contact-fields";
 export { NewPasswordField } from "./components/new-password-field";
 export { buildEmailSchema, buildNewPasswordSchema, buildPhoneSchema } from "./lib/schemas";
+export { useLanguageSync } from "./lib/use-language-sync";
 export { useSignOut } from "./lib/use-sign-out";
 export { ResetPasswordScreen } from "./screens/reset-password-screen";
 export { SignInScreen } from "./screens/sign-in-screen";

@@ -38,7 +38,7 @@ export function DobForm({ onSubmit }: DobFormProps): ReactElement {
         placeholder={t("fields.dobPlaceholder")}
         mask={Masks.DATE_MMDDYYYY}
         inputMode="numeric"
-        autoComplete="birthdate-full"
+        autoComplete="off"
         autoFocus
         returnKeyType="go"
         onSubmitEditing={requestForm.submit}

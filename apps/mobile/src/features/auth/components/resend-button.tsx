@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useErrorMessage } from "@/shared/api/errors";
-import { Button, useToast } from "@/shared/components";
+import { Button, Text, useToast } from "@/shared/components";
 
 import type { SubmitResult } from "../lib/types";
 
@@ -35,12 +35,11 @@ export function ResendButton({ onResend }: { onResend: () => SubmitResult }): Re
     toast.showSuccess(t("code.resent"));
   }
 
+  if (!isWaiting) return <Button variant="text" label={t("code.resend")} onPress={resendCode} />;
+
   return (
-    <Button
-      variant="text"
-      label={isWaiting ? t("code.resendIn", { seconds }) : t("code.resend")}
-      isDisabled={isWaiting}
-      onPress={resendCode}
-    />
+    <Text tone="secondary" className="py-3 text-center">
+      {t("code.resendIn", { seconds })}
+    </Text>
   );
 }

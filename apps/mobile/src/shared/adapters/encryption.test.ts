@@ -1,0 +1,64 @@
+import { createFakeSecureStore } from "../../../test/fakes/secure-store";
+import { createEncryption } from "./encryption";
+
+// Node's AES-GCM stands in for the native module, behind the same interface.
+jest.mock("expo-crypto", () => {
+  const { createCipheriv, createDecipheriv, randomBytes } = jest.requireActual("node:crypto");
+  const { Buffer } = jest.requireActual("node:buffer");
+  type Key = { bytes: Uint8Array };
+  const buildKey = (bytes: Uint8Array) => ({
+    bytes,
+    encoded: async (encoding: string) => Buffer.from(bytes).toString(encoding),
+  });
+
+  return {
+    AESEncryptionKey: {
+      generate: async () => buildKey(randomBytes(32)),
+      import: async (text: string, encoding: string) => buildKey(Buffer.from(text, encoding)),
+    },
+    AESSealedData: { fromCombined: (text: string) => Buffer.from(text, "base64") },
+    async aesEncryptAsync(plaintext: Uint8Array, key: Key) {
+      const iv = randomBytes(12);
+      const cipher = createCipheriv("aes-256-gcm", key.bytes, iv);
+      const parts = [iv, cipher.update(plaintext), cipher.final(), cipher.getAuthTag()];
+      return { combined: async (encoding: string) => Buffer.concat(parts).toString(encoding) };
+    },
+    async aesDecryptAsync(sealed: Uint8Array, key: Key) {
+      const decipher = createDecipheriv("aes-256-gcm", key.bytes, sealed.subarray(0, 12));
+      decipher.setAuthTag(sealed.subarray(-16));
+      return Buffer.concat([decipher.update(sealed.subarray(12, -16)), decipher.final()]);
+    },
+  };
+});
+
+test("text is read back after a restart", async () => {
+  const secureStore = createFakeSecureStore();
+  const ciphertext = await createEncryption(secureStore).encrypt("Señor 🚗");
+
+  expect(await createEncryption(secureStore).decrypt(ciphertext)).toBe("Señor 🚗");
+});
+
+test("parallel first uses share one key", async () => {
+  const secureStore = createFakeSecureStore();
+  const ciphertexts = await Promise.all(["a", "b"].map(createEncryption(secureStore).encrypt));
+
+  const plaintexts = await Promise.all(ciphertexts.map(createEncryption(secureStore).decrypt));
+
+  expect(plaintexts).toEqual(["a", "b"]);
+});
+
+test("text encrypted with another key is unreadable", async () => {
+  const ciphertext = await createEncryption(createFakeSecureStore()).encrypt("note");
+
+  expect(await createEncryption(createFakeSecureStore()).decrypt(ciphertext)).toBeNull();
+});
+
+test("a secure store failure rejects, and the next call recovers", async () => {
+  const secureStore = createFakeSecureStore();
+  const ciphertext = await createEncryption(secureStore).encrypt("note");
+  const encryption = createEncryption(secureStore);
+  jest.spyOn(secureStore, "getItem").mockRejectedValueOnce(new Error("Keychain is locked."));
+
+  await expect(encryption.decrypt(ciphertext)).rejects.toThrow("Keychain is locked.");
+  expect(await encryption.decrypt(ciphertext)).toBe("note");
+});

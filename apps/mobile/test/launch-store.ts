@@ -1,0 +1,38 @@
+import { type AppStore, createStore } from "@/root/create-store";
+import { restoreDevice } from "@/shared/store/device-thunks";
+import type { Session } from "@/shared/store/session-slice";
+import { storeSession } from "@/shared/store/session-storage";
+import { restoreSession } from "@/shared/store/session-thunks";
+
+import { createFakeAdapters, type FakeAdapters } from "./fakes/fake-adapters";
+import { API_URL } from "./server";
+
+export const TEST_SESSION: Session = { userId: "user-1", token: "token-1" };
+
+export interface LaunchOptions {
+  adapters?: FakeAdapters;
+  /** Null stores no session, so the app starts for a guest. */
+  session?: Session | null;
+}
+
+export interface LaunchedStore {
+  store: AppStore;
+  adapters: FakeAdapters;
+  flushStorage: () => Promise<void>;
+}
+
+/** Starts the store as a launch does. A second call in one test finds the first one's storage. */
+export async function launchStore({
+  adapters = createFakeAdapters(),
+  session = TEST_SESSION,
+}: LaunchOptions = {}): Promise<LaunchedStore> {
+  if (session) await storeSession(adapters.secureStore, session);
+
+  const store = createStore(adapters, API_URL);
+  await store.dispatch(restoreDevice());
+  await store.dispatch(restoreSession());
+
+  const flushStorage = () =>
+    store.dispatch((_dispatch, _getState, { userStorage }) => userStorage.flush());
+  return { store, adapters, flushStorage };
+}
