@@ -37,14 +37,20 @@ test("a text code signs a client in", async ({ app, auth, page, server }) => {
   await expect(page).toHaveURL("/home");
 });
 
-test("a text sign-in after 45 days asks the date of birth", async ({ app, auth, page, server }) => {
+test("a text sign-in after 45 days asks the date of birth", async ({
+  app,
+  auth,
+  page,
+  server,
+  t,
+}) => {
   const { phone } = await server.createScenario<{ phone: string }>("client", { daysUnseen: 46 });
   await app.openSignedOut();
   await auth.press("auth:welcome.signIn");
   await auth.press("auth:signIn.useTextCode");
 
   await auth.proveContact(phone);
-  await auth.fill("dob", "01011990");
+  await page.getByLabel(t("common:fields.dob")).fill("01011990");
   await auth.press("common:actions.continue");
 
   await expect(page).toHaveURL("/home");

@@ -12,7 +12,8 @@ import { signInWithPresetToken } from "./preset-session";
 import { devConfig } from "./settings";
 
 async function createDevAdapters(): Promise<Adapters> {
-  const adapters = Platform.OS === "web" ? createPreviewAdapters() : createDeviceAdapters(createDevPushGateway());
+  const adapters =
+    Platform.OS === "web" ? createPreviewAdapters() : createDeviceAdapters(createDevPushGateway());
   await signInWithPresetToken(adapters.secureStore);
   return adapters;
 }

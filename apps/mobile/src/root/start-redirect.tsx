@@ -1,15 +1,16 @@
 import { Redirect } from "expo-router";
 import type { ReactElement } from "react";
 
-import { useAccounts } from "@/shared/api/use-accounts";
+import { useGetHomeQuery } from "@/shared/api/generated";
 import { Screen, SkeletonRows } from "@/shared/components";
 import { useAppSelector, useIsSignedIn } from "@/shared/store/hooks";
 
 function ClientRedirect(): ReactElement {
-  const { accounts, query } = useAccounts();
+  const query = useGetHomeQuery();
+  const hasAccount = query.data !== undefined && query.data.accounts.length > 0;
 
   // Home explains a failed request and offers a retry.
-  if (accounts.length > 0 || (query.isError && !query.isFetching)) return <Redirect href="/home" />;
+  if (hasAccount || (query.isError && !query.isFetching)) return <Redirect href="/home" />;
   // A cached empty list is not trusted: an account may have been added since.
   if (query.isSuccess && !query.isFetching) return <Redirect href="/enroll" />;
 

@@ -2,7 +2,7 @@ import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
 import { useUploadResumption } from "@/features/documents";
-
+import { useLanguageSync } from "@/features/auth";
 import { usePushNotifications } from "@/features/inbox";
 
 // Puts the tabs under a screen that a link opens from a cold start, so Back leads to Home.
@@ -10,6 +10,7 @@ export const unstable_settings = { anchor: "(tabs)" };
 
 export default function ClientLayout(): ReactElement {
   useUploadResumption();
+  useLanguageSync();
   usePushNotifications();
 
   return <Stack screenOptions={{ headerShown: false }} />;

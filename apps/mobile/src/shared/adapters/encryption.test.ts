@@ -5,7 +5,6 @@ import { createEncryption } from "./encryption";
 jest.mock("expo-crypto", () => {
   const { createCipheriv, createDecipheriv, randomBytes } = jest.requireActual("node:crypto");
   const { Buffer } = jest.requireActual("node:buffer");
-  type Key = { bytes: Uint8Array };
   const buildKey = (bytes: Uint8Array) => ({
     bytes,
     encoded: async (encoding: string) => Buffer.from(bytes).toString(encoding),
@@ -17,13 +16,13 @@ jest.mock("expo-crypto", () => {
       import: async (text: string, encoding: string) => buildKey(Buffer.from(text, encoding)),
     },
     AESSealedData: { fromCombined: (text: string) => Buffer.from(text, "base64") },
-    async aesEncryptAsync(plaintext: Uint8Array, key: Key) {
+    async aesEncryptAsync(plaintext: Uint8Array, key: { bytes: Uint8Array }) {
       const iv = randomBytes(12);
       const cipher = createCipheriv("aes-256-gcm", key.bytes, iv);
       const parts = [iv, cipher.update(plaintext), cipher.final(), cipher.getAuthTag()];
       return { combined: async (encoding: string) => Buffer.concat(parts).toString(encoding) };
     },
-    async aesDecryptAsync(sealed: Uint8Array, key: Key) {
+    async aesDecryptAsync(sealed: Uint8Array, key: { bytes: Uint8Array }) {
       const decipher = createDecipheriv("aes-256-gcm", key.bytes, sealed.subarray(0, 12));
       decipher.setAuthTag(sealed.subarray(-16));
       return Buffer.concat([decipher.update(sealed.subarray(12, -16)), decipher.final()]);

@@ -18,9 +18,9 @@ test("a launch with no network reads the cache and its update time", async () =>
 
   const { store } = await launchStore();
 
-  expect(await store.dispatch(listAccounts.initiate(undefined, { forceRefetch: true }))).toMatchObject(
-    { data, fulfilledTimeStamp, isError: true },
-  );
+  expect(
+    await store.dispatch(listAccounts.initiate(undefined, { forceRefetch: true })),
+  ).toMatchObject({ data, fulfilledTimeStamp, isError: true });
 });
 
 test("an invalidated result that no screen shows stays readable", async () => {
@@ -55,7 +55,9 @@ test("a keyset list sends its filter and follows the cursor", async () => {
   const { store } = await launchStore();
   await store.dispatch(rows.initiate({ accountId: "1" }));
 
-  const { data } = await store.dispatch(rows.initiate({ accountId: "1" }, { direction: "forward" }));
+  const { data } = await store.dispatch(
+    rows.initiate({ accountId: "1" }, { direction: "forward" }),
+  );
 
   expect(getKeysetItems(data)).toEqual(["a", "b"]);
   expect(requests.map(({ url }) => url.search)).toEqual([

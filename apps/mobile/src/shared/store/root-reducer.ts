@@ -1,6 +1,6 @@
 import { combineSlices } from "@reduxjs/toolkit";
 
-import { baseApi } from "@/shared/api/base-api";
+import { api } from "@/shared/api/generated";
 
 import { deviceSlice } from "./device-slice";
 import { draftsSlice } from "./drafts-slice";
@@ -11,7 +11,7 @@ import { sessionSlice } from "./session-slice";
 import { uploadAttemptsSlice } from "./upload-attempts-slice";
 
 export const rootReducer = combineSlices(
-  baseApi,
+  api,
   deviceSlice,
   draftsSlice,
   idempotencySlice,

@@ -14,8 +14,8 @@ export function GateFrame({ title, message, children }: GateFrameProps): ReactEl
     <Screen leading="none" footer={children}>
       <View className="grow items-center justify-center gap-3 px-2 pb-12">
         <View className="rounded-full bg-primary-soft p-8">
-<BrandMark size={80} />
-</View>
+          <BrandMark size={80} />
+        </View>
         {title && (
           <>
             <Text variant="title" className="mt-4 text-center">

@@ -5,11 +5,9 @@ import { z } from "zod";
 
 import { FormCodeInput, PageHeading } from "@/shared/components";
 import { formatPhone } from "@/shared/lib/phone";
+import { FormError, SubmitButton, type SubmitResult, useRequestForm } from "@/shared/forms";
 
 import { buildCodeSchema, buildNewPasswordSchema } from "../lib/schemas";
-import type { SubmitResult } from "../lib/types";
-import { useRequestForm } from "../lib/use-request-form";
-import { FormError, SubmitButton } from "./form-parts";
 import { NewPasswordField } from "./new-password-field";
 import { ResendButton } from "./resend-button";
 

@@ -1,17 +1,13 @@
-import type { ComponentProps, ReactElement } from "react";
+import type { ReactElement } from "react";
 import { type FieldValues, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { formatWithMask, Masks } from "react-native-mask-input";
 
-import { FormTextField, type TextField } from "@/shared/components";
-
-import type { FormFieldProps } from "../lib/types";
-
-export type AuthFieldProps<Values extends FieldValues, Output> = FormFieldProps<Values, Output> &
-  Partial<ComponentProps<typeof TextField>>;
+import { FormTextField } from "@/shared/components";
+import type { FormFieldProps } from "@/shared/forms";
 
 export function EmailField<Values extends FieldValues, Output>(
-  props: AuthFieldProps<Values, Output>,
+  props: FormFieldProps<Values, Output>,
 ): ReactElement {
   const { t } = useTranslation("auth");
 
@@ -34,7 +30,7 @@ function maskPhone(text: string): string {
 }
 
 export function PhoneField<Values extends FieldValues, Output>(
-  props: AuthFieldProps<Values, Output>,
+  props: FormFieldProps<Values, Output>,
 ): ReactElement {
   const { t } = useTranslation("auth");
   const { field } = useController({ control: props.control, name: props.name });

@@ -2,10 +2,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { FormScreen, type SubmitResult, useRequestForm } from "@/shared/forms";
+
 import { buildNewPasswordSchema } from "../lib/schemas";
-import type { SubmitResult } from "../lib/types";
-import { useRequestForm } from "../lib/use-request-form";
-import { FormScreen } from "./form-screen";
 import { NewPasswordField } from "./new-password-field";
 
 interface CreatePasswordFormProps {

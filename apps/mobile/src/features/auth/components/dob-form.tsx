@@ -1,14 +1,15 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Masks } from "react-native-mask-input";
 import { z } from "zod";
 
-import { FormTextField, HelpLine } from "@/shared/components";
-
-import { buildDobSchema } from "../lib/schemas";
-import type { SubmitResult } from "../lib/types";
-import { useRequestForm } from "../lib/use-request-form";
-import { FormScreen } from "./form-screen";
+import { HelpLine } from "@/shared/components";
+import {
+  buildDobSchema,
+  DobField,
+  FormScreen,
+  type SubmitResult,
+  useRequestForm,
+} from "@/shared/forms";
 
 interface DobFormProps {
   onSubmit: (values: { dob: string }) => SubmitResult;
@@ -31,14 +32,9 @@ export function DobForm({ onSubmit }: DobFormProps): ReactElement {
       requestForm={requestForm}
       alternative={requestForm.form.formState.errors.root ? null : <HelpLine />}
     >
-      <FormTextField
+      <DobField
         control={requestForm.form.control}
         name="dob"
-        label={t("fields.dob")}
-        placeholder={t("fields.dobPlaceholder")}
-        mask={Masks.DATE_MMDDYYYY}
-        inputMode="numeric"
-        autoComplete="off"
         autoFocus
         returnKeyType="go"
         onSubmitEditing={requestForm.submit}

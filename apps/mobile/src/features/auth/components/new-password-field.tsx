@@ -3,12 +3,12 @@ import { type FieldValues, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { FormTextField } from "@/shared/components";
+import type { FormFieldProps } from "@/shared/forms";
 
 import { countCharacters, MIN_PASSWORD_LENGTH } from "../lib/schemas";
-import type { AuthFieldProps } from "./contact-fields";
 
 export function NewPasswordField<Values extends FieldValues, Output>(
-  props: AuthFieldProps<Values, Output>,
+  props: FormFieldProps<Values, Output>,
 ): ReactElement {
   const { t } = useTranslation("auth");
   const password: string = useController({ control: props.control, name: props.name }).field.value;

@@ -5,8 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { useErrorMessage } from "@/shared/api/errors";
 import { Banner, Button, EmptyState, HelpLine, Screen } from "@/shared/components";
-
-import type { SubmitResult } from "../lib/types";
+import type { SubmitResult } from "@/shared/forms";
 
 interface NewUserQuestionProps {
   destination: string;

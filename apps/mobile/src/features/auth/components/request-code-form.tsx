@@ -4,11 +4,10 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { useRequestCodeMutation } from "@/shared/api/generated";
+import { FormScreen, useRequestForm } from "@/shared/forms";
 
 import { buildEmailSchema, buildPhoneSchema } from "../lib/schemas";
-import { useRequestForm } from "../lib/use-request-form";
 import { EmailField, PhoneField } from "./contact-fields";
-import { FormScreen } from "./form-screen";
 
 interface RequestCodeFormProps {
   channel: "phone" | "email";
@@ -31,7 +30,7 @@ export function RequestCodeForm({
   const [requestCode] = useRequestCodeMutation();
   const isPhone = channel === "phone";
 
-  const requestForm = useRequestForm<Record<string, string>>({
+  const requestForm = useRequestForm({
     schema: z.object({ [channel]: (isPhone ? buildPhoneSchema : buildEmailSchema)(commonT) }),
     defaultValues: { [channel]: initialValue },
     onSubmit: async (contact) => {

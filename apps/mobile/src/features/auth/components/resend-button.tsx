@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useErrorMessage } from "@/shared/api/errors";
 import { Button, Text, useToast } from "@/shared/components";
-
-import type { SubmitResult } from "../lib/types";
+import type { SubmitResult } from "@/shared/forms";
 
 // A new code cancels the last one, which may still be on its way.
 const RESEND_DELAY_MS = 30_000;

@@ -2,7 +2,6 @@ import type { TFunction } from "i18next";
 import { z } from "zod";
 
 import { parsePhone } from "@/shared/lib/phone";
-import { parseTypedDate } from "@/shared/lib/plain-date";
 
 export const MIN_PASSWORD_LENGTH = 12;
 const MAX_PASSWORD_LENGTH = 128;
@@ -25,13 +24,6 @@ export function buildPhoneSchema(t: TFunction): z.ZodType<string, string> {
     .string()
     .transform(parsePhone)
     .pipe(z.string(t("validation.phone")));
-}
-
-export function buildDobSchema(t: TFunction): z.ZodType<string, string> {
-  return z
-    .string()
-    .transform(parseTypedDate)
-    .pipe(z.string(t("validation.date")));
 }
 
 export function buildCodeSchema(t: TFunction): z.ZodType<string, string> {

@@ -9,8 +9,7 @@ import {
 } from "@/shared/api/generated";
 import { useAppDispatch } from "@/shared/store/hooks";
 import { startSession } from "@/shared/store/session-thunks";
-
-import type { SubmitResult } from "./types";
+import type { SubmitResult } from "@/shared/forms";
 
 interface SignIn {
   signInWithPassword: (credentials: PasswordSignIn) => SubmitResult;

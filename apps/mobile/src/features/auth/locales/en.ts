@@ -13,8 +13,6 @@ export const en = {
     newPassword: "New password",
     phone: "Mobile number",
     code: "6-digit code",
-    dob: "Date of birth",
-    dobPlaceholder: "MM/DD/YYYY",
   },
   validation: {
     password: "Enter your password.",

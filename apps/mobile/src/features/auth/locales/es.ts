@@ -15,8 +15,6 @@ export const es: typeof en = {
     newPassword: "Contraseña nueva",
     phone: "Número de celular",
     code: "Código de 6 dígitos",
-    dob: "Fecha de nacimiento",
-    dobPlaceholder: "MM/DD/AAAA",
   },
   validation: {
     password: "Escriba su contraseña.",

@@ -5,11 +5,10 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { Button, FormTextField, Text, Touchable } from "@/shared/components";
+import { FormScreen, useRequestForm } from "@/shared/forms";
 
 import { EmailField } from "../components/contact-fields";
-import { FormScreen } from "../components/form-screen";
 import { buildEmailSchema } from "../lib/schemas";
-import { useRequestForm } from "../lib/use-request-form";
 import { useSignIn } from "../lib/use-sign-in";
 
 export function SignInScreen(): ReactElement {

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { TEST_SESSION } from "../../../../test/launch-store";
 import { press } from "../../../../test/press";
@@ -17,7 +17,7 @@ async function enterCode(params: Record<string, string>, ...errorCodes: string[]
     return code ? buildRefusal(400, code, `Refused: ${code}`) : TEST_SESSION;
   });
   const { store } = await renderApp(<VerifyCodeScreen />, { session: null, params });
-  await fillField("6-digit code", "123456");
+  fireEvent.changeText(screen.getByLabelText("6-digit code"), "123456");
 
   return async function waitForAcceptedBody() {
     await waitFor(() => expect(store.getState().session.current).toEqual(TEST_SESSION));
@@ -32,7 +32,11 @@ async function fillField(label: string, text: string) {
 test("the last digit submits the code, without creating a user", async () => {
   const waitForAcceptedBody = await enterCode(PHONE);
 
-  expect(await waitForAcceptedBody()).toMatchObject({ ...PHONE, code: "123456", createUser: false });
+  expect(await waitForAcceptedBody()).toMatchObject({
+    ...PHONE,
+    code: "123456",
+    createUser: false,
+  });
 });
 
 test("a wrong code shows the server's message", async () => {
@@ -64,7 +68,10 @@ test("a new email address also needs a password", async () => {
   await fillField("New password", NEW_PASSWORD);
   await press("Create my sign-in");
 
-  expect(await waitForAcceptedBody()).toMatchObject({ newPassword: NEW_PASSWORD, createUser: true });
+  expect(await waitForAcceptedBody()).toMatchObject({
+    newPassword: NEW_PASSWORD,
+    createUser: true,
+  });
 });
 
 test("the date of birth is sent as a plain date when the server asks for it", async () => {

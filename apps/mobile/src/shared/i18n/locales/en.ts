@@ -16,6 +16,10 @@ export const en = {
     unreachable: "We can't reach Milepost right now. Try again in a moment.",
     unexpected: "Something went wrong on our side. Try again.",
   },
+  fields: {
+    dob: "Date of birth",
+    datePlaceholder: "MM/DD/YYYY",
+  },
   validation: {
     required: "Fill in this field.",
     email: "Enter an email address like name@example.com.",

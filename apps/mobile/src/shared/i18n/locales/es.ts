@@ -18,6 +18,10 @@ export const es: typeof en = {
     unreachable: "No podemos conectar con Milepost ahora. Inténtelo de nuevo en un momento.",
     unexpected: "Algo falló de nuestro lado. Inténtelo de nuevo.",
   },
+  fields: {
+    dob: "Fecha de nacimiento",
+    datePlaceholder: "MM/DD/AAAA",
+  },
   validation: {
     required: "Complete este campo.",
     email: "Escriba un correo como nombre@example.com.",

@@ -1,30 +1,34 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from "react";
+import type { ComponentProps, PropsWithChildren, ReactElement, ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 
 import { PageHeading, Screen } from "@/shared/components";
 
-import type { RequestForm } from "../lib/use-request-form";
 import { FormError, SubmitButton } from "./form-parts";
+import type { RequestForm } from "./use-request-form";
 
-interface FormScreenProps<Values extends FieldValues> extends PropsWithChildren {
+interface FormScreenProps<Values extends FieldValues, Output> extends PropsWithChildren {
   title: string;
-  description: string;
+  description?: string;
   submitLabel: string;
-  requestForm: RequestForm<Values>;
+  requestForm: RequestForm<Values, Output>;
   /** Shown under the submit button. */
   alternative?: ReactNode;
+  /** The header of the underlying `Screen`. */
+  screenProps?: Omit<ComponentProps<typeof Screen>, "footer" | "children">;
 }
 
-export function FormScreen<Values extends FieldValues>({
+export function FormScreen<Values extends FieldValues, Output>({
   title,
   description,
   submitLabel,
   requestForm: { form, submit },
   alternative,
+  screenProps,
   children,
-}: FormScreenProps<Values>): ReactElement {
+}: FormScreenProps<Values, Output>): ReactElement {
   return (
     <Screen
+      {...screenProps}
       footer={
         <>
           <SubmitButton control={form.control} label={submitLabel} onPress={submit} />

@@ -8,29 +8,29 @@ import { haptics } from "@/shared/components";
 
 import type { SubmitResult } from "./types";
 
-interface RequestFormOptions<Values extends FieldValues> {
-  schema: ZodType<Values, Values>;
+interface RequestFormOptions<Values extends FieldValues, Output> {
+  schema: ZodType<Output, Values>;
   defaultValues: DefaultValues<Values>;
-  onSubmit: (values: Values) => SubmitResult;
+  onSubmit: (values: Output) => SubmitResult;
 }
 
-export interface RequestForm<Values extends FieldValues> {
-  form: UseFormReturn<Values, unknown, Values>;
+export interface RequestForm<Values extends FieldValues, Output> {
+  form: UseFormReturn<Values, unknown, Output>;
   submit: () => Promise<void>;
 }
 
 /** A form that sends one request at a time and shows that request's error. */
-export function useRequestForm<Values extends FieldValues>({
+export function useRequestForm<Values extends FieldValues, Output>({
   schema,
   defaultValues,
   onSubmit,
-}: RequestFormOptions<Values>): RequestForm<Values> {
-  const form = useForm<Values, unknown, Values>({ resolver: zodResolver(schema), defaultValues });
+}: RequestFormOptions<Values, Output>): RequestForm<Values, Output> {
+  const form = useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
   const showError = useShowFormError(form);
   // The return key and a code's last digit submit too, so a busy button is not guard enough.
   const isSubmitting = useRef(false);
 
-  async function sendValues(values: Values): Promise<void> {
+  async function sendValues(values: Output): Promise<void> {
     const { error } = await onSubmit(values);
     if (error === undefined) return;
     haptics.playError();

@@ -1,0 +1,5 @@
+export { buildDobSchema, DobField } from "./dob-field";
+export { FormError, SubmitButton } from "./form-parts";
+export { FormScreen } from "./form-screen";
+export type { FormFieldProps, SubmitResult } from "./types";
+export { useRequestForm } from "./use-request-form";
