@@ -82,7 +82,7 @@ test("pay", async ({ app, capture, network, page, server, t }) => {
   await expect(page.getByText(t("billing:receipt.received"))).toBeVisible(SETTLEMENT);
   await capture("receipt");
   await page.reload();
-  await expect(page.getByText(t("billing:pay.nothingDueTitle"))).toBeVisible();
+  await expect(page.getByRole("heading", { name: t("billing:pay.nothingDueTitle") })).toBeVisible();
   await capture("pay-nothing-due");
 });
 

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 
 import {
@@ -9,7 +9,7 @@ import {
 } from "../../../../test/billing-factories";
 import { press } from "../../../../test/press";
 import { renderApp } from "../../../../test/render-app";
-import { buildPage, mockApi } from "../../../../test/server";
+import { buildNetworkFailure, buildPage, mockApi } from "../../../../test/server";
 import { UnlockCodeScreen } from "./unlock-code-screen";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -63,6 +63,19 @@ test("a valid code is shown before another is offered, and copies without its sp
 
   expect(setStringAsync).toHaveBeenCalledWith("48271093");
   expect(screen.queryByText("Buy code for $50.00")).toBeNull();
+});
+
+test("a code is readable after a restart that cannot reach the server", async () => {
+  mockApi("GET /unlock-codes/offer", buildUnlockOffer({ validCode: buildUnlockCode() }));
+  const { adapters } = await renderApp(<UnlockCodeScreen />);
+  await screen.findByText("4827 1093");
+  // The cache is written to storage shortly after a response.
+  await act(() => new Promise((resolve) => setTimeout(resolve, 1000)));
+  mockApi("GET /unlock-codes/offer", buildNetworkFailure());
+
+  await renderApp(<UnlockCodeScreen />, { adapters });
+
+  expect(await screen.findByText("4827 1093")).toBeOnTheScreen();
 });
 
 test("a code past its expiry is not shown", async () => {

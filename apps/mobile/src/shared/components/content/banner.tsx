@@ -21,7 +21,8 @@ interface BannerProps {
 export function Banner({ tone, title, message, icon, onPress, action }: BannerProps): ReactElement {
   const { textTone } = tones[tone];
   const isUrgent = tone === "danger" || tone === "warning";
-  useAnnouncement(isUrgent ? [title, message].filter(Boolean).join(". ") : undefined);
+  const spokenText = [title, message].filter(Boolean).join(". ");
+  useAnnouncement(isUrgent ? spokenText : undefined);
 
   const content = (
     <View
@@ -52,5 +53,11 @@ export function Banner({ tone, title, message, icon, onPress, action }: BannerPr
     </View>
   );
 
-  return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
+  return onPress ? (
+    <Touchable aria-label={spokenText} onPress={onPress}>
+      {content}
+    </Touchable>
+  ) : (
+    content
+  );
 }

@@ -31,6 +31,7 @@ export function SwitchRow({
         aria-label={accessibilityLabel ?? contentProps.title}
         value={value}
         isDisabled={isDisabled}
+        style={{ opacity: isDisabled ? 0.4 : 1 }}
         hitSlop={12}
         trackColor={{ false: colors.secondary, true: colors.primary }}
         {...thumbColors}

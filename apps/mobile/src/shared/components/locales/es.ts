@@ -11,5 +11,5 @@ export const es: typeof en = {
   offlineTitle: "Sin conexión",
   offline: "Sin conexión",
   offlineSince: "Sin conexión · actualizado: {{time}}",
-  callForHelp: "¿Necesita ayuda? Llame al {{phone}}",
+  callForHelp: "Ayuda: {{phone}}",
 };
