@@ -1,5 +1,6 @@
 import { openFinder } from "../support/centers";
 import { expect, test } from "../support/gallery";
+import { API_URL } from "../support/server-urls";
 
 const ZIP_CODE_PLACES = [
   ["07837", "Glasser, NJ"],
@@ -43,4 +44,13 @@ test("finder error", async ({ app, capture, network, page, t }) => {
   await openFinder(app, page, t);
   await expect(page.getByRole("button", { name: t("common:actions.retry") })).toBeVisible();
   await capture("finder-error");
+});
+
+test("finder without centers", async ({ app, capture, page, t }) => {
+  await page.route(`${API_URL}/centers?*`, (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
+  await openFinder(app, page, t);
+  await expect(page.getByText(t("centers:empty.title"))).toBeVisible();
+  await capture("finder-empty");
 });
