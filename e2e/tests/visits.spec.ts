@@ -31,7 +31,8 @@ test(
 
     await page.getByRole("button", { name: "Cancel visit" }).click();
 
-    await expect(page.getByText(/can't be canceled in the app.*\(214\) 555-0150/)).toBeVisible();
+    await expect(page.getByText("can't be canceled in the app")).toBeVisible();
+    await expect(page.getByRole("button", { name: "Call (214) 555-0150" })).toBeVisible();
     await page.reload();
     await expect(page.getByText("Booked", { exact: true })).toBeVisible();
   },
@@ -57,7 +58,7 @@ test("a client cancels a visit and books again", async ({ app, page, server }) =
   await app.openSignedIn(client, "/visits");
 
   await page.getByRole("button", { name: "Cancel visit" }).click();
-  await page.getByRole("button", { name: "Cancel visit", exact: true }).click();
+  await page.getByRole("button", { name: "Yes, cancel it" }).click();
   await page.getByRole("button", { name: "Book calibration" }).click();
   await bookTime(page, "11:00");
   await page.getByRole("button", { name: "Done" }).click();

@@ -1,27 +1,11 @@
-import type {
-  AppointmentRead,
-  CenterSummary,
-  SlotRead,
-  VisitOverview,
-} from "@/shared/api/generated";
+import type { AppointmentRead, SlotRead, VisitOverview } from "@/shared/api/generated";
+
+import { buildCenter } from "./centers-factories";
 
 const MILLISECONDS_PER_HOUR = 3_600_000;
 
 export function getInstantInHours(hours: number): string {
   return new Date(Date.now() + hours * MILLISECONDS_PER_HOUR).toISOString();
-}
-
-export function buildCenterSummary(overrides: Partial<CenterSummary> = {}): CenterSummary {
-  return {
-    id: "center-1",
-    name: "Uptown",
-    addressText: "100 Sample St, Dallas, TX 75201",
-    phone: "+12145550142",
-    lat: 32.78,
-    lng: -96.8,
-    timeZone: "America/Chicago",
-    ...overrides,
-  };
 }
 
 export function buildSlot(overrides: Partial<SlotRead> = {}): SlotRead {
@@ -49,7 +33,7 @@ export function buildVisit(overrides: Partial<AppointmentRead> = {}): Appointmen
     startsAt,
     durationMin: 90,
     changeableUntil: new Date(Date.parse(startsAt) - 24 * MILLISECONDS_PER_HOUR).toISOString(),
-    center: buildCenterSummary(),
+    center: buildCenter(),
     reminderChannels: ["email"],
     reminderLeads: [24, 2],
     createdAt: "2027-01-04T15:00:00Z",
@@ -61,7 +45,7 @@ export function buildVisitOverview(overrides: Partial<VisitOverview> = {}): Visi
   return {
     openVisits: [],
     bookableKinds: ["calibration", "removal"],
-    offer: { kind: "calibration", center: buildCenterSummary(), earliestSlot: null },
+    offer: { kind: "calibration", center: buildCenter(), earliestSlot: null },
     defaultReminders: { reminderChannels: ["email"], reminderLeads: [24, 2] },
     ...overrides,
   };

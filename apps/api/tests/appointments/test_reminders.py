@@ -6,7 +6,7 @@ from dev.factories.accounts import create_account
 from dev.factories.appointments import create_appointment
 from dev.factories.centers import create_center, create_slot
 from dev.factories.users import create_user
-from milepost.appointments.tasks import send_reminders
+from milepost.appointments.tasks import BATCH_SIZE, send_reminders
 from milepost.notifications.consent import revoke_consent
 
 ALL_REMINDERS = {"reminderChannels": ["email", "sms", "voice"], "reminderLeads": [24, 2]}
@@ -121,6 +121,19 @@ async def test_downtime_sends_only_a_reminder_that_still_helps(
     await run_worker_before(visit, hours=hours)
 
     assert len(list_reminders()) == expected_count
+
+
+async def test_one_run_sends_more_reminders_than_a_batch_holds(
+    slot, session, run_worker_before, list_reminders
+):
+    slot.capacity = BATCH_SIZE + 1
+    for _ in range(slot.capacity):
+        account = await create_account(session, None, contact_email="holder@example.com")
+        await create_appointment(session, account, slot)
+
+    await run_worker_before(slot, hours=24)
+
+    assert len(list_reminders()) == slot.capacity
 
 
 async def test_editing_reminders_replaces_channels_and_leads(

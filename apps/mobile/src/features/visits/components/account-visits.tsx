@@ -23,8 +23,8 @@ import { getVisitNameKey, VISIT_ICONS } from "../lib/visit-kinds";
 import { LockoutBanner } from "./lockout-banner";
 import { OpenVisit } from "./open-visit";
 
-function openBooking(accountId: string, kind: VisitKind): void {
-  router.push({ pathname: "/book-visit", params: { accountId, kind } });
+function openBooking(accountId: string, kind: VisitKind, slotId?: string): void {
+  router.push({ pathname: "/book-visit", params: { accountId, kind, slotId } });
 }
 
 interface AccountVisitsProps {
@@ -112,7 +112,7 @@ function BookingCard({ account, kind, offer }: BookingCardProps): ReactElement {
       <Button
         label={t(`bookActions.${getVisitNameKey({ kind, programType: account.programType })}`)}
         onPress={() => {
-          openBooking(account.id, kind);
+          openBooking(account.id, kind, offer?.earliestSlot?.id);
         }}
       />
     </Card>

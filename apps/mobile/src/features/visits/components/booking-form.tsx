@@ -163,7 +163,9 @@ function BookingFooter({
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
   const now = useCurrentMinute();
-  const slot = useAvailableSlot(center.id, slotId === movedVisit?.slotId ? undefined : slotId);
+  const isCurrentSlot = movedVisit !== undefined && slotId === movedVisit.slotId;
+  const slot = useAvailableSlot(center.id, isCurrentSlot ? undefined : slotId);
+  const prompt = t(isCurrentSlot ? "booking.currentTime" : "booking.pickTime");
   const time = slot && formatVisitTime(slot.startsAt, center.timeZone);
 
   return (
@@ -176,9 +178,7 @@ function BookingFooter({
         </Text>
       )}
       <Button
-        label={
-          time ? t(movedVisit ? "booking.move" : "booking.book", { time }) : t("booking.pickTime")
-        }
+        label={time ? t(movedVisit ? "booking.move" : "booking.book", { time }) : prompt}
         isDisabled={!slot || !isOnline}
         onPress={() => slot && onSubmit(slot.id)}
       />

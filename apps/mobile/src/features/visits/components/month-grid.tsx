@@ -104,7 +104,8 @@ function DayCell({ date, slots, isSelected, isLate, onSelect }: DayCellProps): R
     isFull && t("picker.dayFull"),
     isMarked && t("picker.dayAfterLockout"),
   ];
-  const idleTone = isOpen ? "default" : "secondary";
+  const openTone = isLate ? "warning" : "default";
+  const idleTone = isOpen ? openTone : "secondary";
 
   return (
     <Touchable
@@ -131,7 +132,7 @@ function DayCell({ date, slots, isSelected, isLate, onSelect }: DayCellProps): R
         </Text>
         {isMarked && (
           <View
-            className={`absolute bottom-1 h-1.5 w-1.5 rounded-full ${isSelected ? "bg-on-primary" : "bg-warning"}`}
+            className={`absolute bottom-1.5 h-1 w-1 rounded-full ${isSelected ? "bg-on-primary" : "bg-warning"}`}
           />
         )}
       </View>

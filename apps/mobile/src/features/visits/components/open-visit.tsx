@@ -9,7 +9,7 @@ import {
   type AppointmentRead,
   useUpdateAppointmentRemindersMutation,
 } from "@/shared/api/generated";
-import { Banner, Button, ListRow, Spinner } from "@/shared/components";
+import { Banner, Button, ListRow } from "@/shared/components";
 import { useCurrentMinute } from "@/shared/lib/use-current-minute";
 import { useIsOnline } from "@/shared/lib/use-is-online";
 
@@ -27,7 +27,7 @@ interface OpenVisitProps {
 export function OpenVisit({ visit, account }: OpenVisitProps): ReactElement {
   const { t } = useTranslation("visits");
   const isOnline = useIsOnline();
-  const { cancelVisit, isCancelling } = useCancelVisit(visit, account);
+  const cancelVisit = useCancelVisit(visit, account);
   const [updateReminders] = useUpdateAppointmentRemindersMutation();
 
   return (
@@ -42,9 +42,8 @@ export function OpenVisit({ visit, account }: OpenVisitProps): ReactElement {
         icon={CalendarX}
         title={t("visit.cancel")}
         subtitle={t(isOnline ? "visit.cancelHint" : "cancel.offline")}
-        trailing={isCancelling && <Spinner />}
         isDestructive
-        isDisabled={!isOnline || isCancelling}
+        isDisabled={!isOnline}
         onPress={cancelVisit}
       />
     </VisitDetails>

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { type ReminderChannel, type ReminderSettings, useGetMeQuery } from "@/shared/api/generated";
-import { Chip, Section, SwitchRow, Text } from "@/shared/components";
+import { Checkbox, Section, SwitchRow, Text } from "@/shared/components";
 import { formatPhone } from "@/shared/lib/phone";
 
 import { REMINDER_CHANNELS, REMINDER_LEADS, toggleOption } from "../lib/reminders";
@@ -43,21 +43,20 @@ export function ReminderFields({ value, onChange }: ReminderFieldsProps): ReactE
         </Text>
       </View>
       <Section title={t("reminders.leadsTitle")}>
-        <View className="mt-3 flex-row flex-wrap gap-2">
+        <View className="mt-1 flex-row flex-wrap">
           {REMINDER_LEADS.map((hours) => (
-            <Chip
-              key={hours}
-              role="checkbox"
-              className="grow"
-              label={t("reminders.lead", { hours })}
-              isSelected={reminderLeads.includes(hours)}
-              onPress={() => {
-                onChange({
-                  reminderChannels,
-                  reminderLeads: toggleOption(REMINDER_LEADS, reminderLeads, hours),
-                });
-              }}
-            />
+            <View key={hours} className="min-w-40 flex-1">
+              <Checkbox
+                label={t("reminders.lead", { hours })}
+                isChecked={reminderLeads.includes(hours)}
+                onChange={() => {
+                  onChange({
+                    reminderChannels,
+                    reminderLeads: toggleOption(REMINDER_LEADS, reminderLeads, hours),
+                  });
+                }}
+              />
+            </View>
           ))}
         </View>
       </Section>

@@ -3,9 +3,10 @@ import { type ComponentProps, useState } from "react";
 
 import type { SlotRead } from "@/shared/api/generated";
 
+import { buildCenter } from "../../../../test/centers-factories";
 import { renderApp } from "../../../../test/render-app";
 import { buildPage, mockApi } from "../../../../test/server";
-import { buildCenterSummary, buildSlot } from "../../../../test/visit-factories";
+import { buildSlot } from "../../../../test/visit-factories";
 import { SlotPicker } from "./slot-picker";
 
 jest.mock("@/shared/lib/use-current-minute", () => ({
@@ -19,9 +20,7 @@ const FRIDAY_SLOT = buildSlot({ id: "friday", startsAt: "2027-01-15T17:00:00Z" }
 
 function ControlledPicker(options: PickerOptions) {
   const [slotId, setSlotId] = useState(options.slotId);
-  return (
-    <SlotPicker center={buildCenterSummary()} {...options} slotId={slotId} onChange={setSlotId} />
-  );
+  return <SlotPicker center={buildCenter()} {...options} slotId={slotId} onChange={setSlotId} />;
 }
 
 async function renderPicker(slots: SlotRead[], options: PickerOptions = {}) {
@@ -30,7 +29,7 @@ async function renderPicker(slots: SlotRead[], options: PickerOptions = {}) {
 }
 
 test("a Los Angeles evening slot is listed on the center's day, not the UTC day", async () => {
-  const center = buildCenterSummary({ timeZone: "America/Los_Angeles" });
+  const center = buildCenter({ timeZone: "America/Los_Angeles" });
   await renderPicker([buildSlot({ startsAt: "2027-01-15T03:30:00Z" })], { center });
 
   expect(await screen.findByRole("radio", { name: "Thursday, January 14" })).toBeChecked();
@@ -71,5 +70,5 @@ test("only a day after the lockout date carries a warning", async () => {
 test("a center without slots offers its phone number", async () => {
   await renderPicker([]);
 
-  expect(await screen.findByRole("button", { name: "(214) 555-0142" })).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: "(214) 555-0160" })).toBeOnTheScreen();
 });

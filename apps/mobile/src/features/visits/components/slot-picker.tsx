@@ -44,6 +44,11 @@ export function SlotPickerSkeleton(): ReactElement {
   );
 }
 
+/** Spanish writes weekdays in lower case, except at the start of a heading. */
+function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 function SlotCalendar({
   slots,
   center,
@@ -91,7 +96,7 @@ function SlotCalendar({
           if (nextDate !== date) onChange(undefined);
         }}
       />
-      <Text variant="section">{formatDate(date, "weekday")}</Text>
+      <Text variant="section">{capitalize(formatDate(date, "weekday"))}</Text>
       {lockoutOn && lockoutOn >= today && isAfterLockout(date, lockoutOn) ? (
         <Banner
           tone="warning"

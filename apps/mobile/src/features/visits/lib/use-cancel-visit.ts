@@ -10,27 +10,25 @@ import { useCancelAppointmentMutation } from "../api";
 import { useVisitText } from "./use-visit-text";
 import { isChangeable } from "./visit-status";
 
-interface CancelVisit {
-  cancelVisit: () => Promise<void>;
-  isCancelling: boolean;
-}
-
 /** Asks before cancelling `visit`. Inside 24 hours it refuses, and offers to call the center. */
-export function useCancelVisit(visit: AppointmentRead, { lockoutOn }: AccountRead): CancelVisit {
+export function useCancelVisit(
+  visit: AppointmentRead,
+  { lockoutOn }: AccountRead,
+): () => Promise<void> {
   const { t } = useTranslation(["visits", "common"]);
   const { formatDate } = useFormatters();
   const { formatVisitTime } = useVisitText();
   const confirm = useConfirm();
   const toast = useToast();
   const getErrorMessage = useErrorMessage();
-  const [cancelAppointment, { isLoading }] = useCancelAppointmentMutation();
+  const [cancelAppointment] = useCancelAppointmentMutation();
   const { center } = visit;
 
   async function offerCall(): Promise<void> {
     const phone = formatPhone(center.phone);
     const shouldCall = await confirm({
       title: t("cancel.refusedTitle"),
-      message: t("cancel.refusedMessage", { center: center.name, phone }),
+      message: t("cancel.refusedMessage", { center: center.name }),
       confirmLabel: t("cancel.call", { phone }),
       cancelLabel: t("common:actions.close"),
     });
@@ -45,7 +43,7 @@ export function useCancelVisit(visit: AppointmentRead, { lockoutOn }: AccountRea
         visit.kind === "calibration" && lockoutOn
           ? t("cancel.lockoutMessage", { ...values, date: formatDate(lockoutOn, "short") })
           : t("cancel.message", values),
-      confirmLabel: t("visit.cancel"),
+      confirmLabel: t("cancel.confirm"),
       cancelLabel: t("cancel.keep"),
       isDestructive: true,
     });
@@ -61,5 +59,5 @@ export function useCancelVisit(visit: AppointmentRead, { lockoutOn }: AccountRea
     else toast.showSuccess(t("cancel.done"));
   }
 
-  return { cancelVisit, isCancelling: isLoading };
+  return cancelVisit;
 }

@@ -65,17 +65,18 @@ export const en = {
     message: "{{time}} at {{center}}. You can book again at any time.",
     lockoutMessage:
       "{{time}} at {{center}}. You will still need a calibration by {{date}} to avoid a lockout.",
+    confirm: "Yes, cancel it",
     keep: "Keep visit",
     done: "Visit canceled",
     refusedTitle: "Call to cancel this visit",
     refusedMessage:
-      "With less than 24 hours to go, it can't be canceled in the app. Call {{center}} at {{phone}}.",
+      "With less than 24 hours to go, it can't be canceled in the app. {{center}} can help by phone.",
     call: "Call {{phone}}",
     offline: "You're offline. Connect to move or cancel a visit.",
   },
   calendar: {
     add: "Add to calendar",
-    hint: "Saved as “Appointment”",
+    hint: "Appears only as “Appointment”",
     eventTitle: "Appointment",
     saved: "Added to your calendar",
     denied: "Allow calendar access in your phone's Settings to add this visit.",
@@ -113,6 +114,7 @@ export const en = {
     continueWith: "Continue with {{center}}",
     change: "Change",
     current: "Now booked: {{time}}",
+    currentTime: "This is your current time",
     pickTime: "Pick a time",
     book: "Book {{time}}",
     move: "Move to {{time}}",

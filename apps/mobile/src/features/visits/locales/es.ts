@@ -68,17 +68,18 @@ export const es: typeof en = {
     message: "{{time}} en {{center}}. Puede programar otra cuando quiera.",
     lockoutMessage:
       "{{time}} en {{center}}. Aún necesitará una calibración a más tardar el {{date}} para evitar un bloqueo.",
+    confirm: "Sí, cancelarla",
     keep: "Conservar cita",
     done: "Cita cancelada",
     refusedTitle: "Llame para cancelar esta cita",
     refusedMessage:
-      "Faltan menos de 24 horas y ya no se puede cancelar en la app. Llame a {{center}} al {{phone}}.",
+      "Faltan menos de 24 horas y ya no se puede cancelar en la app. {{center}} puede ayudarle por teléfono.",
     call: "Llamar al {{phone}}",
     offline: "Sin conexión. Conéctese para cambiar o cancelar una cita.",
   },
   calendar: {
     add: "Agregar al calendario",
-    hint: "Se guarda como “Cita”",
+    hint: "Solo aparece como “Cita”",
     eventTitle: "Cita",
     saved: "Se agregó a su calendario",
     denied:
@@ -118,8 +119,9 @@ export const es: typeof en = {
     continueWith: "Continuar con {{center}}",
     change: "Cambiar",
     current: "Cita actual: {{time}}",
+    currentTime: "Es su horario actual",
     pickTime: "Elija un horario",
-    book: "Programar: {{time}}",
+    book: "Confirmar: {{time}}",
     move: "Cambiar a: {{time}}",
     offline: "Sin conexión. Conéctese para programar.",
     finalNotice: "Faltan menos de 24 horas: para cambiarla después, llame al centro.",

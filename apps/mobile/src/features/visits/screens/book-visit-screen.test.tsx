@@ -1,17 +1,16 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
 
+import { buildCenter } from "../../../../test/centers-factories";
 import { renderApp } from "../../../../test/render-app";
 import { buildNetworkFailure, buildPage, buildRefusal, mockApi } from "../../../../test/server";
 import { buildSlot, buildVisit, buildVisitOverview } from "../../../../test/visit-factories";
 import { BookVisitScreen } from "./book-visit-screen";
 
-jest.mock("@/features/inbox", () => ({ PushPrompt: () => null }));
-
 const OFFER_PARAMS = { accountId: "account-1", centerId: "center-1", slotId: "slot-1" };
 
 beforeEach(() => {
   mockApi("GET /appointments/overview", buildVisitOverview());
-  mockApi("GET /centers/:id", {});
+  mockApi("GET /centers/:id", buildCenter());
   mockApi("GET /centers/:id/slots", buildPage([buildSlot()]));
 });
 

@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import type { AppointmentRead } from "@/shared/api/generated";
 
+import { buildHome } from "../../../../test/home-factories";
 import { press } from "../../../../test/press";
 import { renderApp } from "../../../../test/render-app";
 import { buildPage, buildRefusal, mockApi } from "../../../../test/server";
@@ -12,12 +13,11 @@ import {
 } from "../../../../test/visit-factories";
 import { VisitsScreen } from "./visits-screen";
 
-jest.mock("@/features/inbox", () => ({ InboxBell: () => null }));
-
 async function renderVisits(visit: AppointmentRead) {
   const overview = buildVisitOverview({ openVisits: [visit], bookableKinds: [], offer: null });
   mockApi("GET /appointments/overview", overview);
   mockApi("GET /appointments", buildPage([]));
+  mockApi("GET /home", buildHome());
   mockApi("GET /me", { email: null, phone: "+12145550111" });
   return renderApp(<VisitsScreen />);
 }
@@ -28,7 +28,7 @@ test("cancelling inside 24 hours shows the center's phone and sends nothing", as
 
   await press(/Cancel visit/);
 
-  expect(await screen.findByRole("button", { name: "Call (214) 555-0142" })).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: "Call (214) 555-0160" })).toBeOnTheScreen();
   expect(requests).toHaveLength(0);
 });
 
@@ -37,9 +37,9 @@ test("the server's 24-hour refusal also shows the center's phone", async () => {
   await renderVisits(buildVisit());
 
   await press(/Cancel visit/);
-  await press(/^Cancel visit$/);
+  await press("Yes, cancel it");
 
-  expect(await screen.findByRole("button", { name: "Call (214) 555-0142" })).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: "Call (214) 555-0160" })).toBeOnTheScreen();
 });
 
 test("the calendar event has a discreet title and the visit's time", async () => {
@@ -49,7 +49,7 @@ test("the calendar event has a discreet title and the visit's time", async () =>
 
   expect(adapters.calendar.addEvent).toHaveBeenCalledWith({
     title: "Appointment",
-    location: "100 Sample St, Dallas, TX 75201",
+    location: "4100 McKinney Ave, Dallas, TX 75204",
     startDate: new Date("2099-01-14T15:30:00Z"),
     endDate: new Date("2099-01-14T17:00:00Z"),
     timeZone: "America/Chicago",
