@@ -1,10 +1,10 @@
 import { useEffect } from "react";
 
 import { useAdapters } from "@/shared/adapters/adapters";
-import { api } from "@/shared/api/generated";
 import { useAppDispatch } from "@/shared/store/hooks";
 
 import { openLink } from "./inbox-items";
+import { invalidateClientData } from "./invalidate-client-data";
 import { usePushRegistrationQuery } from "./push-api";
 
 /** Keeps this phone registered, and handles its pushes. It never asks for permission. */
@@ -14,10 +14,7 @@ export function usePushNotifications(): void {
   usePushRegistrationQuery(undefined, { selectFromResult: () => ({}) });
 
   useEffect(
-    () =>
-      pushGateway.onMessage(() => {
-        dispatch(api.util.invalidateTags(["home", "notifications", "notes"]));
-      }),
+    () => pushGateway.onMessage(() => void dispatch(invalidateClientData())),
     [dispatch, pushGateway],
   );
   useEffect(() => pushGateway.onOpen(({ link }) => openLink(link)), [pushGateway]);

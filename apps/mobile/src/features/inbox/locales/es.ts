@@ -37,7 +37,7 @@ export const es: typeof en = {
   preferences: {
     title: "Preferencias",
     intro: "Elija cómo le avisamos. Todo llega también a su buzón.",
-    offline: "Sin conexión · conéctese para hacer cambios",
+    offline: "Conéctese para hacer cambios",
     emergency: {
       title: "Emergencias",
       subtitle: "Por notificación y en Inicio",

@@ -1,6 +1,6 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
-import type { InboxItem } from "@/shared/api/generated";
+import { api, type InboxItem } from "@/shared/api/generated";
 
 import { buildAlert, buildNotification } from "../../../../test/inbox-factories";
 import { renderApp } from "../../../../test/render-app";
@@ -22,6 +22,18 @@ test("a notification opens its screen and is marked read", async () => {
 
   expect(screen).toHavePathname("/payments");
   await waitFor(() => expect(requests[0]?.params.id).toBe("notification-1"));
+});
+
+test("opening an unread notification refetches what mounted screens show", async () => {
+  mockInbox([buildNotification({ link: "/inbox" })]);
+  mockApi("POST /notifications/:id/read");
+  const accountRequests = mockApi("GET /accounts", buildPage([]));
+  const { store } = await renderApp(<InboxScreen />);
+  await store.dispatch(api.endpoints.listAccounts.initiate());
+
+  await userEvent.press(await screen.findByText("Payment received"));
+
+  await waitFor(() => expect(accountRequests).toHaveLength(2));
 });
 
 test("an alert opens its detail", async () => {

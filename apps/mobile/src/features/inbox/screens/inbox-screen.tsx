@@ -16,6 +16,7 @@ import {
   Section,
   useToast,
 } from "@/shared/components";
+import { useAppDispatch } from "@/shared/store/hooks";
 
 import { InboxRow } from "../components/inbox-row";
 import { PushPrompt } from "../components/push-prompt";
@@ -26,6 +27,7 @@ import {
   useUnreadCount,
 } from "../lib/inbox-api";
 import { openItemDetail, openLink } from "../lib/inbox-items";
+import { invalidateClientData } from "../lib/invalidate-client-data";
 
 function openPreferences(): void {
   router.push("/preferences");
@@ -54,12 +56,16 @@ function UnreadHeader(): ReactElement | null {
 
 export function InboxScreen(): ReactElement {
   const { t } = useTranslation("inbox");
+  const dispatch = useAppDispatch();
   const query = useInboxPagesInfiniteQuery(undefined);
   const [markRead] = useMarkNotificationReadMutation();
 
   function openItem(item: InboxItem): void {
     if (!item.link) return openItemDetail(item);
-    if (item.isUnread) void markRead({ notificationId: item.id });
+    if (item.isUnread) {
+      void markRead({ notificationId: item.id });
+      dispatch(invalidateClientData());
+    }
     openLink(item.link);
   }
 

@@ -3,7 +3,7 @@ import type { en } from "./en";
 export const es: typeof en = {
   title: "Notas",
   account: "{{program}} · {{accountNumber}}",
-  offline: "Sin conexión · las notas se envían al reconectarse",
+  offline: "Sin conexión · se enviarán al conectarse",
   staff: "Personal",
   queued: "En espera",
   sending: "Enviando",
