@@ -86,3 +86,12 @@ test("expired session and unknown link", async ({ app, auth, capture, network, s
   await auth.waitForText("auth:welcome.sessionExpired");
   await capture("welcome-session-expired");
 });
+
+test("offer to withdraw a deletion request", async ({ app, auth, capture, server }) => {
+  const client = await server.createScenario("client");
+  await server.callApi(client, "/me/deletion", { method: "POST" });
+  await app.openSignedOut();
+  await app.signIn(client);
+  await auth.waitForText("auth:deletion.title");
+  await capture("withdraw-deletion");
+});

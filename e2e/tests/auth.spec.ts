@@ -135,3 +135,47 @@ test("a guest's link to a client screen leads to Welcome", async ({ app, page })
 
   await expect(page).toHaveURL("/welcome");
 });
+
+test("a link opens its screen from a cold start, and Back leads to Home", async ({
+  app,
+  auth,
+  page,
+  server,
+}) => {
+  await app.openSignedIn(await server.createScenario("client"), "/payment-methods");
+  await expect(page).toHaveURL("/payment-methods");
+
+  await auth.press("common:actions.back");
+
+  await expect(page).toHaveURL("/home");
+});
+
+test("a launch with the server unreachable draws Home from the encrypted cache", async ({
+  app,
+  network,
+  page,
+  server,
+}) => {
+  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
+  const client = await server.createScenario<{ accountId: string }>("interlock");
+  await app.openSignedIn(client, "/");
+  await expect(page.getByRole("button", { name: /Balance due, \$120\.00/ })).toBeVisible();
+  await expect.poll(readStorage).toContain("queryCache");
+  await network.failRequests("GET /home");
+
+  await page.goto("/");
+
+  await expect(page.getByRole("button", { name: /Balance due, \$120\.00/ })).toBeVisible();
+  expect(await readStorage()).not.toContain(client.accountId);
+});
+
+test("a sign-in offers to withdraw a deletion request", async ({ app, auth, server }) => {
+  const client = await server.createScenario("client");
+  await server.callApi(client, "/me/deletion", { method: "POST" });
+  await app.openSignedOut();
+  await app.signIn(client);
+
+  await auth.press("auth:deletion.withdraw");
+
+  await auth.waitForText("auth:deletion.withdrawn");
+});

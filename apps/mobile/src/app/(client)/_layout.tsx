@@ -2,7 +2,7 @@ import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
 import { useUploadResumption } from "@/features/documents";
-import { useLanguageSync } from "@/features/auth";
+import { useLanguageSync, useWithdrawDeletionOffer } from "@/features/auth";
 import { usePushNotifications } from "@/features/inbox";
 
 // Puts the tabs under a screen that a link opens from a cold start, so Back leads to Home.
@@ -12,6 +12,7 @@ export default function ClientLayout(): ReactElement {
   useUploadResumption();
   useLanguageSync();
   usePushNotifications();
+  useWithdrawDeletionOffer();
 
   return <Stack screenOptions={{ headerShown: false }} />;
 }

@@ -4,6 +4,7 @@ export { NewPasswordField } from "./components/new-password-field";
 export { buildEmailSchema, buildNewPasswordSchema, buildPhoneSchema } from "./lib/schemas";
 export { useLanguageSync } from "./lib/use-language-sync";
 export { useSignOut } from "./lib/use-sign-out";
+export { useWithdrawDeletionOffer } from "./lib/use-withdraw-deletion-offer";
 export { ResetPasswordScreen } from "./screens/reset-password-screen";
 export { SignInScreen } from "./screens/sign-in-screen";
 export { SignUpScreen } from "./screens/sign-up-screen";

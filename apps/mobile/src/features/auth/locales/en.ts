@@ -84,6 +84,7 @@ export const en = {
       "On {{date}} you asked us to delete your data. You can withdraw that request and keep using Milepost.",
     withdraw: "Withdraw the request",
     keep: "Go on with deletion",
+    failed: "Your request is still in place. {{reason}}",
     withdrawn: "Your deletion request was withdrawn.",
   },
 };

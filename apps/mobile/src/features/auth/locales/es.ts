@@ -86,6 +86,7 @@ export const es: typeof en = {
       "El {{date}} nos pidió eliminar sus datos. Puede retirar la solicitud y seguir usando Milepost.",
     withdraw: "Retirar la solicitud",
     keep: "Seguir con la eliminación",
+    failed: "Su solicitud sigue en pie. {{reason}}",
     withdrawn: "Retiramos su solicitud de eliminación.",
   },
 };
