@@ -157,7 +157,7 @@ test("a launch with the server unreachable draws Home from the encrypted cache",
   server,
 }) => {
   const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
-  const client = await server.createScenario<{ accountId: string }>("interlock");
+  const client = await server.createScenario("billing");
   await app.openSignedIn(client, "/");
   await expect(page.getByRole("button", { name: /Balance due, \$120\.00/ })).toBeVisible();
   await expect.poll(readStorage).toContain("queryCache");
