@@ -1,4 +1,5 @@
 import { en as account } from "@/features/account/locales/en";
+import { en as address } from "@/features/address/locales/en";
 import { en as ageGate } from "@/features/age-gate/locales/en";
 import { en as auth } from "@/features/auth/locales/en";
 import { en as billing } from "@/features/billing/locales/en";
@@ -17,6 +18,7 @@ import { en as common } from "@/shared/i18n/locales/en";
 
 export const en = {
   account,
+  address,
   ageGate,
   auth,
   billing,

@@ -1,4 +1,5 @@
 import { es as account } from "@/features/account/locales/es";
+import { es as address } from "@/features/address/locales/es";
 import { es as ageGate } from "@/features/age-gate/locales/es";
 import { es as auth } from "@/features/auth/locales/es";
 import { es as billing } from "@/features/billing/locales/es";
@@ -19,6 +20,7 @@ import type { en } from "./en";
 
 export const es: typeof en = {
   account,
+  address,
   ageGate,
   auth,
   billing,

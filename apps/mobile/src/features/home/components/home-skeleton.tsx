@@ -16,10 +16,10 @@ export function HomeSkeleton(): ReactElement {
       </View>
       <View className="flex-row justify-between">
         {QUICK_ACTION_INDEXES.map((index) => (
-          <Skeleton key={index} className="h-[52px] w-[52px] rounded-full" />
+          <View key={index} className="h-[52px] w-[52px] rounded-full bg-muted" />
         ))}
       </View>
-      <Skeleton className="h-28 rounded-lg" />
+      <Skeleton className="h-28" />
       {ROW_INDEXES.map((index) => (
         <Skeleton key={index} className="h-11" />
       ))}

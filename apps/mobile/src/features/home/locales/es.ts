@@ -43,7 +43,7 @@ export const es: typeof en = {
     ends: "Termina aprox. el {{date}}",
     label: "Avance del programa",
     paid: "Pagado hasta hoy",
-    remaining: "Por pagar, estimado",
+    remaining: "Falta (aprox.)",
   },
   upNext: {
     title: "Lo que sigue",

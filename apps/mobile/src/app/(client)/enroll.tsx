@@ -1,0 +1,1 @@
+export { EnrollmentScreen as default } from "@/features/enrollment";

@@ -1,0 +1,2 @@
+export { AddressFields } from "./components/address-fields";
+export { buildAddressShape } from "./lib/address-shape";

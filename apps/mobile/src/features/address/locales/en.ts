@@ -1,0 +1,1 @@
+export const en = { street: "Street address", zipCode: "ZIP code", city: "City", state: "State" };

@@ -1,0 +1,61 @@
+import { router } from "expo-router";
+import Bookmark from "lucide-react-native/icons/bookmark";
+import Trash from "lucide-react-native/icons/trash";
+import X from "lucide-react-native/icons/x";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useErrorMessage } from "@/shared/api/errors";
+import { ActionSheet, IconButton, useConfirm, useToast } from "@/shared/components";
+
+import { useDiscardEnrollmentMutation } from "../lib/enrollment-api";
+
+function openHome(): void {
+  router.dismissTo("/home");
+}
+
+export function ExitButton({ hasDraft }: { hasDraft: boolean }): ReactElement {
+  const { t } = useTranslation("enrollment");
+  const [isOpen, setIsOpen] = useState(false);
+  const [discardEnrollment] = useDiscardEnrollmentMutation();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const getErrorMessage = useErrorMessage();
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t("exit.confirmTitle"),
+      message: t("exit.confirmMessage"),
+      confirmLabel: t("exit.confirm"),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    const { error } = await discardEnrollment();
+    if (error) toast.showError(getErrorMessage(error));
+    else openHome();
+  }
+
+  return (
+    <>
+      <IconButton
+        icon={X}
+        label={t("exit.label")}
+        onPress={hasDraft ? () => setIsOpen(true) : openHome}
+      />
+      <ActionSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={t("exit.label")}
+        actions={[
+          {
+            icon: Bookmark,
+            label: t("exit.finishLater"),
+            subtitle: t("exit.finishLaterHint"),
+            onPress: openHome,
+          },
+          { icon: Trash, label: t("exit.discard"), isDestructive: true, onPress: confirmDiscard },
+        ]}
+      />
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { EnrollmentScreen } from "./screens/enrollment-screen";
+export { LinkAccountScreen } from "./screens/link-account-screen";

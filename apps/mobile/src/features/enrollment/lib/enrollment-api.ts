@@ -1,0 +1,21 @@
+import { api } from "@/shared/api/generated";
+
+export const {
+  useChooseProgramMutation,
+  useDiscardEnrollmentMutation,
+  useSubmitEnrollmentMutation,
+} = api.enhanceEndpoints({
+  endpoints: {
+    chooseProgram: {
+      invalidatesTags: ["accounts", "forms", "documents", "training"],
+      async onQueryStarted(_, { dispatch, queryFulfilled }) {
+        const enrollment = (await queryFulfilled.catch(() => undefined))?.data;
+        if (enrollment)
+          dispatch(api.util.updateQueryData("getEnrollment", undefined, () => enrollment));
+      },
+    },
+    savePersonalDetails: { invalidatesTags: ["enrollment", "forms"] },
+    discardEnrollment: { invalidatesTags: ["enrollment", "accounts"] },
+    submitEnrollment: { invalidatesTags: ["enrollment", "accounts", "appointments", "centers"] },
+  },
+});

@@ -1,0 +1,46 @@
+import { Redirect } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { type EnrollmentResult, useGetEnrollmentQuery } from "@/shared/api/generated";
+import { useAccounts, useSelectedAccountId } from "@/shared/api/use-accounts";
+import { QueryState, Screen } from "@/shared/components";
+
+import { Confirmation } from "../components/confirmation";
+import { WizardSteps } from "../components/wizard-steps";
+import { ProgramStep } from "../steps/program-step";
+
+export function EnrollmentScreen(): ReactElement {
+  const { t } = useTranslation("enrollment");
+  const query = useGetEnrollmentQuery();
+  const { accounts } = useAccounts();
+  const [, selectAccount] = useSelectedAccountId();
+  const [result, setResult] = useState<EnrollmentResult>();
+  const [shownDraftId, setShownDraftId] = useState<string>();
+  const enrollment = query.data;
+  const draft = enrollment?.draft;
+  if (draft && draft.accountId !== shownDraftId) setShownDraftId(draft.accountId);
+
+  if (result) return <Confirmation result={result} />;
+  if (enrollment && draft) {
+    return (
+      <WizardSteps
+        key={draft.accountId}
+        enrollment={enrollment}
+        draft={draft}
+        onSubmitted={(submitted) => {
+          selectAccount(submitted.account.id);
+          setResult(submitted);
+        }}
+      />
+    );
+  }
+  // The submission went through, but its response was lost.
+  if (accounts.some(({ id }) => id === shownDraftId)) return <Redirect href="/home" />;
+  if (enrollment) return <ProgramStep />;
+  return (
+    <Screen title={t("title")}>
+      <QueryState query={query}>{() => null}</QueryState>
+    </Screen>
+  );
+}
