@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
 
 import { buildAutopay, buildCard } from "../../../../test/billing-factories";
 import { press } from "../../../../test/press";
@@ -18,11 +18,8 @@ async function flipSwitch(autopay = buildAutopay()) {
   mockApi("GET /autopay", autopay);
   const requests = mockApi("PUT /autopay", autopay);
   await renderApp(<AutopayScreen />);
-  fireEvent(
-    await screen.findByRole("switch", { name: "Autopay" }),
-    "valueChange",
-    !autopay.enabled,
-  );
+  const control = await screen.findByRole("switch", { name: "Autopay" });
+  await act(async () => fireEvent(control, "valueChange", !autopay.enabled));
   return requests;
 }
 
