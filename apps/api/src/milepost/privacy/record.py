@@ -45,8 +45,8 @@ class ProgramRecord:
     """Listed apart from `entries`, since their fee never touches the balance."""
     visits: Sequence[AppointmentRead]
     documents: Sequence[Document]
-    notes: Sequence[Note] | None
-    """None unless the client includes them."""
+    notes: Sequence[Note]
+    """Empty unless the client includes them."""
 
 
 async def load_program_record(
@@ -100,9 +100,9 @@ async def load_program_record(
         ),
         visits=await read_visits(session, visits.order_by(col(Appointment.starts_at))),
         documents=await list_owned_rows(Document),
-        notes=await list_owned_rows(Note) if query.include_notes else None,
+        notes=await list_owned_rows(Note) if query.include_notes else (),
     )
-    sections = (entries, record.code_purchases, record.visits, record.documents, record.notes or ())
+    sections = (entries, record.code_purchases, record.visits, record.documents, record.notes)
     if sum(map(len, sections)) > MAX_ROW_COUNT:
         raise RecordTooLongError
     return record

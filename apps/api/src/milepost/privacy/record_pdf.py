@@ -62,17 +62,12 @@ def render_program_record(record: ProgramRecord, *, language: Language, help_pho
     write_fields(list_summary_fields(record))
     for section in list_sections(record):
         pdf.write_heading(translate(section.heading))
-        if not section.rows:
-            pdf.write_paragraph(translate(text.NO_ROWS))
-            continue
         pdf.write_table(
             [translate(column.heading) for column in section.columns],
             ([translate(cell) for cell in row] for row in section.rows),
             widths=[column.width for column in section.columns],
             alignments=[column.alignment for column in section.columns],
         )
-    pdf.ln(16)
-    pdf.write_paragraph(translate(text.END_OF_RECORD))
     return pdf.render_bytes()
 
 
@@ -135,13 +130,9 @@ def list_summary_fields(record: ProgramRecord) -> list[Field]:
 
 
 def list_sections(record: ProgramRecord) -> list[Section]:
-    return [
-        build_statement(record),
-        *([build_code_purchases(record)] if record.code_purchases else []),
-        build_visits(record),
-        build_documents(record),
-        *([] if record.notes is None else [build_notes(record)]),
-    ]
+    """An empty section is left out; the summary already shows its zero."""
+    builders = (build_statement, build_code_purchases, build_visits, build_documents, build_notes)
+    return [section for build in builders if (section := build(record)).rows]
 
 
 def build_statement(record: ProgramRecord) -> Section:
@@ -241,6 +232,6 @@ def build_notes(record: ProgramRecord) -> Section:
                 text.NOTE_AUTHORS[note.author],
                 note.body,
             ]
-            for note in record.notes or ()
+            for note in record.notes
         ],
     )

@@ -23,8 +23,6 @@ FOOTER = Text(
     "Para confirmar esta constancia, llame al proveedor al {phone}.",
 )
 DATE_RANGE = Text(en="{start} to {end}", es="Del {start} al {end}")
-NO_ROWS = Text(en="None in this period.", es="Sin registros en este período.")
-END_OF_RECORD = Text(en="End of record.", es="Fin de la constancia.")
 
 HOLDER = Text(en="Account holder", es="Titular")
 ACCOUNT = Text(en="Account number", es="Número de cuenta")
