@@ -8,6 +8,7 @@ import { previewAgeSignal } from "./age-signal";
 import { previewCalendar } from "./calendar";
 import { previewFileSharing } from "./file-sharing";
 import { previewFileUploader } from "./file-uploader";
+import { previewAppSwitcher, previewBiometrics } from "./privacy";
 import { createDevPushGateway } from "./push-gateway";
 import { previewSecureStore } from "./secure-store";
 import { previewUploadFiles } from "./upload-files";
@@ -16,7 +17,9 @@ import { previewUploadFiles } from "./upload-files";
 export function createPreviewAdapters(): Adapters {
   return {
     ageSignal: previewAgeSignal,
+    appSwitcher: previewAppSwitcher,
     billing: savedCardBilling,
+    biometrics: previewBiometrics,
     calendar: previewCalendar,
     encryption: createEncryption(previewSecureStore),
     filePicker: deviceFilePicker,

@@ -1,6 +1,8 @@
 import type { Adapters } from "@/shared/adapters/adapters";
 import { deviceAgeSignal } from "@/shared/adapters/age-signal";
+import { deviceAppSwitcher } from "@/shared/adapters/app-switcher";
 import { savedCardBilling } from "@/shared/adapters/billing";
+import { deviceBiometrics } from "@/shared/adapters/biometrics";
 import { deviceCalendar } from "@/shared/adapters/calendar";
 import { createEncryption } from "@/shared/adapters/encryption";
 import { deviceFilePicker } from "@/shared/adapters/file-picker";
@@ -15,7 +17,9 @@ import { deviceUploadFiles } from "@/shared/adapters/upload-files";
 export function createDeviceAdapters(pushGateway: PushGateway): Adapters {
   return {
     ageSignal: deviceAgeSignal,
+    appSwitcher: deviceAppSwitcher,
     billing: savedCardBilling,
+    biometrics: deviceBiometrics,
     calendar: deviceCalendar,
     encryption: createEncryption(deviceSecureStore),
     filePicker: deviceFilePicker,

@@ -1,5 +1,6 @@
 import type { Adapters } from "@/shared/adapters/adapters";
 import type { AgeSignal } from "@/shared/adapters/age-signal";
+import type { Biometrics } from "@/shared/adapters/biometrics";
 import type { Calendar } from "@/shared/adapters/calendar";
 import type { FileSharing } from "@/shared/adapters/file-sharing";
 import type { FileUploader } from "@/shared/adapters/file-uploader";
@@ -18,7 +19,12 @@ function mockFunction<Fn extends (...args: never[]) => unknown>(implementation: 
 export function createFakeAdapters() {
   return {
     ageSignal: { getAgeStatus: mockFunction<AgeSignal["getAgeStatus"]>(async () => "unknown") },
+    appSwitcher: {
+      hideContent: jest.fn(async () => undefined),
+      showContent: jest.fn(async () => undefined),
+    },
     billing: createFakeBilling(),
+    biometrics: { authenticate: mockFunction<Biometrics["authenticate"]>(async () => "confirmed") },
     calendar: { addEvent: mockFunction<Calendar["addEvent"]>(async () => "saved") },
     encryption: fakeEncryption,
     ...createFakeFileAdapters(),

@@ -3,7 +3,9 @@ import { createContext } from "react";
 import { useRequiredContext } from "@/shared/lib/use-required-context";
 
 import type { AgeSignal } from "./age-signal";
+import type { AppSwitcher } from "./app-switcher";
 import type { Billing } from "./billing";
+import type { Biometrics } from "./biometrics";
 import type { Calendar } from "./calendar";
 import type { Encryption } from "./encryption";
 import type { FilePicker } from "./file-picker";
@@ -17,7 +19,9 @@ import type { UploadFiles } from "./upload-files";
 /** Everything that needs a real device. The entry point chooses the implementations. */
 export interface Adapters {
   ageSignal: AgeSignal;
+  appSwitcher: AppSwitcher;
   billing: Billing;
+  biometrics: Biometrics;
   calendar: Calendar;
   encryption: Encryption;
   filePicker: FilePicker;

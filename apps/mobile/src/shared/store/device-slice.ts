@@ -6,6 +6,7 @@ import { LANGUAGES } from "@/shared/i18n/language";
 export const preferencesSchema = z.object({
   theme: z.enum(["system", "light", "dark"]).catch("system"),
   language: z.enum(["system", ...LANGUAGES]).catch("system"),
+  isAppLockEnabled: z.boolean().catch(false),
 });
 
 export type DevicePreferences = z.infer<typeof preferencesSchema>;

@@ -1,5 +1,7 @@
 import * as Location from "expo-location";
 
+import { showSystemScreen } from "@/shared/lib/system-screens";
+
 import type { Coordinates } from "./coordinates";
 import { lookUpZipCode } from "./zip-codes";
 
@@ -16,7 +18,7 @@ const MAX_POSITION_AGE_MS = 5 * 60_000;
 
 async function locateDevice(): Promise<OriginResult> {
   try {
-    const { granted } = await Location.requestForegroundPermissionsAsync();
+    const { granted } = await showSystemScreen(Location.requestForegroundPermissionsAsync);
     if (!granted) return { failure: "permissionDenied" };
     const { coords } =
       (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??

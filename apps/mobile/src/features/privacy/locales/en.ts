@@ -1,1 +1,126 @@
-export const en = {};
+export const en = {
+  title: "Privacy and security",
+  security: "Security",
+  yourData: "Your data",
+  needsConnection: "You're offline. Connect to do this.",
+  lock: {
+    title: "App lock",
+    subtitle: "Ask for your face, fingerprint or passcode to open Milepost",
+    unavailable: "Set a passcode in your phone's settings first, then turn on the app lock.",
+    prompt: "Open Milepost",
+    confirmPrompt: "Confirm it's you",
+    locked: "Milepost is locked",
+    description: "Use your face, fingerprint or phone passcode to open it.",
+    unlock: "Open Milepost",
+  },
+  switcher: {
+    title: "Private app switcher",
+    subtitle: "Your screens are hidden in recent apps",
+    status: "On",
+  },
+  devices: {
+    title: "Signed-in devices",
+    subtitle: "See where you're signed in",
+    current: "This device",
+    unnamed: "Unnamed device",
+    signedInOn: "Signed in {{date}}",
+    lastUsedOn: "Last used {{date}}",
+    advice: "Don't recognize a device? Sign it out, then change your password.",
+    onlyDevice: "You're not signed in anywhere else.",
+    signOutOthers: "Sign out all other devices",
+    confirmOne: "Sign out {{name}}?",
+    confirmOthers: "Sign out all other devices?",
+    confirmMessage: "Notifications there will stop, and you'll need to sign in again to use it.",
+    signedOut: "Signed out",
+  },
+  export: {
+    title: "Download my data",
+    subtitle: "A ZIP file with your records and documents",
+  },
+  record: {
+    title: "Program record",
+    heading: "Your proof, in one PDF",
+    description:
+      "What you paid, the visits you kept and the documents you sent, ready for a court, probation officer or attorney.",
+    period: "Period",
+    periods: {
+      all: "Whole program",
+      last30Days: "Last 30 days",
+      last90Days: "Last 90 days",
+      custom: "Choose dates",
+    },
+    startsOn: "From",
+    endsOn: "To",
+    language: "Language of the PDF",
+    includeNotes: "Include my notes",
+    includeNotesHint: "With our staff's replies",
+    disclaimer: "This is not a breath-test compliance report. It contains no test results.",
+    share: "Share or save PDF",
+    emptyTitle: "No record yet",
+    emptyMessage: "Your record starts once you enroll or link an account.",
+  },
+  deletion: {
+    title: "Delete my account",
+    intro:
+      "You have 30 days to change your mind. Save your program record first if you may need it.",
+    now: "Right away",
+    signOut: {
+      title: "Every device is signed out",
+      detail: "Unsent notes and drafts on this phone are deleted.",
+    },
+    billing: {
+      title: "Autopay stops",
+      detail: "Your saved cards are removed. Anything you owe is still due.",
+    },
+    later: "On {{date}}",
+    erasure: {
+      title: "Your data is erased",
+      detail: "Sign-in, profile, messages, notes and documents, except what we must keep.",
+    },
+    kept: "What we must keep",
+    account: "Records of account {{number}}",
+    reasons: {
+      supervision:
+        "It is under supervision, so the law requires us to keep your details, visits, forms, notes and documents until it closes. Your visits and payments are still due.",
+      unsettled_balance: "It has a balance or credit. We keep its records until that is settled.",
+    },
+    payments: {
+      title: "Charges and payments",
+      detail: "Tax law requires them. Your name is removed once the account is closed and settled.",
+    },
+    request: "Request deletion",
+    confirmTitle: "Delete your account?",
+    confirmMessage: "You'll be signed out now. Autopay stops and your saved cards are removed.",
+    confirm: "Delete and sign out",
+    requested: "Request received. We'll erase your data on {{date}}.",
+    pendingTitle: "Deletion requested",
+    pendingMessage: "You asked on {{date}}. Withdraw the request to keep your data.",
+  },
+  notice: {
+    title: "Privacy notice",
+    collection: {
+      title: "What we collect",
+      body: "Your name, date of birth, contact details, address, license and case numbers; your visits, payments, forms, documents and notes; and the devices you sign in on. Card numbers go straight to our payment processor. We keep only the brand, last four digits and expiration date.",
+    },
+    use: {
+      title: "How we use it",
+      body: "To run your program: to book visits, take payments, review documents and send you notices. The app has no ads and no tracking.",
+    },
+    sharing: {
+      title: "Who sees it",
+      body: "Our staff; the companies that process our payments, deliver our messages and issue unlock codes; and the court or agency that supervises your program, when the law requires it. We don't sell your data.",
+    },
+    phone: {
+      title: "What stays on your phone",
+      body: "Your location and your phone's age setting are never sent to us. What the app saves for offline use is encrypted and removed when you sign out. Everything it sends is encrypted in transit.",
+    },
+    retention: {
+      title: "How long we keep it",
+      body: "Until 30 days after you ask us to delete it. The records of an account under supervision or with a balance stay until it is closed and settled. After that we keep only its charges and payments, without your name.",
+    },
+    choices: {
+      title: "Your choices",
+      body: "From the Account tab you can correct your details, choose how we contact you, download your data or ask us to delete it. Reply STOP to any text to end texts and calls.",
+    },
+  },
+};

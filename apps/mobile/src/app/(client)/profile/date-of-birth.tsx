@@ -1,0 +1,1 @@
+export { DobRequestScreen as default } from "@/features/account";

@@ -1,0 +1,1 @@
+export { NameRequestScreen as default } from "@/features/account";

@@ -1,0 +1,1 @@
+export { ProgramRecordScreen as default } from "@/features/privacy";

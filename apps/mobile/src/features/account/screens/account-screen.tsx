@@ -1,0 +1,81 @@
+import { router } from "expo-router";
+import BellRing from "lucide-react-native/icons/bell-ring";
+import CirclePlay from "lucide-react-native/icons/circle-play";
+import FileBadge from "lucide-react-native/icons/file-badge";
+import MapPin from "lucide-react-native/icons/map-pin";
+import MessageSquareText from "lucide-react-native/icons/message-square-text";
+import Settings from "lucide-react-native/icons/settings";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { InboxBell } from "@/features/inbox";
+import { useGetMeQuery, useGetProfileQuery } from "@/shared/api/generated";
+import { useAccounts } from "@/shared/api/use-accounts";
+import { ListRow, OfflineLine, Screen, Section } from "@/shared/components";
+
+import { AccountList } from "../components/account-list";
+import { ProfileCard } from "../components/profile-card";
+
+export function AccountScreen(): ReactElement {
+  const { t } = useTranslation(["account", "common", "privacy"]);
+  const userQuery = useGetMeQuery();
+  const profileQuery = useGetProfileQuery();
+  const { accounts, query: accountsQuery } = useAccounts();
+
+  return (
+    <Screen
+      variant="tab"
+      title={t("common:tabs.account")}
+      headerRight={<InboxBell />}
+      onRefresh={() =>
+        Promise.all([userQuery.refetch(), profileQuery.refetch(), accountsQuery.refetch()])
+      }
+    >
+      <OfflineLine updatedAt={accountsQuery.fulfilledTimeStamp} />
+      <ProfileCard user={userQuery.data} legalName={profileQuery.data?.legalName} />
+      <AccountList />
+      <Section title={t("menu.program")}>
+        {accounts.length > 0 && (
+          <>
+            <ListRow
+              icon={FileBadge}
+              title={t("menu.record")}
+              subtitle={t("menu.recordHint")}
+              onPress={() => router.push("/program-record")}
+            />
+            <ListRow
+              icon={MessageSquareText}
+              title={t("menu.notes")}
+              subtitle={t("menu.notesHint")}
+              onPress={() => router.push("/notes")}
+            />
+            <ListRow
+              icon={CirclePlay}
+              title={t("menu.training")}
+              onPress={() => router.push("/training")}
+            />
+          </>
+        )}
+        <ListRow icon={MapPin} title={t("menu.centers")} onPress={() => router.push("/centers")} />
+      </Section>
+      <Section title={t("menu.app")}>
+        <ListRow
+          icon={BellRing}
+          title={t("menu.preferences")}
+          onPress={() => router.push("/preferences")}
+        />
+        <ListRow
+          icon={ShieldCheck}
+          title={t("privacy:title")}
+          onPress={() => router.push("/privacy")}
+        />
+        <ListRow
+          icon={Settings}
+          title={t("settings.title")}
+          onPress={() => router.push("/settings")}
+        />
+      </Section>
+    </Screen>
+  );
+}

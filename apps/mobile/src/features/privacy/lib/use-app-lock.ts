@@ -1,0 +1,46 @@
+import { useEffect, useEffectEvent, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAdapters } from "@/shared/adapters/adapters";
+import { useIsSignedIn } from "@/shared/store/hooks";
+import { useDevicePreferences } from "@/shared/store/use-device-preferences";
+
+import { watchAbsences } from "./watch-absences";
+
+interface AppLock {
+  isLocked: boolean;
+  unlock: () => Promise<void>;
+}
+
+/** Locks at launch and whenever the user leaves. Signing in or enabling the lock does not lock. */
+export function useAppLock(): AppLock {
+  const { t } = useTranslation("privacy");
+  const { biometrics } = useAdapters();
+  const { isAppLockEnabled, setPreferences } = useDevicePreferences();
+  const isArmed = useIsSignedIn() && isAppLockEnabled;
+  const [isLocked, setIsLocked] = useState(isArmed);
+  if (isLocked && !isArmed) setIsLocked(false);
+
+  async function unlock(): Promise<void> {
+    const result = await biometrics.authenticate(t("lock.prompt"));
+    if (result === "confirmed") setIsLocked(false);
+    // Removing the passcode requires knowing it, and leaves the phone nothing to check.
+    if (result === "unavailable") setPreferences({ isAppLockEnabled: false });
+  }
+
+  const promptIfLocked = useEffectEvent(() => {
+    if (isLocked) void unlock();
+  });
+  const lockAndPrompt = useEffectEvent(() => {
+    setIsLocked(true);
+    void unlock();
+  });
+
+  useEffect(() => promptIfLocked(), []);
+  useEffect(() => {
+    if (!isArmed) return;
+    return watchAbsences({ onLeave: () => setIsLocked(true), onReturn: () => lockAndPrompt() });
+  }, [isArmed]);
+
+  return { isLocked, unlock };
+}

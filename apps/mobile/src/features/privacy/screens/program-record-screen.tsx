@@ -1,0 +1,180 @@
+import { router } from "expo-router";
+import FileBadge from "lucide-react-native/icons/file-badge";
+import MessageSquareText from "lucide-react-native/icons/message-square-text";
+import Share from "lucide-react-native/icons/share";
+import { type ReactElement, useState } from "react";
+import { Controller, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useShareFile } from "@/shared/api/file-transfer";
+import type { AccountRead } from "@/shared/api/generated";
+import { useSelectedAccount } from "@/shared/api/use-accounts";
+import {
+  Button,
+  EmptyState,
+  FormChipGroup,
+  IconTile,
+  OfflineLine,
+  QueryState,
+  RadioGroup,
+  RadioRow,
+  Screen,
+  Section,
+  SegmentedControl,
+  SwitchRow,
+  Text,
+} from "@/shared/components";
+import { DobField, FormError, useRequestForm } from "@/shared/forms";
+import { LANGUAGES } from "@/shared/i18n/language";
+import { getDateInZone } from "@/shared/lib/date-format";
+import { formatTypedDate } from "@/shared/lib/plain-date";
+import { PROGRAM_ICONS } from "@/shared/lib/program-icons";
+import { useCurrentMinute } from "@/shared/lib/use-current-minute";
+import { useIsOnline } from "@/shared/lib/use-is-online";
+
+import { buildRecordSchema, PERIODS } from "../lib/record-options";
+
+export function ProgramRecordScreen(): ReactElement {
+  const { t } = useTranslation(["privacy", "account"]);
+  const { account, accounts, query } = useSelectedAccount();
+  if (account) return <RecordForm accounts={accounts} initialAccount={account} />;
+
+  return (
+    <Screen title={t("record.title")}>
+      <QueryState query={query}>
+        {() => (
+          <EmptyState
+            icon={FileBadge}
+            title={t("record.emptyTitle")}
+            message={t("record.emptyMessage")}
+            action={{ label: t("account:menu.link"), onPress: () => router.push("/link-account") }}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+interface RecordFormProps {
+  accounts: AccountRead[];
+  initialAccount: AccountRead;
+}
+
+function RecordForm({ accounts, initialAccount }: RecordFormProps): ReactElement {
+  const { t, i18n } = useTranslation(["privacy", "account", "common"]);
+  const { t: commonT } = useTranslation();
+  const isOnline = useIsOnline();
+  const shareFile = useShareFile();
+  const [account, setAccount] = useState(initialAccount);
+  const today = getDateInZone(useCurrentMinute(), account.timeZone);
+
+  const { form, submit } = useRequestForm({
+    schema: buildRecordSchema(commonT, today),
+    defaultValues: {
+      period: "all",
+      startsOn: "",
+      endsOn: formatTypedDate(today),
+      includeNotes: false,
+      language: i18n.language === "es" ? "es" : "en",
+    },
+    onSubmit: (options) =>
+      shareFile({
+        path: "/program-record",
+        params: { ...options, accountId: account.id },
+        fileName: `milepost-record-${account.accountNumber}-${today}.pdf`,
+        mimeType: "application/pdf",
+      }),
+  });
+  const { control } = form;
+  const period = useWatch({ control, name: "period" });
+
+  return (
+    <Screen
+      title={t("record.title")}
+      footer={
+        <>
+          <OfflineLine message={t("needsConnection")} />
+          <FormError control={control} />
+          <Button icon={Share} label={t("record.share")} isDisabled={!isOnline} onPress={submit} />
+        </>
+      }
+    >
+      <View className="flex-row gap-3.5 rounded-lg border border-divider bg-surface p-4">
+        <IconTile icon={FileBadge} tone="primary" />
+        <View className="flex-1 gap-1">
+          <Text variant="bodyStrong">{t("record.heading")}</Text>
+          <Text variant="label" tone="secondary">
+            {t("record.description")}
+          </Text>
+        </View>
+      </View>
+      {accounts.length > 1 && (
+        <Section title={t("common:tabs.account")}>
+          <RadioGroup label={t("common:tabs.account")}>
+            {accounts.map((option) => (
+              <RadioRow
+                key={option.id}
+                icon={PROGRAM_ICONS[option.programType]}
+                title={t(`common:programTypes.${option.programType}`)}
+                subtitle={t("account:menu.accountNumber", { number: option.accountNumber })}
+                isSelected={option.id === account.id}
+                onPress={() => setAccount(option)}
+              />
+            ))}
+          </RadioGroup>
+        </Section>
+      )}
+      <Section title={t("record.period")}>
+        <FormChipGroup
+          control={control}
+          name="period"
+          label={t("record.period")}
+          options={PERIODS.map((value) => ({ value, label: t(`record.periods.${value}`) }))}
+        />
+      </Section>
+      {period === "custom" && (
+        <View className="flex-row gap-3">
+          {(["startsOn", "endsOn"] as const).map((name) => (
+            <View key={name} className="flex-1">
+              <DobField control={control} name={name} label={t(`record.${name}`)} />
+            </View>
+          ))}
+        </View>
+      )}
+      <Section title={t("record.language")}>
+        <Controller
+          control={control}
+          name="language"
+          render={({ field }) => (
+            <SegmentedControl
+              label={t("record.language")}
+              options={LANGUAGES.map((value) => ({
+                value,
+                label: t(`account:settings.languages.${value}`),
+              }))}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </Section>
+      <Controller
+        control={control}
+        name="includeNotes"
+        render={({ field }) => (
+          <SwitchRow
+            icon={MessageSquareText}
+            title={t("record.includeNotes")}
+            subtitle={t("record.includeNotesHint")}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Text variant="label" tone="secondary">
+        {t("record.disclaimer")}
+      </Text>
+    </Screen>
+  );
+}
