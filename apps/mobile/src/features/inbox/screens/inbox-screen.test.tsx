@@ -47,13 +47,18 @@ test("an alert opens its detail", async () => {
 
 test("marking all read clears the dots before the server answers", async () => {
   mockInbox([buildNotification(), buildAlert()]);
-  mockApi("POST /notifications/read", () => new Promise(() => undefined));
+  let sendResponse: (body: object) => void = () => undefined;
+  const response = new Promise<object>((resolve) => (sendResponse = resolve));
+  mockApi("POST /notifications/read", () => response);
   await renderApp(<InboxScreen />);
   expect(await screen.findAllByLabelText("Unread")).toHaveLength(2);
 
   await userEvent.press(await screen.findByText("Mark all read"));
 
   expect(screen.queryByLabelText("Unread")).toBeNull();
+  mockInbox([]);
+  sendResponse({});
+  expect(await screen.findByText("You're all caught up")).toBeOnTheScreen();
 });
 
 test("a failure to mark all read is shown and undone", async () => {
