@@ -17,6 +17,10 @@ jest.mock("expo-notifications", () => ({
 const notifications = jest.mocked(Notifications);
 const gateway = createDevicePushGateway((channelId) => `Name of ${channelId}`);
 
+beforeEach(() => {
+  notifications.getPermissionsAsync.mockResolvedValue({ granted: false } as never);
+});
+
 test.each([
   [{ granted: true, canAskAgain: true }, "granted"],
   [{ granted: false, canAskAgain: true }, "undetermined"],

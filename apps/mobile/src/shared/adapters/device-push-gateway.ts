@@ -1,5 +1,7 @@
 import * as Notifications from "expo-notifications";
 
+import { showSystemScreen } from "@/shared/lib/system-screens";
+
 import type { PushGateway, PushMessage } from "./push-gateway";
 
 /** The ids of the Android channels. The message gateway names one in each push. */
@@ -12,6 +14,12 @@ function toPushMessage({ request: { content } }: Notifications.Notification): Pu
     body: content.body ?? "",
     link: typeof link === "string" ? link : null,
   };
+}
+
+/** Registration runs on each return to the foreground, so it suspends the app lock only to ask. */
+async function requestPermission(): Promise<boolean> {
+  if ((await Notifications.getPermissionsAsync()).granted) return true;
+  return (await showSystemScreen(() => Notifications.requestPermissionsAsync())).granted;
 }
 
 export function createDevicePushGateway(getChannelName: (id: ChannelId) => string): PushGateway {
@@ -42,8 +50,8 @@ export function createDevicePushGateway(getChannelName: (id: ChannelId) => strin
         name: getChannelName("emergency"),
         importance: Notifications.AndroidImportance.HIGH,
       });
-      const { granted } = await Notifications.requestPermissionsAsync();
-      return granted ? String((await Notifications.getDevicePushTokenAsync()).data) : null;
+      const isGranted = await requestPermission();
+      return isGranted ? String((await Notifications.getDevicePushTokenAsync()).data) : null;
     },
 
     onMessage(listener) {
