@@ -9,11 +9,16 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { ChecklistItem } from "@/shared/api/generated";
-import { ActionSheet, Button, ListRow } from "@/shared/components";
+import { ActionSheet, Button } from "@/shared/components";
 import { useIsOnline } from "@/shared/lib/use-is-online";
 
 import type { UploadTarget } from "../lib/pending-uploads";
 import { OTHER_DOC_TYPE } from "../lib/queries";
+
+const LINKS = [
+  { name: "forms", icon: FilePen, pathname: "/forms" },
+  { name: "training", icon: CirclePlay, pathname: "/training" },
+] as const;
 
 interface DocumentActionsProps {
   accountId: string;
@@ -32,24 +37,25 @@ export function DocumentActions({
   const documentTypes = [...checklist, { docType: OTHER_DOC_TYPE, title: t("otherType") }];
 
   return (
-    <View className="gap-2">
+    <View className="gap-3">
       <Button
         label={t("add")}
         icon={Plus}
         isDisabled={!isOnline}
         onPress={() => setIsChoosingType(true)}
       />
-      <View>
-        <ListRow
-          icon={FilePen}
-          title={t("links.forms")}
-          onPress={() => router.push({ pathname: "/forms", params: { accountId } })}
-        />
-        <ListRow
-          icon={CirclePlay}
-          title={t("links.training")}
-          onPress={() => router.push({ pathname: "/training", params: { accountId } })}
-        />
+      <View className="flex-row flex-wrap gap-3">
+        {LINKS.map(({ name, icon, pathname }) => (
+          <View key={name} className="grow">
+            <Button
+              variant="outline"
+              size="sm"
+              icon={icon}
+              label={t(`links.${name}`)}
+              onPress={() => router.push({ pathname, params: { accountId } })}
+            />
+          </View>
+        ))}
       </View>
       <ActionSheet
         isOpen={isChoosingType}

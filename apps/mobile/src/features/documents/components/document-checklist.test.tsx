@@ -154,11 +154,21 @@ test("a file that the server refuses shows the reason and is not retried", async
   expect(screen.queryByRole("button", { name: "Retry" })).toBeNull();
 });
 
+test("an upload to an account that no longer exists is dropped", async () => {
+  const adapters = createAdaptersWithPick();
+  const body = JSON.stringify({ code: "not_found", message: "We could not find that." });
+  adapters.fileUploader.upload.mockResolvedValue({ status: 404, body });
+
+  await startUpload(adapters);
+
+  await waitFor(() => expect(adapters.uploadFiles.disk.size).toBe(0));
+});
+
 test("offline, uploading is disabled with the reason", async () => {
   const { adapters } = await renderChecklist(createAdaptersWithPick());
   await screen.findByText("Court order");
 
-  act(() => adapters.network.setOnline(false));
+  adapters.network.setOnline(false);
 
   expect(await screen.findByText("Offline · uploads need a connection")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: /Court order/ })).toBeDisabled();

@@ -1,7 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { z } from "zod";
 
-import { type ApiResult, isFinalRefusal, refusalSchema } from "@/shared/api/errors";
+import { type ApiResult, getErrorCode, isFinalRefusal, refusalSchema } from "@/shared/api/errors";
 import { uploadFile } from "@/shared/api/file-transfer";
 import type { DocumentRead } from "@/shared/api/generated";
 import { createIdempotencyKey } from "@/shared/api/idempotency";
@@ -119,6 +119,11 @@ export const sendUpload =
     const { data, error } = await dispatch(postFile(upload, fileUri, reportProgress));
     if (!hasSameUser()) return undefined;
 
+    if (getErrorCode(error) === "not_found") {
+      // The account was discarded or unlinked, so no screen could show this upload again.
+      await dispatch(removeUpload(upload));
+      return undefined;
+    }
     if (error) {
       dispatch(attemptChanged({ id, attempt: { status: "failed", error } }));
       if (isFinalRefusal(error)) dispatch(refuseUpload(id, error));

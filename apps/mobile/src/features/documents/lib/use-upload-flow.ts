@@ -1,6 +1,6 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useState } from "react";
 
-import { useAdapters } from "@/shared/adapters/adapters";
+import { type Adapters, useAdapters } from "@/shared/adapters/adapters";
 import type { FileSource, PickResult } from "@/shared/adapters/file-picker";
 import { useAppDispatch } from "@/shared/store/hooks";
 
@@ -23,6 +23,24 @@ export interface UploadFlow {
   confirm: (target: UploadTarget, file: PreparedFile) => Promise<void>;
 }
 
+async function getStepAfterPick(
+  target: UploadTarget,
+  pendingResult: Promise<PickResult>,
+  adapters: Adapters,
+): Promise<UploadStep> {
+  try {
+    const result = await pendingResult;
+    if (result.status === "canceled") return { name: "source", target };
+    if (result.status === "denied") return { name: "source", target, problem: "cameraDenied" };
+    const prepared = await prepareFile(result.uri, adapters);
+    return "file" in prepared
+      ? { name: "preview", target, file: prepared.file }
+      : { name: "source", target, problem: prepared.problem };
+  } catch {
+    return { name: "source", target, problem: "unreadable" };
+  }
+}
+
 /** The steps from choosing a source to starting the upload, which `UploadSheet` draws. */
 export function useUploadFlow(accountId: string): UploadFlow {
   const adapters = useAdapters();
@@ -30,37 +48,20 @@ export function useUploadFlow(accountId: string): UploadFlow {
   const send = useSendUpload();
   const [step, setStep] = useState<UploadStep | null>(null);
 
-  async function receivePick(target: UploadTarget, pendingResult: Promise<PickResult>) {
-    try {
-      const result = await pendingResult;
-      if (result.status !== "picked") {
-        const problem = result.status === "denied" ? "cameraDenied" : undefined;
-        setStep({ name: "source", target, problem });
-        return;
-      }
-      setStep({ name: "preparing", target });
-      const prepared = await prepareFile(result.uri, adapters);
-      setStep(
-        "file" in prepared
-          ? { name: "preview", target, file: prepared.file }
-          : { name: "source", target, problem: prepared.problem },
-      );
-    } catch {
-      setStep({ name: "source", target, problem: "unreadable" });
-    }
-  }
-
-  const recoverPick = useEffectEvent((pickAccountId: string) => {
-    const target = dispatch(takeInterruptedTarget(pickAccountId));
-    if (target) void receivePick(target, adapters.filePicker.recoverPick());
-  });
-  useEffect(() => recoverPick(accountId), [accountId]);
+  useEffect(() => {
+    const target = dispatch(takeInterruptedTarget(accountId));
+    if (!target) return;
+    void getStepAfterPick(target, adapters.filePicker.recoverPick(), adapters).then(setStep);
+  }, [accountId, adapters, dispatch]);
 
   return {
     step,
     start: (target) => setStep({ name: "source", target }),
     close: () => setStep(null),
-    pick: (target, source) => receivePick(target, dispatch(pickFile(target, source))),
+    async pick(target, source) {
+      setStep({ name: "preparing", target });
+      setStep(await getStepAfterPick(target, dispatch(pickFile(target, source)), adapters));
+    },
     async confirm(target, file) {
       try {
         void send(await dispatch(queueUpload(target, file)));

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { InboxBell } from "@/features/inbox";
-
+import { AccountChips } from "@/shared/accounts/account-chips";
 import {
   type AccountRead,
   type DocumentRead,
@@ -13,7 +13,6 @@ import {
 import { getKeysetItems } from "@/shared/api/keyset";
 import { useSelectedAccount } from "@/shared/api/use-accounts";
 import {
-  ChipGroup,
   EmptyState,
   ListScreen,
   OfflineLine,
@@ -29,6 +28,7 @@ import { DocumentSheet } from "../components/document-sheet";
 import { OutstandingDocuments } from "../components/outstanding-documents";
 import { UploadSheet } from "../components/upload-sheet";
 import { useDocumentPagesInfiniteQuery } from "../lib/queries";
+import { usePendingUploads } from "../lib/use-pending-uploads";
 import { useUploadFlow } from "../lib/use-upload-flow";
 
 export function DocumentsScreen(): ReactElement {
@@ -58,9 +58,14 @@ function AccountDocuments({ account }: { account: AccountRead }): ReactElement {
   const pagesQuery = useDocumentPagesInfiniteQuery({ accountId: account.id });
   const checklistQuery = useGetDocumentChecklistQuery({ accountId: account.id });
   const flow = useUploadFlow(account.id);
+  const hasPendingUploads = usePendingUploads(account.id).length > 0;
   const [openDocument, setOpenDocument] = useState<DocumentRead>();
   const documents = getKeysetItems(pagesQuery.currentData);
   const checklist = checklistQuery.currentData?.items ?? [];
+
+  // The word joiner keeps a reference on one line.
+  const describeReceipt = ({ uploadedAt, reference }: DocumentRead) =>
+    `${formatInstant(uploadedAt, "medium")} · ${reference.replace("-", "-\u2060")}`;
 
   return (
     <>
@@ -73,7 +78,7 @@ function AccountDocuments({ account }: { account: AccountRead }): ReactElement {
         renderItem={(document) => (
           <DocumentRow
             document={document}
-            subtitle={`${formatInstant(document.uploadedAt, "medium")} · ${document.reference}`}
+            subtitle={describeReceipt(document)}
             onPress={() => setOpenDocument(document)}
           />
         )}
@@ -93,9 +98,11 @@ function AccountDocuments({ account }: { account: AccountRead }): ReactElement {
         }
         empty={
           <QueryState query={pagesQuery}>
-            {() => (
-              <EmptyState icon={Folder} title={t("empty.title")} message={t("empty.message")} />
-            )}
+            {() =>
+              !hasPendingUploads && (
+                <EmptyState icon={Folder} title={t("empty.title")} message={t("empty.message")} />
+              )
+            }
           </QueryState>
         }
         onRefresh={() => Promise.all([pagesQuery.refetch(), checklistQuery.refetch()])}
@@ -112,23 +119,5 @@ function AccountDocuments({ account }: { account: AccountRead }): ReactElement {
       )}
       <UploadSheet flow={flow} checklist={checklist} />
     </>
-  );
-}
-
-function AccountChips(): ReactElement | null {
-  const { t } = useTranslation(["documents", "common"]);
-  const { account, accounts, selectAccount } = useSelectedAccount();
-  if (!account || accounts.length < 2) return null;
-
-  return (
-    <ChipGroup
-      label={t("account")}
-      value={account.id}
-      onChange={selectAccount}
-      options={accounts.map(({ id, programType, accountNumber }) => ({
-        value: id,
-        label: `${t(`common:programTypes.${programType}`)} · ${accountNumber.slice(-4)}`,
-      }))}
-    />
   );
 }

@@ -15,7 +15,7 @@ interface AnswerFieldProps {
 }
 
 export function AnswerField({ control, field }: AnswerFieldProps): ReactElement {
-  const { t } = useTranslation("forms");
+  const { t } = useTranslation(["forms", "common"]);
   const { type, required, hint, maxLength } = field;
   const label = required ? field.label : t("optionalLabel", { label: field.label });
   const binding = { control, name: `answers.${field.key}`, label } as const;
@@ -30,7 +30,7 @@ export function AnswerField({ control, field }: AnswerFieldProps): ReactElement 
     date: {
       keyboardType: "number-pad",
       mask: Masks.DATE_MMDDYYYY,
-      placeholder: t("datePlaceholder"),
+      placeholder: t("common:fields.datePlaceholder"),
     },
     phone: { keyboardType: "phone-pad", autoComplete: "tel" },
     signature: {

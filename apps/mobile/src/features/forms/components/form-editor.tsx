@@ -1,9 +1,7 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactElement, useEffect, useEffectEvent } from "react";
-import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { useShowFormError } from "@/shared/api/errors";
+import { getErrorCode } from "@/shared/api/errors";
 import type { FormRead } from "@/shared/api/generated";
 import {
   Banner,
@@ -14,6 +12,7 @@ import {
   Screen,
   useToast,
 } from "@/shared/components";
+import { useRequestForm } from "@/shared/forms";
 import { useIsOnline } from "@/shared/lib/use-is-online";
 
 import { type Answers, buildFormSchema, type FormValues, toInputValues } from "../lib/answers";
@@ -32,11 +31,24 @@ export function FormEditor({ accountId, definition }: FormEditorProps): ReactEle
   const isOnline = useIsOnline();
   const [submitForm] = useSubmitFormMutation();
   const { draft, saveAnswer, discardDraft } = useFormDraft(accountId, definition.id);
-  const form = useForm<FormValues>({
-    resolver: zodResolver(buildFormSchema(definition.fields, t)),
+  const { form, submit } = useRequestForm<FormValues, FormValues>({
+    schema: buildFormSchema(definition.fields, t),
     defaultValues: { answers: { ...toInputValues(definition), ...draft } },
+    async onSubmit({ answers }) {
+      const result = await submitForm({
+        formId: definition.id,
+        formAnswers: { accountId, answers },
+      });
+      // The new version replaces this editor, and any message inside it.
+      if (getErrorCode(result.error) === "form_changed") toast.showError(t("changed"));
+      if (!result.error) {
+        discardDraft();
+        toast.showSuccess(t("submitted"));
+        goBack();
+      }
+      return result;
+    },
   });
-  const showError = useShowFormError(form);
   const { errors } = form.formState;
 
   const saveChange = useEffectEvent((name: string, answers: Answers) => {
@@ -62,20 +74,6 @@ export function FormEditor({ accountId, definition }: FormEditorProps): ReactEle
   });
   useEffect(() => applyServerAnswers(definition), [definition]);
 
-  async function submit({ answers }: FormValues) {
-    const { error } = await submitForm({
-      formId: definition.id,
-      formAnswers: { accountId, answers },
-    });
-    if (error) {
-      showError(error);
-      return;
-    }
-    discardDraft();
-    toast.showSuccess(t("submitted"));
-    goBack();
-  }
-
   const errorMessage = errors.root?.message ?? (errors.answers && t("validation.summary"));
   const hasSignature = definition.fields.some(({ type }) => type === "signature");
   return (
@@ -88,7 +86,7 @@ export function FormEditor({ accountId, definition }: FormEditorProps): ReactEle
           <Button
             label={t(hasSignature ? "signAndSubmit" : "submit")}
             isDisabled={!isOnline}
-            onPress={form.handleSubmit(submit)}
+            onPress={submit}
           />
         </>
       }

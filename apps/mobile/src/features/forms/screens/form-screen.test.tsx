@@ -1,7 +1,8 @@
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import type { FormField, FormRead } from "@/shared/api/generated";
 
+import type { FakeAdapters } from "../../../../test/fakes/fake-adapters";
 import { press } from "../../../../test/press";
 import { renderApp } from "../../../../test/render-app";
 import { buildPage, buildRefusal, mockApi } from "../../../../test/server";
@@ -38,9 +39,10 @@ const ALL_FIELDS = [
   buildField("signature", "signature", "Signature"),
 ];
 
-async function renderForm(form = buildForm()) {
+async function renderForm(form = buildForm(), adapters?: FakeAdapters) {
   mockApi("GET /forms", buildPage([form]));
   const app = await renderApp(<FormScreen />, {
+    adapters,
     params: { accountId: "account-1", seriesId: "series-1" },
   });
   await screen.findByText(form.title);
@@ -108,13 +110,14 @@ test("the server's field error shows and the answer stays", async () => {
 test("answers typed offline survive a restart and reach the server later", async () => {
   const requests = mockApi("PUT /forms/form-1/draft");
   const { adapters, store } = await renderForm();
-  act(() => adapters.network.setOnline(false));
+  adapters.network.setOnline(false);
   await userEvent.type(screen.getByLabelText("Signature"), "Jo");
   expect(screen.getByRole("button", { name: "Sign and submit" })).toBeDisabled();
   screen.unmount();
   await store.dispatch((_dispatch, _getState, { userStorage }) => userStorage.flush());
 
-  await renderForm();
+  await renderForm(buildForm(), adapters);
+  adapters.network.setOnline(true);
 
   expect(screen.getByLabelText("Signature")).toHaveDisplayValue("Jo");
   await waitFor(() =>
