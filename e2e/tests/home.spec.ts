@@ -12,10 +12,10 @@ test("a launch draws Home from one request", async ({ app, page, server }) => {
       requests.push(request.url());
   });
 
-  await page.goto("/", { waitUntil: "networkidle" });
+  await Promise.all([page.waitForResponse(`${API_URL}/home`), page.goto("/")]);
+  await expect(page.getByRole("button", { name: BALANCE })).toBeVisible();
 
-  // The dev entry reads GET /me to turn its token into a session.
-  expect(requests.filter((url) => url !== `${API_URL}/me`)).toEqual([`${API_URL}/home`]);
+  expect(requests).toEqual([`${API_URL}/home`]);
 });
 
 test("the switcher shows another account", async ({ app, page, server }) => {

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { EnrollmentStep } from "@/shared/api/generated";
-import { Button, OfflineLine, PageHeading, Screen } from "@/shared/components";
+import { Button, PageHeading, Screen } from "@/shared/components";
 
 import { STEPS } from "../lib/steps";
 import { useAndroidBack } from "../lib/use-android-back";
@@ -42,7 +42,6 @@ export function StepScreen({
       footer={footer}
     >
       {title ? <PageHeading title={title} description={description} /> : null}
-      <OfflineLine />
       {children}
     </Screen>
   );
