@@ -8,6 +8,8 @@ import {
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
 
+import { showSystemScreen } from "@/shared/lib/system-screens";
+
 export type FileSource = "camera" | "library" | "files";
 
 /** It has no size or type, because pickers report those wrongly or not at all. */
@@ -28,15 +30,17 @@ function toPickResult({ assets }: { assets: { uri: string }[] | null }): PickRes
   return assets?.[0] ? { status: "picked", uri: assets[0].uri } : { status: "canceled" };
 }
 
+async function openPicker(source: FileSource): Promise<PickResult> {
+  if (source === "files") {
+    return toPickResult(await getDocumentAsync({ type: ["application/pdf", "image/*"] }));
+  }
+  if (source === "library") return toPickResult(await launchImageLibraryAsync());
+  const { granted } = await requestCameraPermissionsAsync();
+  return granted ? toPickResult(await launchCameraAsync()) : { status: "denied" };
+}
+
 export const deviceFilePicker: FilePicker = {
-  async pick(source) {
-    if (source === "files") {
-      return toPickResult(await getDocumentAsync({ type: ["application/pdf", "image/*"] }));
-    }
-    if (source === "library") return toPickResult(await launchImageLibraryAsync());
-    const { granted } = await requestCameraPermissionsAsync();
-    return granted ? toPickResult(await launchCameraAsync()) : { status: "denied" };
-  },
+  pick: (source) => showSystemScreen(() => openPicker(source)),
 
   async recoverPick() {
     const result = (await getPendingResultAsync()) as Partial<ImagePickerResult> | null;

@@ -83,7 +83,6 @@ export const en = {
     failed: "We couldn't open your calendar.",
   },
   list: {
-    account: "Account",
     noVisitTitle: "No visit booked",
     noVisitMessage: "Pick a center and a time that work for you.",
     noCalibrationTitle: "No calibration booked",

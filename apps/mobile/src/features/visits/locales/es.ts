@@ -87,7 +87,6 @@ export const es: typeof en = {
     failed: "No pudimos abrir su calendario.",
   },
   list: {
-    account: "Cuenta",
     noVisitTitle: "No tiene citas",
     noVisitMessage: "Elija el centro y el horario que le convengan.",
     noCalibrationTitle: "Calibración sin programar",

@@ -5,11 +5,11 @@ import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { InboxBell } from "@/features/inbox";
+import { AccountChips } from "@/shared/accounts/account-chips";
 import { useGetVisitOverviewQuery } from "@/shared/api/generated";
 import { getKeysetItems } from "@/shared/api/keyset";
 import { useSelectedAccount } from "@/shared/api/use-accounts";
 import {
-  ChipGroup,
   EmptyState,
   ListScreen,
   OfflineLine,
@@ -27,7 +27,7 @@ import { useVisitText } from "../lib/use-visit-text";
 export function VisitsScreen(): ReactElement {
   const { t } = useTranslation(["visits", "common"]);
   const { getVisitTitle } = useVisitText();
-  const { account, accounts, selectAccount, query: accountsQuery } = useSelectedAccount();
+  const { account, selectAccount, query: accountsQuery } = useSelectedAccount();
   useLinkedAccount(selectAccount);
 
   const overviewQuery = useGetVisitOverviewQuery(account ? { accountId: account.id } : skipToken);
@@ -40,17 +40,7 @@ export function VisitsScreen(): ReactElement {
   const listHeader = (
     <>
       <OfflineLine updatedAt={overviewQuery.fulfilledTimeStamp} />
-      {accounts.length > 1 && (
-        <ChipGroup
-          label={t("list.account")}
-          options={accounts.map(({ id, programType, accountNumber }) => ({
-            value: id,
-            label: `${t(`common:programTypes.${programType}`)} · ${accountNumber.slice(-4)}`,
-          }))}
-          value={account?.id}
-          onChange={selectAccount}
-        />
-      )}
+      <AccountChips />
       {account ? (
         <QueryState query={overviewQuery} skeleton={<VisitsSkeleton />}>
           {(overview) => <AccountVisits account={account} overview={overview} />}
