@@ -2,6 +2,7 @@ import { ExpoRoot } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
 import { type ReactElement, useState } from "react";
 
+import { AppLockGate } from "@/features/privacy";
 import type { Adapters } from "@/shared/adapters/adapters";
 import { OverlayProvider } from "@/shared/components";
 import type { AppConfig } from "@/shared/lib/config";
@@ -27,9 +28,11 @@ export function AppRoot({ adapters, config }: AppRootProps): ReactElement {
     <AppProviders adapters={adapters} config={config} store={store}>
       <ErrorBoundary>
         <RestoreGate>
-          <OverlayProvider>
-            <ExpoRoot context={routeContext} />
-          </OverlayProvider>
+          <AppLockGate>
+            <OverlayProvider>
+              <ExpoRoot context={routeContext} />
+            </OverlayProvider>
+          </AppLockGate>
         </RestoreGate>
       </ErrorBoundary>
     </AppProviders>

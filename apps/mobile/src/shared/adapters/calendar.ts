@@ -5,6 +5,8 @@ import {
 } from "expo-calendar/legacy";
 import { Platform } from "react-native";
 
+import { showSystemScreen } from "@/shared/lib/system-screens";
+
 export interface CalendarEvent {
   title: string;
   location: string;
@@ -26,7 +28,7 @@ export const deviceCalendar: Calendar = {
       Platform.OS === "ios" && Number.parseInt(Platform.Version, 10) < FIRST_IOS_WITHOUT_PERMISSION;
     if (needsPermission && !(await requestCalendarPermissionsAsync()).granted) return "denied";
 
-    const { action } = await createEventInCalendarAsync(event);
+    const { action } = await showSystemScreen(() => createEventInCalendarAsync(event));
     return action === CalendarDialogResultActions.saved ? "saved" : "closed";
   },
 };

@@ -1,6 +1,8 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
+import { showSystemScreen } from "@/shared/lib/system-screens";
+
 export interface SharedFile {
   fileName: string;
   mimeType: string;
@@ -30,7 +32,7 @@ export function createDeviceFileSharing(): FileSharing {
       file.create({ intermediates: true, overwrite: true });
       try {
         file.write(content);
-        await shareAsync(file.uri, { mimeType });
+        await showSystemScreen(() => shareAsync(file.uri, { mimeType }));
       } finally {
         setTimeout(() => deleteIfPresent(file), DELETE_DELAY_MS);
       }

@@ -2,6 +2,7 @@ import { createURL } from "expo-linking";
 import { openAuthSessionAsync } from "expo-web-browser";
 import { useTranslation } from "react-i18next";
 
+import { showSystemScreen } from "@/shared/lib/system-screens";
 import { getErrorCode, useErrorMessage } from "@/shared/api/errors";
 import {
   type PaymentMethodRead,
@@ -25,7 +26,9 @@ export function useAddCard(): () => Promise<PaymentMethodRead | undefined> {
       const returnUrl = createURL("/card-return");
       const session = await createCardSession({ cardSessionCreate: { returnUrl } }).unwrap();
       // An ephemeral session spares the client iOS's "wants to sign in" prompt.
-      await openAuthSessionAsync(session.url, returnUrl, { preferEphemeralSession: true });
+      await showSystemScreen(() =>
+        openAuthSessionAsync(session.url, returnUrl, { preferEphemeralSession: true }),
+      );
       // Only the server knows the result: the page can be closed after the card was saved.
       const card = await createPaymentMethod({
         paymentMethodCreate: { sessionId: session.id },

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAdapters } from "@/shared/adapters/adapters";
+import type { BiometricsResult } from "@/shared/adapters/biometrics";
 import { useIsSignedIn } from "@/shared/store/hooks";
 import { useDevicePreferences } from "@/shared/store/use-device-preferences";
 
@@ -21,12 +22,13 @@ export function useAppLock(): AppLock {
   const [isLocked, setIsLocked] = useState(isArmed);
   if (isLocked && !isArmed) setIsLocked(false);
 
-  async function unlock(): Promise<void> {
-    const result = await biometrics.authenticate(t("lock.prompt"));
+  function applyResult(result: BiometricsResult): void {
     if (result === "confirmed") setIsLocked(false);
     // Removing the passcode requires knowing it, and leaves the phone nothing to check.
     if (result === "unavailable") setPreferences({ isAppLockEnabled: false });
   }
+
+  const unlock = (): Promise<void> => biometrics.authenticate(t("lock.prompt")).then(applyResult);
 
   const promptIfLocked = useEffectEvent(() => {
     if (isLocked) void unlock();

@@ -2,12 +2,14 @@ import {
   createContext,
   type PropsWithChildren,
   type ReactElement,
+  use,
   useCallback,
   useState,
 } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, ScrollView, View } from "react-native";
 
+import { LockedContext } from "@/shared/lib/locked-context";
 import { useRequiredContext } from "@/shared/lib/use-required-context";
 import { ThemeScope } from "@/shared/theme";
 
@@ -37,6 +39,7 @@ export function useConfirm(): Confirm {
 
 export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
+  const isLocked = use(LockedContext);
 
   const confirm = useCallback<Confirm>(
     (options) =>
@@ -55,7 +58,7 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
   return (
     <ConfirmContext value={confirm}>
       {children}
-      {request && <ConfirmDialog {...request} />}
+      {request && !isLocked && <ConfirmDialog {...request} />}
     </ConfirmContext>
   );
 }
