@@ -23,7 +23,7 @@ def generate_staff_code() -> str:
 async def create_staff_user(
     session: AsyncSession, settings: Settings, **overrides: Any
 ) -> StaffUser:
-    defaults = {
+    defaults: dict[str, Any] = {
         "email": f"staff-{uuid4().hex[:8]}@example.com",
         "name": "Morgan Sample",
         "role": StaffRole.admin,

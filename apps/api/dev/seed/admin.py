@@ -1,8 +1,14 @@
+from sqlmodel import select
+
+from dev.factories.queues import create_queued_work
 from dev.factories.staff import create_staff_user
 from dev.logins import LOGINS
 from dev.seed.clients import SeedContext
+from milepost.centers.models import ServiceCenter
 
 
 async def seed(context: SeedContext) -> None:
-    settings = context.runtime.settings
-    await create_staff_user(context.session, settings, email=LOGINS["staff"]["email"])
+    session, runtime = context.session, context.runtime
+    await create_staff_user(session, runtime.settings, email=LOGINS["staff"]["email"])
+    centers = await session.exec(select(ServiceCenter).order_by(ServiceCenter.name))
+    await create_queued_work(session, runtime.gateways.files, centers.all()[0])

@@ -56,6 +56,7 @@ LABELS = {
     "install": "Installation",
     "no_show": "No-show",
     "pending_install": "Awaiting installation",
+    "uploaded": "In review",
     "sms": "Text",
     "voice": "Call",
 }

@@ -5,6 +5,7 @@ from dataclasses import KW_ONLY, dataclass, field
 from typing import Any
 from uuid import UUID, uuid4
 
+import structlog
 from pydantic import ValidationError
 from pydantic.alias_generators import to_camel
 from sqlalchemy.exc import DataError
@@ -30,6 +31,8 @@ from milepost.admin.pages import (
 from milepost.core.error_handlers import DEPENDENCY_FAILURES, describe_validation_error
 from milepost.core.errors import AppError, InvalidInputError, UnavailableError
 from milepost.core.schemas import Schema
+
+logger = structlog.get_logger()
 
 REFUSALS: tuple[type[Exception], ...] = (AppError, ValidationError, DataError, *DEPENDENCY_FAILURES)
 """The exceptions after which a form is shown again, with its input."""
@@ -116,7 +119,10 @@ def convert_to_refusal(error: Exception) -> AppError:
                 for detail in error.errors()
             }
         )
-    return InvalidInputError() if isinstance(error, DataError) else UnavailableError()
+    if isinstance(error, DataError):
+        return InvalidInputError()
+    logger.error("dependency_failed", exc_info=error)
+    return UnavailableError()
 
 
 def form_route(path: str) -> Callable[[HandlerT], HandlerT]:

@@ -19,7 +19,7 @@ class PageHeadersMiddleware:
         async def send_with_headers(message: Message) -> None:
             if message["type"] == "http.response.start":
                 headers = MutableHeaders(scope=message)
-                headers["content-security-policy"] = CONTENT_SECURITY_POLICY
+                headers.setdefault("content-security-policy", CONTENT_SECURITY_POLICY)
                 headers["referrer-policy"] = "same-origin"
                 if scope["path"].startswith("/admin/static/"):
                     headers["cache-control"] = "no-cache"

@@ -1,5 +1,6 @@
 """Keyset pages, which stand in for the library's lists: those use COUNT(*) and OFFSET."""
 
+from base64 import urlsafe_b64encode
 from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Any
@@ -10,9 +11,11 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from starlette.requests import Request
 
 from milepost.core.models import Record
-from milepost.core.pagination import build_page, limit_to_page, parse_page_request
+from milepost.core.pagination import CURSOR_ADAPTER, parse_page_request
 
 PAGE_SIZE = 25
+
+AnySelect = Select[*tuple[Any, ...]]
 
 
 @dataclass(frozen=True)
@@ -21,24 +24,41 @@ class RowPage:
     next_cursor: str | None = None
 
 
+@dataclass(frozen=True)
+class Listing:
+    """A `statement` that selects `model` first, paged by `(time_field, id)`."""
+
+    statement: AnySelect
+    model: type[Record]
+    time_field: str = "created_at"
+    is_oldest_first: bool = False
+
+    async def fetch(
+        self, session: AsyncSession, cursor: str | None = None, size: int = PAGE_SIZE
+    ) -> RowPage:
+        key = (getattr(self.model, self.time_field), col(self.model.id))
+        statement = self.statement.order_by(None)
+        if last_key := (await parse_page_request(cursor)).before:
+            statement = statement.where(
+                tuple_(*key) > last_key if self.is_oldest_first else tuple_(*key) < last_key
+            )
+        order = key if self.is_oldest_first else [column.desc() for column in key]
+        statement = statement.order_by(*order).limit(size + 1)
+        rows = (await session.exec(statement)).all()  # type: ignore[call-overload]
+        if len(rows) <= size:
+            return RowPage(rows)
+        last_row = rows[size - 1]
+        record = last_row if isinstance(last_row, self.model) else last_row[0]
+        next_key = CURSOR_ADAPTER.dump_json((getattr(record, self.time_field), record.id))
+        return RowPage(rows[:size], urlsafe_b64encode(next_key).decode())
+
+
+def get_cursor(request: Request) -> str | None:
+    return request.query_params.get("cursor")
+
+
 async def fetch_page(
-    session: AsyncSession,
-    request: Request,
-    statement: Select[*tuple[Any, ...]],
-    model: type[Record],
-    *,
-    is_oldest_first: bool = False,
+    session: AsyncSession, request: Request, statement: AnySelect, model: type[Record]
 ) -> RowPage:
-    """Return the rows after the `cursor` query parameter. `statement` selects `model` first."""
-    page = await parse_page_request(request.query_params.get("cursor"), PAGE_SIZE)
-    if is_oldest_first:
-        key = (col(model.created_at), col(model.id))
-        if page.before is not None:
-            statement = statement.where(tuple_(*key) > page.before)
-        statement = statement.order_by(None).order_by(*key).limit(PAGE_SIZE + 1)
-    else:
-        statement = limit_to_page(statement, model, page)
-    rows = (await session.exec(statement)).all()  # type: ignore[call-overload]
-    records = [row if isinstance(row, model) else row[0] for row in rows]
-    next_cursor = build_page(records, page, lambda record: record.id).next_cursor
-    return RowPage(rows[:PAGE_SIZE], next_cursor)
+    """Return the requested page of `statement`, newest first."""
+    return await Listing(statement, model).fetch(session, get_cursor(request))

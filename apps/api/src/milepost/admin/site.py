@@ -1,9 +1,9 @@
 """Builds the back office from the `VIEWS` list of each `*views.py` module."""
 
+import logging
 from pathlib import Path
 from uuid import uuid4
 
-import structlog
 from starlette.applications import Starlette
 from starlette.exceptions import HTTPException
 from starlette.middleware import Middleware
@@ -18,14 +18,14 @@ from milepost.admin.filters import build_filters
 from milepost.admin.forms import REFUSALS, convert_to_refusal
 from milepost.admin.middleware import PageHeadersMiddleware, UploadLimitMiddleware
 from milepost.admin.pages import MenuGroup, StaffView, render
+from milepost.core.clock import get_current_time
 from milepost.core.crypto import compute_keyed_hash
-from milepost.core.error_handlers import DEPENDENCY_FAILURES
 from milepost.core.runtime import Runtime
 from milepost.discovery import import_domain_modules
 
-logger = structlog.get_logger()
-
 ADMIN_DIRECTORY = Path(__file__).parent
+GENERIC_PATHS = ("/_api/", "/_files/", "/{key}/")
+"""The library's generic list, edit, import and export routes, which bypass the services."""
 
 
 def list_views() -> list[StaffView]:
@@ -34,15 +34,14 @@ def list_views() -> list[StaffView]:
 
 
 async def render_refusal(request: Request, error: Exception) -> Response:
-    if isinstance(error, DEPENDENCY_FAILURES):
-        logger.error("dependency_failed", exc_info=error)
     refusal = convert_to_refusal(error)
     http_error = HTTPException(refusal.status_code, refusal.message.en)
     return render(request, "error.html", status_code=refusal.status_code, exc=http_error)
 
 
 def mount_admin(app: Starlette, runtime: Runtime) -> None:
-    """No model view is registered, so the library's generic edit, import and export are off."""
+    # The library's warnings quote URLs, which can hold a searched name or a setup token.
+    logging.getLogger("starlette_admin").setLevel(logging.ERROR)
     views = list_views()
     [index_view] = [view for view in views if view.path == "/"]
     auth_provider = StaffAuthProvider()
@@ -56,6 +55,7 @@ def mount_admin(app: Starlette, runtime: Runtime) -> None:
         secret_key=cookie_key,
         timezone_config=None,
     )
+    admin.routes = [route for route in admin.routes if not route.path.startswith(GENERIC_PATHS)]
     for view in views:
         if view is not index_view:
             admin.add_view(view)
@@ -73,7 +73,9 @@ def mount_admin(app: Starlette, runtime: Runtime) -> None:
     ]
     environment = admin.templates.env
     environment.filters.update(build_filters(runtime.settings.time_zone))
-    environment.globals.update(menu_groups=list(MenuGroup), generate_request_id=uuid4)
+    environment.globals.update(
+        menu_groups=list(MenuGroup), generate_request_id=uuid4, get_current_time=get_current_time
+    )
 
     admin.mount_to(app)
     admin.app.state.runtime = runtime

@@ -8,7 +8,9 @@ from milepost.discovery import import_domain_modules
 
 
 def is_milepost_object(name: str | None, object_type: str, _parent_names: object) -> bool:
-    return not (object_type == "table" and name and name.startswith("procrastinate_"))
+    """Leave out of autogeneration what the models do not declare."""
+    excluded_prefixes = {"table": ("procrastinate_",), "index": ("search_",)}
+    return not (name or "").startswith(excluded_prefixes.get(object_type, ()))
 
 
 import_domain_modules("models")

@@ -58,8 +58,14 @@ class AuditLogView(StaffView):
                 page = await fetch_page(session, request, statement, AuditEntry)
             else:
                 page = RowPage(rows=[])
-        context = {"page": page, "members": members, "filters": filters}
-        return render(request, "audit/log.html", title="Audit log", **context)
+        return render(
+            request,
+            "audit/log.html",
+            title="Audit log",
+            page=page,
+            members=members,
+            filters=filters,
+        )
 
 
 VIEWS = [AuditLogView()]

@@ -1,19 +1,49 @@
 from starlette.requests import Request
 from starlette.responses import Response
 
-from milepost.admin.pages import MenuGroup, StaffView, page_route, render
+from milepost.admin.pages import MenuGroup, StaffView, open_read_session, page_route, render
+from milepost.admin.paging import get_cursor
+from milepost.admin.queues.definitions import MAX_COUNT, QUEUES, count_queues
+from milepost.core.errors import NotFoundError
+from milepost.privacy.retention import GRACE_PERIOD
+
+PREVIEW_SIZE = 5
+QUEUE_CONTEXT = {"queues": QUEUES, "max_count": MAX_COUNT, "grace_period": GRACE_PERIOD}
 
 
 class TodayView(StaffView):
     path = "/"
     route_name = "index"
     menu_label = "Today"
-    icon = "fa-solid fa-house"
+    icon = "fa-solid fa-inbox"
     menu_group = MenuGroup.work
+
+    def is_active(self, request: Request) -> bool:
+        path = request.url.path
+        return path == "/admin/" or path.startswith(("/admin/queues/", "/admin/documents/"))
 
     @page_route("")
     async def index(self, request: Request) -> Response:
-        return render(request, "layout.html", title="Today")
+        async with open_read_session(request) as session:
+            counts = await count_queues(session)
+            pages = {
+                key: await queue.build_listing().fetch(session, size=PREVIEW_SIZE)
+                for key, queue in QUEUES.items()
+                if counts[key]
+            }
+        context = QUEUE_CONTEXT | {"title": "Today", "counts": counts, "pages": pages}
+        return render(request, "queues/today.html", 200, **context)
+
+    @page_route("/queues/{key}")
+    async def show_queue(self, request: Request) -> Response:
+        key = request.path_params["key"]
+        if key not in QUEUES:
+            raise NotFoundError
+        async with open_read_session(request) as session:
+            counts = await count_queues(session)
+            page = await QUEUES[key].build_listing().fetch(session, get_cursor(request))
+        context = QUEUE_CONTEXT | {"current_key": key, "counts": counts, "page": page}
+        return render(request, "queues/queue.html", 200, title=QUEUES[key].title, **context)
 
 
 VIEWS = [TodayView()]

@@ -1,8 +1,13 @@
 // Progressive enhancement only: every page works without this script.
 
-document.documentElement.dataset.bsTheme = matchMedia("(prefers-color-scheme: dark)").matches
-  ? "dark"
-  : "light";
+const darkModeQuery = matchMedia("(prefers-color-scheme: dark)");
+
+function applyColorScheme() {
+  document.documentElement.dataset.bsTheme = darkModeQuery.matches ? "dark" : "light";
+}
+
+applyColorScheme();
+darkModeQuery.addEventListener("change", applyColorScheme);
 
 function focusFirstInput(container) {
   const input =
@@ -21,6 +26,7 @@ async function openFormDialog(url) {
     return;
   }
   const dialog = document.getElementById("form-dialog");
+  document.querySelector(":popover-open")?.hidePopover();
   dialog.replaceChildren(form);
   dialog.showModal();
   focusFirstInput(dialog);

@@ -10,6 +10,7 @@
   <link rel="stylesheet" href="/admin/static/css/vendor/fontawesome.min.css">
   <link rel="stylesheet" href="/admin/static/theme.css">
   <link rel="stylesheet" href="/admin/static/layout.css">
+  <link rel="stylesheet" href="/admin/static/work.css">
   <script src="/admin/static/admin.js"></script>
   {% block head %}{% endblock %}
 </head>

@@ -14,16 +14,7 @@
     <button class="btn">Filter</button>
   </form>
   {% if page.rows %}
-    {% call ui.table(["When", "Who", "What", "Account"]) %}
-      {% for entry, staff_name, account_number in page.rows %}
-        <tr>
-          <td class="text-nowrap">{{ entry.created_at | instant }}</td>
-          <td>{{ staff_name or "Command line" }}<div class="meta">{{ entry.ip_address or "" }}</div></td>
-          <td>{{ entry.summary }}<div class="meta">{{ entry.action }}</div></td>
-          <td class="text-nowrap">{% if account_number %}<a href="/admin/accounts/{{ entry.account_id }}">{{ account_number }}</a>{% endif %}</td>
-        </tr>
-      {% endfor %}
-    {% endcall %}
+    {% include "rows/activity.html" %}
   {% else %}
     {{ ui.empty("No entries", "Try another staff member or account number.", "fa-solid fa-magnifying-glass") }}
   {% endif %}

@@ -68,3 +68,19 @@
 {% macro back_link(url, label) %}
   <a class="back-link" href="{{ url }}"><i class="fa-solid fa-chevron-left" aria-hidden="true"></i>{{ label }}</a>
 {% endmacro %}
+
+{# A menu of further actions. The caller supplies links of class "dropdown-item". #}
+{% macro menu(label, class="btn btn-sm") %}
+  {% set id = "menu-" ~ generate_request_id() %}
+  <button class="{{ class }}" type="button" popovertarget="{{ id }}">{{ label }}<i class="fa-solid fa-chevron-down chevron" aria-hidden="true"></i></button>
+  <div class="action-menu" id="{{ id }}" popover>{{ caller() }}</div>
+{% endmacro %}
+
+{% macro account_cell(account, fallback="No account") %}
+  <td>
+    {% if account %}
+      <a class="row-link" href="/admin/accounts/{{ account.id }}">{{ account.holder_name or "No name" }}</a>
+      <div class="meta text-nowrap">{{ account.account_number }} · {{ account.program_type | label }}</div>
+    {% else %}<span class="text-secondary">{{ fallback }}</span>{% endif %}
+  </td>
+{% endmacro %}

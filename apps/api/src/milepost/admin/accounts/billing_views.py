@@ -1,0 +1,144 @@
+from sqlmodel.ext.asyncio.session import AsyncSession
+from starlette.requests import Request
+from starlette.responses import Response
+
+from milepost.accounts.models import Account
+from milepost.admin.accounts import schemas
+from milepost.admin.accounts.context import handle_account_form, load_account
+from milepost.admin.fields import FormField, format_dollars
+from milepost.admin.forms import Change, Form, NoInput, form_route, get_request_id
+from milepost.admin.pages import StaffView, load_record
+from milepost.billing import settlement
+from milepost.billing import staff as billing
+from milepost.billing.models import Payment, PaymentKind
+from milepost.core.i18n import format_money
+
+AMOUNT_FIELD = FormField("amount_cents", "Amount", "money")
+DESCRIPTION_FIELD = FormField("description", "Description", hint="The client reads this.")
+
+
+def describe_balance(account: Account) -> str:
+    return f"The balance is {format_money(account.balance_cents)}."
+
+
+class LedgerView(StaffView):
+    path = "/accounts/{id:uuid}"
+
+    @form_route("/charge")
+    async def post_charge(self, request: Request) -> Response:
+        account = await load_record(request, Account)
+
+        async def submit(session: AsyncSession, charge: schemas.Charge) -> Change:
+            await billing.post_charge(
+                session, account.id, **charge.model_dump(), request_id=await get_request_id(request)
+            )
+            return Change("ledger.charge", f"Charged {format_money(charge.amount_cents)}.")
+
+        form = Form(
+            title="Post a charge",
+            description=describe_balance(account),
+            fields=[AMOUNT_FIELD, DESCRIPTION_FIELD],
+            submit_label="Post charge",
+        )
+        return await handle_account_form(request, account, form, schemas.Charge, submit)
+
+    @form_route("/adjustment")
+    async def post_adjustment(self, request: Request) -> Response:
+        account = await load_record(request, Account)
+
+        async def submit(session: AsyncSession, adjustment: schemas.Adjustment) -> Change:
+            is_credit = adjustment.direction == "credit"
+            await billing.post_adjustment(
+                session,
+                account.id,
+                amount_cents=-adjustment.amount_cents if is_credit else adjustment.amount_cents,
+                description=adjustment.description,
+                request_id=await get_request_id(request),
+            )
+            verb, amount = (
+                "Lowered" if is_credit else "Raised",
+                format_money(adjustment.amount_cents),
+            )
+            return Change("ledger.adjust", f"{verb} the balance by {amount}.")
+
+        directions = {"credit": "Credit: the client owes less", "debit": "Debit: they owe more"}
+        form = Form(
+            title="Adjust the balance",
+            description=describe_balance(account),
+            fields=[
+                FormField("direction", "Kind", "radio", choices=directions),
+                AMOUNT_FIELD,
+                DESCRIPTION_FIELD,
+            ],
+            initial={"direction": "credit"},
+            submit_label="Post adjustment",
+        )
+        return await handle_account_form(request, account, form, schemas.Adjustment, submit)
+
+    @form_route("/cash-payment")
+    async def record_cash_payment(self, request: Request) -> Response:
+        account = await load_record(request, Account)
+
+        async def submit(session: AsyncSession, data: schemas.CashPayment) -> Change:
+            payment = await billing.record_cash_payment(
+                session, account.id, **data.model_dump(), request_id=await get_request_id(request)
+            )
+            amount = format_money(payment.amount_cents)
+            summary = f"Recorded cash payment {payment.confirmation_number} of {amount}."
+            return Change("payment.cash", summary)
+
+        amount_due = format_dollars(account.balance_cents) if account.balance_cents > 0 else None
+        form = Form(
+            title="Record a cash payment",
+            description=describe_balance(account),
+            fields=[AMOUNT_FIELD],
+            initial={"amount_cents": amount_due},
+            submit_label="Record payment",
+        )
+        return await handle_account_form(request, account, form, schemas.CashPayment, submit)
+
+
+class PaymentsView(StaffView):
+    path = "/payments/{id:uuid}"
+
+    @form_route("/refund")
+    async def refund_payment(self, request: Request) -> Response:
+        payment = await load_record(request, Payment)
+        account = await load_account(request, payment.account_id)
+        amount = format_money(payment.amount_cents)
+
+        async def submit(session: AsyncSession, _: NoInput) -> Change:
+            await settlement.request_refund(session, payment.id)
+            summary = f"Ordered a refund of {amount} for payment {payment.confirmation_number}."
+            return Change("payment.refund", summary)
+
+        destination = (
+            f"It goes back to the card ending in {payment.card_last4}."
+            if payment.method_id
+            else "Hand it back in cash."
+        )
+        is_for_code = payment.kind is PaymentKind.unlock_code
+        effect = "Its unlock code is voided." if is_for_code else f"The balance rises by {amount}."
+        form = Form(
+            title=f"Refund {amount}?",
+            description=f"{destination} {effect} This cannot be undone.",
+            submit_label=f"Refund {amount}",
+            is_destructive=True,
+        )
+        return await handle_account_form(request, account, form, NoInput, submit)
+
+    @form_route("/retry")
+    async def retry_payment(self, request: Request) -> Response:
+        payment = await load_record(request, Payment)
+        account = await load_account(request, payment.account_id)
+
+        async def submit(session: AsyncSession, _: NoInput) -> Change:
+            await billing.retry_stuck_payment(session, payment.id)
+            summary = f"Asked the processor again about payment {payment.confirmation_number}."
+            return Change("payment.retry", summary)
+
+        form = Form(title="Ask the processor again?", submit_label="Check again")
+        return await handle_account_form(request, account, form, NoInput, submit)
+
+
+VIEWS = [LedgerView(), PaymentsView()]

@@ -1,0 +1,108 @@
+from typing import Any
+from uuid import UUID
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+from starlette.requests import Request
+from starlette.responses import Response
+
+from milepost.accounts.models import Account
+from milepost.admin.accounts.context import (
+    handle_account_form,
+    load_account,
+)
+from milepost.admin.errors import FormError
+from milepost.admin.fields import CalendarDate, FormField
+from milepost.admin.forms import Change, Form, form_route
+from milepost.admin.pages import StaffView, load_record, open_read_session, read_query
+from milepost.admin.visits import queries
+from milepost.appointments import staff as visits
+from milepost.appointments.models import Appointment, VisitKind
+from milepost.appointments.rules import list_allowed_kinds
+from milepost.appointments.schemas import AppointmentMove
+from milepost.core.clock import get_local_date
+from milepost.core.i18n import format_instant
+from milepost.core.schemas import Schema
+
+# The template draws the slots; a refusal of this input is shown above them.
+SLOT_FIELD = FormField("slot_id", "Time", "radio")
+
+
+class SlotFilter(Schema):
+    kind: VisitKind | None = None
+    center_id: UUID | None = None
+    day: CalendarDate | None = None
+
+
+async def load_slot_picker(
+    request: Request, account: Account, kinds: list[VisitKind]
+) -> dict[str, Any]:
+    """Return the context of `visits/book.html`, for the filter in the query string."""
+    filters = read_query(request, SlotFilter)
+    kind = filters.kind if filters.kind in kinds else kinds[0]
+    async with open_read_session(request) as session:
+        centers = await queries.list_centers(session, kind)
+        center_id = filters.center_id or await queries.find_last_center_id(session, account.id)
+        center = next((center for center in centers if center.id == center_id), None)
+        day = filters.day or get_local_date((center or account).time_zone)
+        slots_by_day = await queries.list_open_slots(session, center, day) if center else {}
+    return {
+        "account": account,
+        "kinds": kinds,
+        "kind": kind,
+        "centers": centers,
+        "center": center,
+        "day": day,
+        "slots_by_day": slots_by_day,
+    }
+
+
+class BookingView(StaffView):
+    path = "/visits"
+
+    @form_route("/book/{id:uuid}")
+    async def book_visit(self, request: Request) -> Response:
+        account = await load_record(request, Account)
+        kinds = list_allowed_kinds(account, is_staff=True)
+        if not kinds:
+            raise FormError("This account has no kind of visit to book.")
+        picker = await load_slot_picker(request, account, kinds)
+
+        async def submit(session: AsyncSession, data: AppointmentMove) -> Change:
+            visit = await visits.book_visit(
+                session, account_id=account.id, slot_id=data.slot_id, kind=picker["kind"]
+            )
+            start = format_instant(visit.starts_at, (picker["center"] or account).time_zone).en
+            return Change("visit.book", f"Booked a visit for {start}.")
+
+        form = Form(
+            title="Book a visit",
+            fields=[SLOT_FIELD],
+            submit_label="Book visit",
+            template="visits/book.html",
+            context=picker,
+        )
+        return await handle_account_form(request, account, form, AppointmentMove, submit)
+
+    @form_route("/{id:uuid}/move")
+    async def move_visit(self, request: Request) -> Response:
+        visit = await load_record(request, Appointment)
+        account = await load_account(request, visit.account_id)
+        picker = await load_slot_picker(request, account, [visit.kind])
+
+        async def submit(session: AsyncSession, data: AppointmentMove) -> Change:
+            moved = await visits.move_visit(session, visit.id, slot_id=data.slot_id)
+            start = format_instant(moved.starts_at, (picker["center"] or account).time_zone).en
+            return Change("visit.move", f"Moved a visit to {start}.")
+
+        form = Form(
+            title="Move the visit",
+            description=f"It is now on {format_instant(visit.starts_at, account.time_zone).en}.",
+            fields=[SLOT_FIELD],
+            submit_label="Move visit",
+            template="visits/book.html",
+            context=picker,
+        )
+        return await handle_account_form(request, account, form, AppointmentMove, submit)
+
+
+VIEWS = [BookingView()]

@@ -1,0 +1,110 @@
+"""Visits and open slots as staff list them. A day is always a day in the center's zone."""
+
+from collections.abc import Sequence
+from datetime import UTC, date, datetime, time, timedelta
+from typing import Any
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import ColumnElement, Date, cast
+from sqlmodel import col, func, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
+
+from milepost.accounts.models import Account
+from milepost.admin.paging import AnySelect, Listing
+from milepost.appointments.models import IS_VISIT_OPEN, Appointment, VisitKind
+from milepost.appointments.rules import SERVICE_BY_KIND
+from milepost.centers.models import ServiceCenter, Slot
+from milepost.centers.slots import IS_SLOT_OPEN
+from milepost.core.clock import get_current_time
+
+LONGEST_DAY = timedelta(hours=25)
+SLOT_PICKER_PERIOD = timedelta(days=7)
+
+
+def select_visits() -> Select[Appointment, Account, ServiceCenter]:
+    return (
+        select(Appointment, Account, ServiceCenter)
+        .join_from(Appointment, Account)
+        .join_from(Appointment, Slot)
+        .join_from(Slot, ServiceCenter)
+    )
+
+
+def get_center_date(instant: Any) -> ColumnElement[date]:
+    return cast(func.timezone(ServiceCenter.time_zone, instant), Date)
+
+
+def list_by_start(statement: AnySelect) -> Listing:
+    return Listing(statement, Appointment, "starts_at", is_oldest_first=True)
+
+
+def list_open_today() -> Listing:
+    now = get_current_time()
+    statement = select_visits().where(
+        IS_VISIT_OPEN,
+        col(Appointment.starts_at).between(now - LONGEST_DAY, now + LONGEST_DAY),
+        get_center_date(Appointment.starts_at) == get_center_date(now),
+    )
+    return list_by_start(statement)
+
+
+def list_overdue() -> Listing:
+    now = get_current_time()
+    statement = select_visits().where(
+        IS_VISIT_OPEN,
+        col(Appointment.starts_at) < now,
+        get_center_date(Appointment.starts_at) < get_center_date(now),
+    )
+    return list_by_start(statement)
+
+
+def list_day(day: date, center_id: UUID | None) -> Listing:
+    noon = datetime.combine(day, time(12), UTC)
+    statement = select_visits().where(
+        # This range selects by the index; the next condition applies the center's zone.
+        col(Slot.starts_at).between(noon - LONGEST_DAY, noon + LONGEST_DAY),
+        get_center_date(Slot.starts_at) == day,
+    )
+    return list_by_start(statement.where(Slot.center_id == center_id) if center_id else statement)
+
+
+async def list_centers(session: AsyncSession, kind: VisitKind | None = None) -> list[ServiceCenter]:
+    """Return every center or, with `kind`, the active ones that offer it."""
+    centers = (await session.exec(select(ServiceCenter).order_by(ServiceCenter.name))).all()
+    return [
+        center
+        for center in centers
+        if kind is None or (center.is_active and SERVICE_BY_KIND[kind] in center.services)
+    ]
+
+
+async def find_last_center_id(session: AsyncSession, account_id: UUID) -> UUID | None:
+    statement = (
+        select(Slot.center_id)
+        .join_from(Appointment, Slot)
+        .where(Appointment.account_id == account_id)
+        .order_by(col(Appointment.created_at).desc())
+    )
+    return (await session.exec(statement.limit(1))).first()
+
+
+async def list_open_slots(
+    session: AsyncSession, center: ServiceCenter, first_day: date
+) -> dict[date, Sequence[Slot]]:
+    """Group a week of open slots by day. A slot in progress is included, for a walk-in."""
+    zone = ZoneInfo(center.time_zone)
+    start = datetime.combine(first_day, time(), zone)
+    statement = select(Slot).where(
+        Slot.center_id == center.id,
+        IS_SLOT_OPEN,
+        col(Slot.starts_at) >= start,
+        col(Slot.starts_at) < start + SLOT_PICKER_PERIOD,
+    )
+    slots_by_day: dict[date, Sequence[Slot]] = {}
+    for slot in await session.exec(statement.order_by(col(Slot.starts_at))):
+        if slot.starts_at + timedelta(minutes=slot.duration_min) > get_current_time():
+            day = slot.starts_at.astimezone(zone).date()
+            slots_by_day[day] = [*slots_by_day.get(day, []), slot]
+    return slots_by_day

@@ -1,0 +1,148 @@
+from datetime import timedelta
+from uuid import UUID
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+from starlette.requests import Request
+from starlette.responses import Response
+
+from milepost.account_lifecycle import service as lifecycle
+from milepost.accounts.models import Account, ProgramType
+from milepost.admin.accounts.context import handle_account_form
+from milepost.admin.fields import CalendarDate, FormField
+from milepost.admin.filters import format_visit_kind
+from milepost.admin.forms import Change, Form, NoInput, form_route
+from milepost.admin.pages import (
+    MenuGroup,
+    StaffView,
+    get_runtime,
+    open_read_session,
+    page_route,
+    read_query,
+    render,
+)
+from milepost.admin.paging import get_cursor
+from milepost.admin.visits import queries
+from milepost.appointments import staff as visits
+from milepost.appointments.models import Appointment, VisitKind
+from milepost.core.clock import get_local_date
+from milepost.core.errors import NotFoundError
+from milepost.core.field_types import ShortText
+from milepost.core.i18n import format_instant
+from milepost.core.schemas import Schema
+
+COMPLETION_EFFECTS = {
+    VisitKind.install: "This posts the visit’s fee, activates the account and starts its billing.",
+    VisitKind.calibration: "This posts the visit’s fee and advances the service and lockout dates.",
+    VisitKind.removal: "This posts the visit’s fee and closes the account. It cannot be undone.",
+}
+
+
+class DayFilter(Schema):
+    day: CalendarDate | None = None
+    center_id: UUID | None = None
+
+
+class Completion(Schema):
+    device_serial: ShortText | None = None
+
+
+async def load_visit(request: Request) -> tuple[Appointment, Account, str]:
+    """Return the visit in the path, its account, and a phrase that names the visit."""
+    statement = queries.select_visits().where(Appointment.id == request.path_params["id"])
+    async with open_read_session(request) as session:
+        row = (await session.exec(statement)).first()
+    if row is None:
+        raise NotFoundError
+    visit, account, center = row
+    title = format_visit_kind(visit.kind, account.program_type).lower()
+    return visit, account, f"the {title} of {format_instant(visit.starts_at, center.time_zone).en}"
+
+
+class VisitsView(StaffView):
+    path = "/visits"
+    menu_label = "Visits"
+    icon = "fa-solid fa-calendar-days"
+    menu_group = MenuGroup.work
+    menu_order = 2
+
+    @page_route("")
+    async def index(self, request: Request) -> Response:
+        filters = read_query(request, DayFilter)
+        day = filters.day or get_local_date(get_runtime(request).settings.time_zone)
+        listing = queries.list_day(day, filters.center_id)
+        async with open_read_session(request) as session:
+            page = await listing.fetch(session, get_cursor(request))
+            centers = await queries.list_centers(session)
+        return render(
+            request,
+            "visits/day.html",
+            title="Visits",
+            page=page,
+            centers=centers,
+            center_id=filters.center_id,
+            day=day,
+            previous_day=day - timedelta(days=1),
+            next_day=day + timedelta(days=1),
+        )
+
+    @form_route("/{id:uuid}/complete")
+    async def complete_visit(self, request: Request) -> Response:
+        visit, account, visit_name = await load_visit(request)
+
+        async def submit(session: AsyncSession, data: Completion) -> Change:
+            await lifecycle.complete_visit(session, visit.id, device_serial=data.device_serial)
+            return Change("visit.complete", f"Completed {visit_name}.")
+
+        is_removal = visit.kind is VisitKind.removal
+        keeps_device = account.program_type is not ProgramType.checkin and not is_removal
+        serial_field = FormField(
+            "device_serial",
+            "Device serial",
+            hint="Unlock codes are made for this serial.",
+            is_optional=visit.kind is not VisitKind.install,
+        )
+        form = Form(
+            title=f"Complete {format_visit_kind(visit.kind, account.program_type).lower()}",
+            description=COMPLETION_EFFECTS[visit.kind],
+            fields=[serial_field] if keeps_device else [],
+            initial={"device_serial": account.device_serial},
+            submit_label="Complete visit",
+            is_destructive=is_removal,
+        )
+        return await handle_account_form(request, account, form, Completion, submit)
+
+    @form_route("/{id:uuid}/no-show")
+    async def mark_no_show(self, request: Request) -> Response:
+        visit, account, visit_name = await load_visit(request)
+
+        async def submit(session: AsyncSession, _: NoInput) -> Change:
+            await visits.mark_no_show(session, visit.id)
+            summary = f"Marked {visit_name} as a no-show."
+            return Change("visit.no_show", summary)
+
+        form = Form(
+            title="Mark as a no-show?",
+            description=f"The client is told that they missed {visit_name}, and can book again.",
+            submit_label="Mark no-show",
+            is_destructive=True,
+        )
+        return await handle_account_form(request, account, form, NoInput, submit)
+
+    @form_route("/{id:uuid}/cancel")
+    async def cancel_visit(self, request: Request) -> Response:
+        visit, account, visit_name = await load_visit(request)
+
+        async def submit(session: AsyncSession, _: NoInput) -> Change:
+            await visits.cancel_visit(session, visit.id)
+            return Change("visit.cancel", f"Canceled {visit_name}.")
+
+        form = Form(
+            title="Cancel this visit?",
+            description=f"This cancels {visit_name} and frees its time. The client is told.",
+            submit_label="Cancel visit",
+            is_destructive=True,
+        )
+        return await handle_account_form(request, account, form, NoInput, submit)
+
+
+VIEWS = [VisitsView()]
