@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from datetime import timedelta
+from typing import Any
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -37,11 +38,13 @@ class QueuedWork:
 
 
 async def create_queued_work(
-    session: AsyncSession, files: FileStore, center: ServiceCenter, *, name: str = "Casey Sample"
+    session: AsyncSession, files: FileStore, center: ServiceCenter, **user_overrides: Any
 ) -> QueuedWork:
     """Create a client who has an item in each work queue, with a visit that starts now."""
-    now = get_current_time()
-    user = await create_user(session, deletion_requested_at=now - timedelta(days=2))
+    name, now = "Casey Sample", get_current_time()
+    user = await create_user(
+        session, deletion_requested_at=now - timedelta(days=2), **user_overrides
+    )
     await create_profile(session, user, legal_name=name)
     account = await create_account(session, user, holder_name=name)
     await create_charge(session, account, 8_900)

@@ -11,4 +11,10 @@ async def seed(context: SeedContext) -> None:
     session, runtime = context.session, context.runtime
     await create_staff_user(session, runtime.settings, email=LOGINS["staff"]["email"])
     centers = await session.exec(select(ServiceCenter).order_by(ServiceCenter.name))
-    await create_queued_work(session, runtime.gateways.files, centers.all()[0])
+    await create_queued_work(
+        session,
+        runtime.gateways.files,
+        centers.all()[0],
+        email="casey@example.com",
+        phone="+12145550139",
+    )

@@ -64,7 +64,11 @@ async def test_deactivated_staff_cannot_sign_in(submit_credentials, session, set
 
 @pytest.mark.parametrize(
     ("next_url", "expected_url"),
-    [("/admin/staff", "/admin/staff"), ("//example.com", "/admin/")],
+    [
+        ("/admin/staff", "/admin/staff"),
+        ("https://example.com/admin/staff", "/admin/staff"),
+        ("//example.com", "/admin/"),
+    ],
 )
 async def test_sign_in_returns_only_to_this_server(submit_credentials, next_url, expected_url):
     response = await submit_credentials(f"/admin/login?next={next_url}")

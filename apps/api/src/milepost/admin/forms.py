@@ -129,11 +129,10 @@ def form_route(path: str) -> Callable[[HandlerT], HandlerT]:
     return page_route(path, "GET", "POST")
 
 
-async def read_form(request: Request, form: Form) -> FormState:
+def read_values(form_data: FormData, fields: Sequence[FormField]) -> dict[str, Any]:
     """Blank inputs are left out, so that the schema applies its default or reports them."""
-    form_data = await request.form()
     values: dict[str, Any] = {}
-    for form_field in form.fields:
+    for form_field in fields:
         name, value = form_field.name, form_data.get(form_field.name, "")
         if form_field.kind == "checkbox":
             values[name] = name in form_data
@@ -145,6 +144,12 @@ async def read_form(request: Request, form: Form) -> FormState:
         elif value.strip():
             # Browsers send each line break as CRLF, which would count as two characters.
             values[name] = value.replace("\r\n", "\n")
+    return values
+
+
+async def read_form(request: Request, form: Form) -> FormState:
+    form_data = await request.form()
+    values = read_values(form_data, form.fields)
     if form.read_extra_values:
         values |= form.read_extra_values(form_data)
     return FormState(form, values)

@@ -1,5 +1,6 @@
 """What every page uses: the view base class, the request's context, and rendering."""
 
+import re
 from collections.abc import Awaitable, Callable
 from enum import StrEnum
 from typing import Any, TypeVar, cast
@@ -11,7 +12,6 @@ from starlette.responses import RedirectResponse, Response
 from starlette.templating import Jinja2Templates
 from starlette_admin import CustomView, route
 from starlette_admin.flash import get_flashed_messages
-from starlette_admin.helpers import safe_redirect_url
 
 from milepost.admin.access.models import StaffUser
 from milepost.core.errors import InvalidInputError, NotFoundError
@@ -21,6 +21,8 @@ from milepost.core.runtime import Runtime
 HandlerT = TypeVar("HandlerT", bound=Callable[[Any, Request], Awaitable[Response]])
 SchemaT = TypeVar("SchemaT", bound=BaseModel)
 TableT = TypeVar("TableT", bound=Table)
+
+RETURN_URL_PATTERN = re.compile(r"(https?://[^/]+)?(?P<path>/admin/[\w/-]*(\?.*)?)")
 
 
 class MenuGroup(StrEnum):
@@ -69,8 +71,9 @@ def get_client_address(request: Request) -> str:
 
 
 def get_return_url(request: Request, default_url: str) -> str:
-    """Return the `next` query parameter if it is a URL of this server, else `default_url`."""
-    return safe_redirect_url(request.query_params.get("next", default_url), request, default_url)
+    """Return the back office path in the `next` query parameter, without any host it names."""
+    match = RETURN_URL_PATTERN.fullmatch(request.query_params.get("next", ""))
+    return match["path"] if match else default_url
 
 
 def open_read_session(request: Request) -> AsyncSession:

@@ -4,7 +4,6 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from starlette.requests import Request
 from starlette.responses import Response
 
-from milepost.account_lifecycle.schemas import WalkInAccount
 from milepost.account_lifecycle.service import create_walk_in_account
 from milepost.accounts.models import Account, ProgramType
 from milepost.accounts.service import lock_account
@@ -36,7 +35,7 @@ class HolderView(StaffView):
 
     @form_route("/new")
     async def create_walk_in(self, request: Request) -> Response:
-        async def submit(session: AsyncSession, details: WalkInAccount) -> Change:
+        async def submit(session: AsyncSession, details: schemas.WalkIn) -> Change:
             account = await create_walk_in_account(session, details)
             return Change(
                 "account.create",
@@ -67,7 +66,7 @@ class HolderView(StaffView):
             submit_label="Create account",
             return_url="/admin/accounts",
         )
-        return await handle_form(request, form, WalkInAccount, submit)
+        return await handle_form(request, form, schemas.WalkIn, submit)
 
     @form_route("/{id:uuid}/holder")
     async def edit_holder(self, request: Request) -> Response:

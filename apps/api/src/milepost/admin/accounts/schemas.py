@@ -1,9 +1,15 @@
 from typing import Literal
 
-from milepost.account_lifecycle.schemas import LicenceLast4
+from milepost.account_lifecycle.schemas import LicenceLast4, WalkInAccount
 from milepost.admin.fields import CalendarDate, DollarsAsCents
 from milepost.auth.schemas import Contact
-from milepost.core.field_types import EmailAddress, PersonName, PhoneNumber, ShortText
+from milepost.core.field_types import (
+    AdultBirthDate,
+    EmailAddress,
+    PersonName,
+    PhoneNumber,
+    ShortText,
+)
 from milepost.core.schemas import Schema
 
 
@@ -37,9 +43,13 @@ class Device(Schema):
     device_serial: ShortText
 
 
+class WalkIn(WalkInAccount):
+    holder_dob: AdultBirthDate | None = None
+
+
 class HolderDetails(Schema):
     holder_name: PersonName
-    holder_dob: CalendarDate | None = None
+    holder_dob: AdultBirthDate | None = None
     licence_last4: LicenceLast4
     contact_email: EmailAddress | None = None
     contact_phone: PhoneNumber | None = None

@@ -17,7 +17,7 @@
   --danger: light-dark(#b91c1c, #f87171);
   --danger-soft: light-dark(#fdeaea, #2c141c);
 
-  --tblr-font-sans-serif: system-ui, -apple-system, "Segoe UI", Roboto, sans-serif;
+  --tblr-font-sans-serif: -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, sans-serif;
   --tblr-primary: var(--primary);
   --tblr-primary-fg: var(--on-primary);
   --tblr-primary-rgb: 124, 53, 232;
@@ -51,6 +51,7 @@ a, a:hover { color: var(--primary); }
 .tone-danger { color: var(--danger); background: var(--danger-soft); }
 
 .btn { padding-inline: 1.125rem; border-radius: 999px; box-shadow: none; font-weight: 600; }
+.btn:not(.btn-primary, .btn-danger) { border-color: color-mix(in srgb, var(--secondary-text) 35%, var(--surface)); }
 .btn-sm { min-height: 1.875rem; padding-inline: 0.75rem; font-size: 0.8125rem; }
 .btn-primary, .btn-danger { color: var(--on-primary); }
 .btn-primary:hover { background: color-mix(in srgb, var(--primary) 88%, var(--text)); }
@@ -67,7 +68,8 @@ form[aria-busy] button { opacity: 0.6; cursor: progress; }
 .form-control, .form-select { box-shadow: none; }
 .form-control:focus, .form-select:focus { border-color: var(--primary); box-shadow: 0 0 0 3px var(--primary-soft); }
 .form-control::placeholder { color: var(--secondary-text); }
-.form-control.is-invalid, .form-select.is-invalid { border-color: var(--danger); }
+.form-control.is-invalid, .form-select.is-invalid { --tblr-form-select-bg-icon: none; border-color: var(--danger); }
+.form-control.is-invalid { background-image: none; }
 .form-check-input { border-color: var(--secondary-text); }
 .form-check-input[type="checkbox"] { border-radius: 6px; }
 .form-label { margin-bottom: 0.375rem; font-weight: 600; }

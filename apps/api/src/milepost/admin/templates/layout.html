@@ -8,7 +8,7 @@
     <form class="input-icon" action="/admin/accounts" role="search" aria-label="Accounts">
       <span class="input-icon-addon"><i class="fa-solid fa-magnifying-glass" aria-hidden="true"></i></span>
       <input class="form-control" type="search" name="q" id="account-search" maxlength="200"
-             placeholder="Find an account  /" aria-label="Find an account" autocomplete="off">
+             placeholder="Find an account" title="Press / to search" aria-keyshortcuts="/" aria-label="Find an account" autocomplete="off">
     </form>
     <nav aria-label="Main">
       {% for group in menu_groups %}

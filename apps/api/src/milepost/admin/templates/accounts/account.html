@@ -18,14 +18,14 @@
 {% endif %}
 <div class="stack">
   {% include "accounts/figures.html" %}
+  <nav class="tabs" aria-label="Account sections">
+    <a href="{{ url }}" {% if not tab %}aria-current="page"{% endif %}>Overview</a>
+    {% for key, section in sections.items() if key != "codes" or has_device %}
+      <a href="{{ url }}?tab={{ key }}" {% if key == tab %}aria-current="page"{% endif %}>{{ section.title }}</a>
+    {% endfor %}
+  </nav>
   <div class="with-aside">
     <div class="stack">
-      <nav class="tabs" aria-label="Account sections">
-        <a href="{{ url }}" {% if not tab %}aria-current="page"{% endif %}>Overview</a>
-        {% for key, section in sections.items() if key != "codes" or has_device %}
-          <a href="{{ url }}?tab={{ key }}" {% if key == tab %}aria-current="page"{% endif %}>{{ section.title }}</a>
-        {% endfor %}
-      </nav>
       {% for key, page in pages.items() if page.rows %}
         <section class="card" aria-labelledby="section-{{ key }}">
           <div class="card-header">
