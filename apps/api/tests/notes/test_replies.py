@@ -1,8 +1,10 @@
 import pytest
+from sqlmodel import select
 
 from dev.factories.accounts import create_account
 from dev.factories.notes import create_note
-from milepost.notes.replies import AccountUnlinkedError, reply_to_note, select_unanswered_notes
+from milepost.notes.models import Note
+from milepost.notes.replies import AccountUnlinkedError, reply_to_note
 from milepost.notes.schemas import NoteReply
 
 REPLY = NoteReply(body="Please upload the interlock repair invoice.")
@@ -51,7 +53,7 @@ async def test_reply_dequeues_only_earlier_notes_of_its_thread(session, user, ac
 
     await send_reply(answered_note)
 
-    queue = await session.exec(select_unanswered_notes())
+    queue = await session.exec(select(Note).where(Note.is_unanswered).order_by(Note.created_at))
     assert [note.id for note in queue] == [other_thread_note.id, later_note.id]
 
 

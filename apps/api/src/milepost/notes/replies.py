@@ -1,8 +1,7 @@
 """The staff side of a thread."""
 
-from sqlmodel import col, select, update
+from sqlmodel import col, update
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import SelectOfScalar
 
 from milepost.accounts.service import lock_account
 from milepost.core.errors import ConflictError
@@ -26,11 +25,6 @@ class AccountUnlinkedError(ConflictError):
         en="The client who wrote this note no longer has the account, so cannot see a reply.",
         es="Quien escribió esta nota ya no tiene la cuenta y no podría ver la respuesta.",
     )
-
-
-def select_unanswered_notes() -> SelectOfScalar[Note]:
-    """The staff queue, oldest first."""
-    return select(Note).where(col(Note.is_unanswered)).order_by(col(Note.created_at), col(Note.id))
 
 
 async def reply_to_note(session: AsyncSession, note: Note, reply: NoteReply) -> Note:
