@@ -12,7 +12,7 @@ darkModeQuery.addEventListener("change", applyColorScheme);
 function focusFirstInput(container) {
   const input =
     container.querySelector("[aria-invalid]") ??
-    container.querySelector("input:not([type=hidden]), select, textarea");
+    container.querySelector("input:not([type=hidden], [hidden]), select, textarea");
   input?.focus();
 }
 

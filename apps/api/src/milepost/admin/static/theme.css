@@ -39,38 +39,135 @@
   --tblr-border-radius-lg: 16px;
 }
 
-body { font-feature-settings: "tnum"; letter-spacing: 0; }
-h1 { margin: 0; font-size: 1.5rem; font-weight: 700; line-height: 1.875rem; }
-a, a:hover { color: var(--primary); }
-:focus-visible { outline: 2px solid var(--primary); outline-offset: 2px; }
+body {
+  font-feature-settings: "tnum";
+  letter-spacing: 0;
+}
+h1 {
+  margin: 0;
+  font-size: 1.5rem;
+  font-weight: 700;
+  line-height: 1.875rem;
+}
+a,
+a:hover {
+  color: var(--primary);
+}
+:focus-visible {
+  outline: 2px solid var(--primary);
+  outline-offset: 2px;
+}
 
-.tone-muted { color: var(--secondary-text); background: var(--muted); }
-.tone-primary { color: var(--primary); background: var(--primary-soft); }
-.tone-success { color: var(--success); background: var(--success-soft); }
-.tone-warning { color: var(--warning); background: var(--warning-soft); }
-.tone-danger { color: var(--danger); background: var(--danger-soft); }
+.tone-muted {
+  color: var(--secondary-text);
+  background: var(--muted);
+}
+.tone-primary {
+  color: var(--primary);
+  background: var(--primary-soft);
+}
+.tone-success {
+  color: var(--success);
+  background: var(--success-soft);
+}
+.tone-warning {
+  color: var(--warning);
+  background: var(--warning-soft);
+}
+.tone-danger {
+  color: var(--danger);
+  background: var(--danger-soft);
+}
 
-.btn { padding-inline: 1.125rem; border-radius: 999px; box-shadow: none; font-weight: 600; }
-.btn:not(.btn-primary, .btn-danger) { border-color: color-mix(in srgb, var(--secondary-text) 35%, var(--surface)); }
-.btn-sm { min-height: 1.875rem; padding-inline: 0.75rem; font-size: 0.8125rem; }
-.btn-primary, .btn-danger { color: var(--on-primary); }
-.btn-primary:hover { background: color-mix(in srgb, var(--primary) 88%, var(--text)); }
-.btn-danger:hover { background: color-mix(in srgb, var(--danger) 88%, var(--text)); }
-form[aria-busy] button { opacity: 0.6; cursor: progress; }
+.btn {
+  padding-inline: 1.125rem;
+  border-radius: 999px;
+  box-shadow: none;
+  font-weight: 600;
+}
+.btn:not(.btn-primary, .btn-danger) {
+  border-color: color-mix(in srgb, var(--secondary-text) 35%, var(--surface));
+}
+.btn-sm {
+  min-height: 1.875rem;
+  padding-inline: 0.75rem;
+  font-size: 0.8125rem;
+}
+.btn-primary,
+.btn-danger {
+  color: var(--on-primary);
+}
+.btn-primary:hover {
+  background: color-mix(in srgb, var(--primary) 88%, var(--text));
+}
+.btn-danger:hover {
+  background: color-mix(in srgb, var(--danger) 88%, var(--text));
+}
+form[aria-busy] button {
+  opacity: 0.6;
+  cursor: progress;
+}
 
-.card { overflow: hidden; border-radius: 16px; box-shadow: none; }
-.card-header { justify-content: space-between; gap: 0.75rem; min-height: 3.5rem; padding-block: 0.625rem; }
-.card-title { margin: 0; font-size: 1rem; font-weight: 600; }
-.table thead th { color: var(--secondary-text); font-size: 0.75rem; font-weight: 600; letter-spacing: 0; text-transform: none; }
-.table td { overflow-wrap: break-word; }
-.table-responsive { position: relative; }
+.card {
+  overflow: hidden;
+  border-radius: 16px;
+  box-shadow: none;
+}
+.card-header {
+  justify-content: space-between;
+  gap: 0.75rem;
+  min-height: 3.5rem;
+  padding-block: 0.625rem;
+}
+.card-title {
+  margin: 0;
+  font-size: 1rem;
+  font-weight: 600;
+}
+.table thead th {
+  color: var(--secondary-text);
+  font-size: 0.75rem;
+  font-weight: 600;
+  letter-spacing: 0;
+  text-transform: none;
+}
+.table td {
+  overflow-wrap: break-word;
+}
+.table-responsive {
+  position: relative;
+}
 
-.form-control, .form-select { box-shadow: none; }
-.form-control:focus, .form-select:focus { border-color: var(--primary); box-shadow: 0 0 0 3px var(--primary-soft); }
-.form-control::placeholder { color: var(--secondary-text); }
-.form-control.is-invalid, .form-select.is-invalid { --tblr-form-select-bg-icon: none; border-color: var(--danger); }
-.form-control.is-invalid { background-image: none; }
-.form-check-input { border-color: var(--secondary-text); }
-.form-check-input[type="checkbox"] { border-radius: 6px; }
-.form-label { margin-bottom: 0.375rem; font-weight: 600; }
-.input-icon-addon { font-size: 0.875rem; }
+.form-control,
+.form-select {
+  box-shadow: none;
+}
+.form-control:focus,
+.form-select:focus {
+  border-color: var(--primary);
+  box-shadow: 0 0 0 3px var(--primary-soft);
+}
+.form-control::placeholder {
+  color: var(--secondary-text);
+}
+.form-control.is-invalid,
+.form-select.is-invalid {
+  --tblr-form-select-bg-icon: none;
+  border-color: var(--danger);
+}
+.form-control.is-invalid {
+  background-image: none;
+}
+.form-check-input {
+  border-color: var(--secondary-text);
+}
+.form-check-input[type="checkbox"] {
+  border-radius: 6px;
+}
+.form-label {
+  margin-bottom: 0.375rem;
+  font-weight: 600;
+}
+.input-icon-addon {
+  font-size: 0.875rem;
+}

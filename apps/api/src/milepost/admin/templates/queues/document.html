@@ -18,7 +18,7 @@
 {% block content %}
 <div class="with-aside">
   <div class="card document-preview">
-    {% if document.mime == "application/pdf" %}<iframe src="{{ url }}file" title="{{ title }}"></iframe>
+    {% if document.mime == "application/pdf" %}<iframe src="{{ url }}file#navpanes=0&view=FitH" title="{{ title }}"></iframe>
     {% else %}<img src="{{ url }}file" alt="{{ title }}">{% endif %}
   </div>
   <section class="card">
