@@ -1,5 +1,6 @@
 import asyncio
 import json
+from pathlib import Path
 from typing import Annotated, TypeVar
 
 import typer
@@ -13,9 +14,11 @@ from milepost.admin.access.models import StaffRole
 from milepost.admin.access.schemas import StaffInvitation
 from milepost.admin.errors import FormError
 from milepost.admin.forms import convert_to_refusal
+from milepost.admin.imports.commands import format_report, import_from_command_line, read_file
 from milepost.core.logs import configure_logging
 from milepost.core.runtime import create_gateways, create_runtime
-from milepost.core.settings import DatabaseSettings, Settings
+from milepost.core.settings import DatabaseSettings, ImportSettings, Settings
+from milepost.imports.models import ImportKind
 from milepost.main import create_api, create_app
 from milepost.migrations.runner import upgrade_database
 from milepost.worker import run_worker
@@ -91,6 +94,27 @@ def create_staff_member(
             typer.echo(f"--{option}: {message.en}", err=True)
         raise typer.Exit(1) from error
     typer.echo(f"Open this link within {SETUP_LIFETIME_HOURS} hours:\n{url}")
+
+
+def add_import_command(kind: ImportKind) -> None:
+    @app.command(f"import-{kind}", help=f"Import {kind} from a CSV or XLSX file, all or nothing.")
+    def run_import(
+        path: Annotated[Path, typer.Argument(exists=True, dir_okay=False)],
+        is_dry_run: Annotated[
+            bool, typer.Option("--dry-run", help="Check the file and print its totals only.")
+        ] = False,
+    ) -> None:
+        settings = load_settings(ImportSettings)
+        report = asyncio.run(
+            import_from_command_line(settings, kind, read_file(path), is_dry_run=is_dry_run)
+        )
+        typer.echo(format_report(report, is_dry_run=is_dry_run), err=bool(report.problems))
+        if report.problems:
+            raise typer.Exit(1)
+
+
+for import_kind in ImportKind:
+    add_import_command(import_kind)
 
 
 @app.command("openapi")

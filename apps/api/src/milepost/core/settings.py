@@ -1,4 +1,6 @@
-from ipaddress import ip_address
+from base64 import b64decode
+from contextlib import suppress
+from ipaddress import ip_address, ip_network
 from typing import Annotated
 from urllib.parse import urlsplit
 
@@ -8,6 +10,7 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 from milepost.core.field_types import PhoneNumber, TimeZone
 
 MIN_SECRET_LENGTH = 32
+MIN_WEBHOOK_KEY_BYTES = 24
 PLACEHOLDER_MARKERS = ("changeme", "changethis", "placeholder", "example", "replace")
 
 
@@ -34,8 +37,25 @@ def validate_secret(secret: SecretStr) -> SecretStr:
     return secret
 
 
+def validate_webhook_secret(secret: SecretStr) -> SecretStr:
+    with suppress(ValueError):
+        key = b64decode(secret.get_secret_value().removeprefix("whsec_"), validate=True)
+        if len(key) >= MIN_WEBHOOK_KEY_BYTES:
+            return secret
+    raise ValueError(f"must be whsec_ and the base64 of {MIN_WEBHOOK_KEY_BYTES} or more bytes")
+
+
+def validate_proxies(proxies: str) -> str:
+    """Uvicorn would accept "*", under which any client could choose its own address."""
+    for proxy in filter(None, map(str.strip, proxies.split(","))):
+        if ip_network(proxy).prefixlen == 0:
+            raise ValueError("must name the proxies, not every address")
+    return proxies
+
+
 SecureUrl = Annotated[str, AfterValidator(validate_secure_url)]
 Secret = Annotated[SecretStr, AfterValidator(validate_secret)]
+WebhookSecret = Annotated[Secret, AfterValidator(validate_webhook_secret)]
 
 
 class DatabaseSettings(BaseSettings):
@@ -47,25 +67,30 @@ class DatabaseSettings(BaseSettings):
     database_pool_size: int = Field(default=10, ge=2)
 
 
-class Settings(DatabaseSettings):
+class ImportSettings(DatabaseSettings):
+    """The settings of the import commands."""
+
+    time_zone: TimeZone
+
+
+class Settings(ImportSettings):
     """Each field is read from the environment variable of the same name in upper case."""
 
     public_url: SecureUrl
     secret_key: Secret = Field(min_length=MIN_SECRET_LENGTH)
-    trusted_proxies: str = ""
+    trusted_proxies: Annotated[str, AfterValidator(validate_proxies)] = ""
     worker_concurrency: int = Field(default=10, ge=1)
 
     help_phone: PhoneNumber
-    time_zone: TimeZone
 
     processor_url: SecureUrl
     processor_api_key: Secret
-    processor_webhook_secret: Secret
+    processor_webhook_secret: WebhookSecret
     message_gateway_url: SecureUrl
     message_gateway_api_key: Secret
-    message_gateway_webhook_secret: Secret
+    message_gateway_webhook_secret: WebhookSecret
     device_gateway_url: SecureUrl
     device_gateway_api_key: Secret
-    smtp_url: str = Field(pattern=r"^smtps?://", repr=False)
+    smtp_url: str = Field(pattern=r"^smtps?://[^/]", repr=False)
     email_sender: str
     storage_url: str = Field(pattern=r"^(file|s3)://")

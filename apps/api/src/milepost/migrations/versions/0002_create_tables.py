@@ -432,6 +432,42 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "key", name=op.f("pk_idempotency_records")),
     )
     op.create_table(
+        "import_runs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("centers", "accounts", "visits", "charges", name="importkind"),
+            nullable=False,
+        ),
+        sa.Column("filename", sqlmodel.AutoString(), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "checking",
+                "ready",
+                "importing",
+                "completed",
+                "failed",
+                "discarded",
+                name="importstatus",
+            ),
+            nullable=False,
+        ),
+        sa.Column("progress_percent", sa.Integer(), nullable=False),
+        sa.Column("report_data", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("expires_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["staff_id"], ["staff_users.id"], name=op.f("fk_import_runs_staff_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_import_runs")),
+    )
+    op.create_index(
+        op.f("ix_import_runs_created_at_id"), "import_runs", ["created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_import_runs_expires_at"), "import_runs", ["expires_at"], unique=False)
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
