@@ -3,6 +3,7 @@
 import csv
 import io
 import re
+import sys
 import zlib
 from collections.abc import Iterator
 from copy import copy
@@ -148,7 +149,7 @@ def iterate_unzipped_chunks(content: bytes) -> Iterator[bytes]:
             raise InvalidFileError(WORKBOOK_TOO_LARGE)
         for member in map(copy, members):
             # zipfile stops at the declared size, which may understate what calamine would read.
-            member.file_size = MAX_UNZIPPED_BYTES + MEGABYTE
+            member.file_size = sys.maxsize
             with archive.open(member) as stream:
                 yield from iter(partial(stream.read, MEGABYTE), b"")
 
