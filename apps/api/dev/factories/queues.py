@@ -52,7 +52,7 @@ async def create_queued_work(
     message = OutboundMessage(
         user_id=user.id,
         channel=Channel.email,
-        destination=user.email,
+        destination=str(user.email),
         language=user.language,
         title="Your visit is tomorrow",
         body="Open the app for details.",
