@@ -1,6 +1,7 @@
 import asyncio
 import re
 from io import BytesIO
+from unittest.mock import AsyncMock
 
 import pytest
 from PIL import Image
@@ -10,9 +11,12 @@ from sqlmodel import select
 from dev.factories.accounts import create_account
 from dev.factories.documents import build_sample_image, create_document_type
 from dev.factories.users import create_user
+from milepost.core.clock import get_current_time
+from milepost.core.errors import NotFoundError
+from milepost.documents import uploads
 from milepost.documents.files import MAX_FILE_BYTES
 from milepost.documents.models import Document
-from milepost.documents.uploads import UPLOAD_LIMIT
+from milepost.documents.uploads import ORPHAN_CHECK_DELAY, UPLOAD_LIMIT
 from milepost.gateways.errors import GatewayUnavailableError
 
 
@@ -73,8 +77,11 @@ async def test_other_file_types_get_415(upload, content):
 
 @pytest.mark.parametrize(
     "content",
-    [build_pdf()[:100], build_sample_image(image_format="PNG")[:-100]],
-    ids=["pdf", "png"],
+    [
+        build_pdf()[:100],
+        *(build_sample_image(image_format=name)[:-100] for name in ("PNG", "JPEG", "HEIF")),
+    ],
+    ids=["pdf", "png", "jpeg", "heic"],
 )
 async def test_damaged_file_is_refused(upload, content):
     assert (await upload(content)).json()["code"] == "unreadable_file"
@@ -138,6 +145,30 @@ async def test_store_outage_leaves_no_document(upload, session, runtime, monkeyp
 
     assert (await upload()).status_code == 503
     assert await count_documents(session) == 0
+
+
+async def test_file_of_a_rolled_back_upload_is_deleted(
+    upload, runtime, run_jobs, time_machine, monkeypatch
+):
+    put_file = AsyncMock(wraps=runtime.gateways.files.put)
+    monkeypatch.setattr(runtime.gateways.files, "put", put_file)
+    monkeypatch.setattr(uploads, "mark_replaced", AsyncMock(side_effect=NotFoundError))
+    await upload()
+
+    time_machine.move_to(get_current_time() + ORPHAN_CHECK_DELAY)
+    await run_jobs()
+
+    with pytest.raises(FileNotFoundError):
+        await runtime.gateways.files.read(put_file.call_args.args[0])
+
+
+async def test_orphan_check_keeps_the_file_of_a_document(upload, client, run_jobs, time_machine):
+    document = (await upload()).json()
+
+    time_machine.move_to(get_current_time() + ORPHAN_CHECK_DELAY)
+    await run_jobs()
+
+    assert (await client.get(f"/documents/{document['id']}/file")).content == build_sample_image()
 
 
 async def test_upload_to_another_users_account_gets_404(upload, session):

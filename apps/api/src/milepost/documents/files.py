@@ -1,8 +1,9 @@
 """Reads uploaded files. The type comes from the bytes, never from a name or header."""
 
+import struct
 from dataclasses import dataclass
 from hashlib import sha256
-from io import BytesIO
+from io import SEEK_END, BytesIO
 from typing import IO
 
 from anyio import CapacityLimiter, to_thread
@@ -26,6 +27,7 @@ PREVIEW_SIZE = (2000, 2000)
 HASH_CHUNK_BYTES = 64 * 1024
 PDF_HEADER_WINDOW_BYTES = 1024
 
+JPEG_END_MARKER = b"\xff\xd9"
 PDF_MIME = "application/pdf"
 IMAGE_FORMATS = ("JPEG", "PNG", "HEIF")
 # Pillow reports a JPEG that carries a depth or gain map as MPO.
@@ -90,8 +92,33 @@ def _detect_image_mime(content: IO[bytes]) -> str | None:
         return None
     if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
         raise TooManyPixelsError(megapixels=MAX_MEGAPIXELS)
+    mime = MIME_BY_IMAGE_FORMAT[str(image.format)]
+    # `verify` checks only a PNG's data, and decoding the others can take hundreds of megabytes.
+    if mime == "image/jpeg" and _is_truncated_jpeg(content):
+        raise UnreadableFileError
+    if mime == "image/heic" and _is_truncated_heic(content):
+        raise UnreadableFileError
     image.verify()
-    return MIME_BY_IMAGE_FORMAT[str(image.format)]
+    return mime
+
+
+def _is_truncated_jpeg(content: IO[bytes]) -> bool:
+    """`Image.open` leaves `content` past the headers, whose thumbnail has its own end marker."""
+    return JPEG_END_MARKER not in content.read()
+
+
+def _is_truncated_heic(content: IO[bytes]) -> bool:
+    """Compare the declared end of the `mdat` box, which holds the picture, with the file's."""
+    size_bytes = content.seek(0, SEEK_END)
+    box_end, box_type = 0, b""
+    while box_type != b"mdat":
+        content.seek(box_end)
+        box_size, box_type = struct.unpack(">I4s", content.read(8))
+        if box_size == 1:
+            (box_size,) = struct.unpack(">Q", content.read(8))
+        # A size of 0 means that the box runs to the end of the file.
+        box_end = box_end + box_size if box_size else size_bytes
+    return box_end > size_bytes
 
 
 def _detect_pdf_mime(content: IO[bytes]) -> str | None:

@@ -1,5 +1,4 @@
 from datetime import timedelta
-from hashlib import sha256
 from uuid import UUID
 
 from sqlmodel import col, update
@@ -9,6 +8,7 @@ from milepost.accounts.models import Account
 from milepost.core.clock import get_current_time
 from milepost.core.i18n import Text, build_text
 from milepost.core.idempotency import claim_idempotency_key
+from milepost.core.jobs import Job, JobPriority, defer_job
 from milepost.core.ownership import get_owned
 from milepost.core.rate_limits import RateLimit, count_attempt
 from milepost.core.runtime import Runtime
@@ -20,6 +20,9 @@ from milepost.documents.schemas import DocumentUpload
 from milepost.documents.service import AWAITS_REPLACEMENT, belongs_to_account, find_document_type
 
 UPLOAD_LIMIT = RateLimit("document_upload", max_attempts=60, window=timedelta(hours=1))
+DELETE_ORPHAN_FILE = Job("documents.delete_orphan_file", JobPriority.bulk)
+# Far longer than any request, so that the job never deletes a file whose row is about to commit.
+ORPHAN_CHECK_DELAY = timedelta(days=1)
 # Without the characters that are confused when read aloud or copied by hand.
 REFERENCE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTVWXYZ"
 
@@ -42,8 +45,8 @@ async def upload_document(
 
     account = await get_owned(session, Account, upload.account_id, user_id=user_id)
     title = await get_type_title(session, account, upload.doc_type)
-    # A retry after a failed commit overwrites its own file instead of leaving an orphan.
-    storage_key = f"documents/{user_id}/{sha256(key.encode()).hexdigest()}"
+    storage_key = build_storage_key(claim.resource_id)
+    await schedule_orphan_check(runtime, claim.resource_id)
     await runtime.gateways.files.put(storage_key, file.content)
 
     # Locked only now, so that a slow store never delays a payment on the same account.
@@ -63,6 +66,17 @@ async def upload_document(
     )
     session.add(document)
     return document
+
+
+async def schedule_orphan_check(runtime: Runtime, document_id: UUID) -> None:
+    """Commit the job by itself, so that it outlives a rollback or a crash of the request."""
+    run_at = get_current_time() + ORPHAN_CHECK_DELAY
+    async with runtime.database.connect() as session:
+        await defer_job(session, DELETE_ORPHAN_FILE, run_at=run_at, document_id=document_id)
+
+
+def build_storage_key(document_id: UUID) -> str:
+    return f"documents/{document_id}"
 
 
 def build_reference(document_id: UUID) -> str:
