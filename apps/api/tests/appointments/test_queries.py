@@ -65,10 +65,10 @@ async def test_summary_of_many_accounts_takes_two_statements(user, session, reco
     ]
 
 
-async def test_past_visits_are_paged_and_belong_to_the_user(client, account, session):
+async def test_past_visits_are_paged_by_visit_time_and_belong_to_the_user(client, account, session):
     await create_past_visit(session, await create_account(session, await create_user(session)))
-    for name in ("First", "Second", "Third"):
-        await create_past_visit(session, account, name=name)
+    for name, days_ago in (("Second", 20), ("Third", 10), ("First", 30)):
+        await create_past_visit(session, account, days_ago=days_ago, name=name)
     await create_appointment(session, account)
     params = {"isOpen": False, "limit": 2}
 

@@ -7,7 +7,7 @@ from dev.factories.accounts import create_account
 from dev.factories.appointments import create_appointment
 from milepost.accounts.models import AccountStatus, ProgramType
 from milepost.appointments import staff
-from milepost.appointments.errors import LockoutBeforeServiceError
+from milepost.appointments.errors import LockoutBeforeServiceError, ServicePolicyMissingError
 from milepost.appointments.models import VisitKind
 from milepost.appointments.schemas import ServicePolicyInput
 from milepost.appointments.service_dates import extend_service_dates, set_service_policy
@@ -60,6 +60,16 @@ async def test_completed_visit_sets_the_dates_from_the_day_of_service(
 
     await session.refresh(account)
     assert (account.next_service_on, account.lockout_on) == expected_dates
+
+
+async def test_calibration_without_a_policy_is_refused_if_the_account_has_dates(
+    account, session, database
+):
+    visit = await create_appointment(session, account, starts_in=timedelta(0))
+
+    with pytest.raises(ServicePolicyMissingError):
+        async with database.begin() as transaction:
+            await staff.complete_visit(transaction, visit.id)
 
 
 async def test_lockout_before_the_service_date_is_refused(account, session):

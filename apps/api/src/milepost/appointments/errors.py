@@ -72,3 +72,13 @@ class LockoutBeforeServiceError(UnprocessableError):
         en="The lockout date cannot be before the service date.",
         es="La fecha de bloqueo no puede ser anterior a la fecha de servicio.",
     )
+
+
+class ServicePolicyMissingError(ConflictError):
+    code = "service_policy_missing"
+    message = Text(
+        en="This account has service dates, but its program has no service interval to advance"
+        " them by. Have an admin set the interval, then complete the visit.",
+        es="Esta cuenta tiene fechas de servicio, pero su programa no tiene un intervalo para"
+        " avanzarlas. Pida a un administrador que lo defina y luego complete la cita.",
+    )

@@ -38,7 +38,7 @@ class Appointment(Record, table=True):
 
     __tablename__ = "appointments"
     __table_args__ = (
-        Index(None, "account_id", "created_at", "id"),
+        Index(None, "account_id", "starts_at", "id"),
         Index(
             "uq_appointments_open_kind",
             "account_id",

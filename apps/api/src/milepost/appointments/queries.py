@@ -73,8 +73,8 @@ async def list_visits(
         statement = statement.where(Appointment.account_id == account_id)
     if is_open is not None:
         statement = statement.where(IS_VISIT_OPEN if is_open else ~IS_VISIT_OPEN)
-    visits = await read_visits(session, limit_to_page(statement, Appointment, page))
-    return build_page(visits, page, lambda visit: visit)
+    visits = await read_visits(session, limit_to_page(statement, Appointment, page, "starts_at"))
+    return build_page(visits, page, lambda visit: visit, "starts_at")
 
 
 async def get_slot_center(session: AsyncSession, slot_id: UUID) -> ServiceCenter:

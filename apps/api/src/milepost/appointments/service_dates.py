@@ -11,7 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from milepost.accounts.models import Account, AccountStatus
 from milepost.accounts.service import lock_account, notify_account_holder
 from milepost.appointments import messages
-from milepost.appointments.errors import LockoutBeforeServiceError
+from milepost.appointments.errors import LockoutBeforeServiceError, ServicePolicyMissingError
 from milepost.appointments.models import IS_VISIT_OPEN, Appointment, LockoutNotice, ServicePolicy
 from milepost.appointments.schemas import ServicePolicyInput
 from milepost.core.clock import get_current_time
@@ -35,7 +35,9 @@ async def start_service_interval(session: AsyncSession, account: Account, starts
     """Set both dates of the locked `account`, at activation or after a calibration."""
     policy = await session.get(ServicePolicy, account.program_type)
     if policy is None:
-        clear_service_dates(account)
+        # Imported dates can be neither kept, which warns of a false lockout, nor dropped.
+        if account.next_service_on or account.lockout_on:
+            raise ServicePolicyMissingError
         return
     account.next_service_on = starts_on + timedelta(days=policy.interval_days)
     account.lockout_on = account.next_service_on + timedelta(days=policy.grace_days)

@@ -59,20 +59,26 @@ async def parse_page_request(
 PageQuery = Annotated[PageRequest, Depends(parse_page_request)]
 
 
-def limit_to_page(statement: SelectT, model: type[Record], page: PageRequest) -> SelectT:
+def limit_to_page(
+    statement: SelectT, model: type[Record], page: PageRequest, sort_field: str = "created_at"
+) -> SelectT:
     """Order and limit `statement`. The one extra row tells `build_page` that more exist."""
+    sort_column = col(getattr(model, sort_field))
     if page.before is not None:
-        statement = statement.where(tuple_(col(model.created_at), col(model.id)) < page.before)
-    newest_first = (col(model.created_at).desc(), col(model.id).desc())
+        statement = statement.where(tuple_(sort_column, col(model.id)) < page.before)
+    newest_first = (sort_column.desc(), col(model.id).desc())
     return statement.order_by(*newest_first).limit(page.limit + 1)
 
 
 def build_page(
-    rows: Sequence[RowT], page: PageRequest, build_item: Callable[[RowT], ItemT]
+    rows: Sequence[RowT],
+    page: PageRequest,
+    build_item: Callable[[RowT], ItemT],
+    sort_field: str = "created_at",
 ) -> Page[ItemT]:
     items = [build_item(row) for row in rows[: page.limit]]
     if len(rows) <= page.limit:
         return Page(items=items)
     last_row = rows[page.limit - 1]
-    cursor = CURSOR_ADAPTER.dump_json((last_row.created_at, last_row.id))
+    cursor = CURSOR_ADAPTER.dump_json((getattr(last_row, sort_field), last_row.id))
     return Page(items=items, next_cursor=urlsafe_b64encode(cursor).decode())
