@@ -17,7 +17,7 @@ SAMPLE_TEXT_BY_KIND = {
         "title": "Centers closed today",
         "body": "Ice storm. Visits move at no charge.",
         "title_es": "Centros cerrados hoy",
-        "body_es": "Tormenta de hielo. Las visitas se cambian sin cargo.",
+        "body_es": "Tormenta de hielo. Las citas se cambian sin cargo.",
     },
     AlertKind.service_alert: {
         "title": "Shorter phone hours on Monday",

@@ -1,4 +1,4 @@
-from datetime import datetime, time, timedelta
+from datetime import date, datetime, time, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -37,6 +37,11 @@ class VisitOptions(Schema):
 class VisitScenario(ScenarioClient):
     center_id: UUID
     appointment_id: UUID | None
+
+
+class EveningSlotScenario(ScenarioClient):
+    center_id: UUID
+    slot_date: date
 
 
 class VisitReference(Schema):
@@ -86,6 +91,22 @@ async def create_client_with_visits(
         **dict(sign_in_client(session, user, account)),
         center_id=center.id,
         appointment_id=visit.id if visit else None,
+    )
+
+
+@router.post("/evening-slot")
+async def create_evening_slot(session: WriteSession) -> EveningSlotScenario:
+    """A Los Angeles center whose only slot is at 19:30, which is the next day in UTC."""
+    user = await create_user(session)
+    account = await create_account(session, user)
+    center = await create_center(
+        session, name="Harborside", time_zone="America/Los_Angeles", lat=33.74, lng=-118.28
+    )
+    slot_date = get_local_date(center.time_zone) + timedelta(days=3)
+    starts_at = datetime.combine(slot_date, time(19, 30), ZoneInfo(center.time_zone))
+    await create_slot(session, center, starts_at=starts_at)
+    return EveningSlotScenario(
+        **dict(sign_in_client(session, user, account)), center_id=center.id, slot_date=slot_date
     )
 
 

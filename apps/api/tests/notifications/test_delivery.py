@@ -5,6 +5,7 @@ import pytest
 from sqlmodel import select
 
 from milepost.core.clock import get_current_time
+from milepost.core.field_types import format_phone
 from milepost.core.i18n import Text
 from milepost.gateways.errors import GatewayUnavailableError
 from milepost.notifications.consent import grant_consent, revoke_consent
@@ -77,3 +78,12 @@ async def test_invalid_destination_fails_message(session, user, queue_notice, ru
     await run_jobs()
 
     assert (await session.exec(select(OutboundMessage.status))).all() == [MessageStatus.failed]
+
+
+async def test_email_ends_with_the_help_number(queue_notice, run_jobs, stand_ins, runtime, user):
+    await queue_notice(Channel.email)
+
+    await run_jobs()
+
+    [email] = stand_ins.get_messages(user.email)
+    assert email.body.strip().endswith(format_phone(runtime.settings.help_phone))

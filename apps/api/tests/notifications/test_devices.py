@@ -57,3 +57,24 @@ async def test_push_queued_before_sign_out_is_not_sent(client, database, user, r
 @pytest.mark.parametrize("token", ["", "two words", "a" * 2001])
 async def test_malformed_token_is_refused(client, token):
     assert (await register(client, token)).status_code == 422
+
+
+@pytest.mark.parametrize(
+    ("link", "expected_link"),
+    [
+        ("/notes?accountId=1", "/notes?accountId=1&notificationId={id}"),
+        (None, "/inbox/{id}?notificationId={id}"),
+    ],
+)
+async def test_push_link_names_its_inbox_item(
+    client, session, user, run_jobs, stand_ins, link, expected_link
+):
+    await register(client)
+    text = Text(en="Reply", es="Respuesta")
+    notice = Notice(category=Category.account, title=text, body=text, link=link)
+
+    await notify_user(session, user_id=user.id, notice=notice)
+    await run_jobs()
+
+    [item] = (await client.get("/notifications")).json()["items"]
+    assert stand_ins.get_messages("token-1")[0].link == expected_link.format(id=item["id"])

@@ -21,8 +21,8 @@ class LinkingLockedError(RateLimitedError):
 class ProgramNotLinkableError(ConflictError):
     code = "program_not_linkable"
     message = Text(
-        en="Only interlock and mobile accounts can be added to a sign-in that has an account.",
-        es="Solo se pueden agregar cuentas de interlock o de dispositivo móvil.",
+        en="A check-in account cannot be added as a second account. Call us for help.",
+        es="Una cuenta de control presencial no se puede agregar como segunda cuenta. Llámenos.",
     )
 
 

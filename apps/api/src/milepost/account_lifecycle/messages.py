@@ -12,7 +12,7 @@ def build_account_notice(account: Account, *, title: Text, body: Text) -> Notice
         body=body.format(
             number=account.account_number, balance=format_money(account.balance_cents)
         ),
-        link="/home",
+        link=f"/home?accountId={account.id}",
     )
 
 
@@ -77,4 +77,6 @@ def build_term_notice(account: Account, ends_on: date) -> Notice:
         es="La fecha estimada de fin de la cuenta {number} ahora es el {date}.",
     ).format(number=account.account_number, date=format_date(ends_on))
     title = Text(en="Your end date was updated", es="Se actualizó su fecha de fin")
-    return Notice(category=Category.account, title=title, body=body, link="/home")
+    return Notice(
+        category=Category.account, title=title, body=body, link=f"/home?accountId={account.id}"
+    )

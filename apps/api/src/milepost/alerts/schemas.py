@@ -15,7 +15,8 @@ from milepost.notifications.models import Category, Channel, Platform
 
 SENSITIVE_WORD_PATTERN = re.compile(
     r"\b(alcohol\w*|breath\w*|interlocks?|ignition|devices?|unlock\w*|lockouts?|dui|dwi|probation"
-    r"|alcoholímetros?|aliento|dispositivos?|desbloque\w*|encendido)\b",
+    r"|courts?|your case|alcoholímetros?|aliento|dispositivos?|desbloque\w*|bloqueos?|encendido"
+    r"|tribunal\w*|su caso|libertad condicional)\b",
     re.IGNORECASE,
 )
 SENSITIVE_TITLE = Text(

@@ -19,9 +19,9 @@ MAX_OPEN_CHARGE_COUNT = 50
 EARLIER_BALANCE = Text(en="Earlier balance", es="Saldo anterior")
 DESCRIPTION_BY_SUBJECT = {
     EntrySubject.monthly_fee: Text(en="Monthly fee", es="Cuota mensual"),
-    EntrySubject.installation: Text(en="Setup visit", es="Visita inicial"),
-    EntrySubject.calibration: Text(en="Calibration visit", es="Visita de calibración"),
-    EntrySubject.removal: Text(en="Removal visit", es="Visita de retiro"),
+    EntrySubject.installation: Text(en="First visit", es="Primera cita"),
+    EntrySubject.calibration: Text(en="Calibration visit", es="Cita de calibración"),
+    EntrySubject.removal: Text(en="Removal visit", es="Cita de retiro"),
     EntrySubject.opening_balance: Text(en="Opening balance", es="Saldo inicial"),
     EntrySubject.card_payment: Text(en="Card payment", es="Pago con tarjeta"),
     EntrySubject.cash_payment: Text(en="Cash payment", es="Pago en efectivo"),

@@ -32,7 +32,7 @@ from milepost.core.ownership import get_owned, select_owned
 MESSAGE_BY_OBSTACLE: dict[UnlockObstacle, Text] = {
     "program": Text(
         en="Check-in accounts do not use unlock codes.",
-        es="Las cuentas de registro presencial no usan códigos de desbloqueo.",
+        es="Las cuentas de control presencial no usan códigos de desbloqueo.",
     ),
     "inactive": Text(
         en="Unlock codes are available only for active accounts. Call us for help.",

@@ -15,7 +15,7 @@ def build_accepted_notice(document: Document) -> Notice:
             en="We accepted your document: {title} (reference {reference}).",
             es="Aceptamos su documento: {title} (referencia {reference}).",
         ).format(title=build_text(document.title, document.title_es), reference=document.reference),
-        link="/documents",
+        link=f"/documents?accountId={document.account_id}",
     )
 
 
@@ -29,5 +29,5 @@ def build_rejected_notice(document: Document) -> Notice:
         ).format(
             title=build_text(document.title, document.title_es), reason=document.reject_reason
         ),
-        link="/documents",
+        link=f"/documents?accountId={document.account_id}",
     )

@@ -31,7 +31,7 @@ OPT_OUT_TITLE = Text(en="Texts and calls are off", es="Textos y llamadas desacti
 OPT_OUT_BODY = Text(
     en="You asked us to stop, so we will not text or call, visit reminders included."
     " You can turn them back on in Preferences.",
-    es="Como lo pidió, no le enviaremos textos ni llamadas, tampoco recordatorios de visitas."
+    es="Como lo pidió, no le enviaremos textos ni llamadas, tampoco recordatorios de citas."
     " Puede volver a activarlos en Preferencias.",
 )
 

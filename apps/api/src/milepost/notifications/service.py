@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, update
 from sqlmodel.ext.asyncio.session import AsyncSession
+from starlette.datastructures import URL
 
 from milepost.core.i18n import Language, Text
 from milepost.core.jobs import Job, defer_jobs
@@ -54,7 +55,8 @@ async def notify_user(
     `is_mandatory` also reaches one proved contact, whatever the preferences.
     """
     user = await session.get_one(User, user_id)
-    if not await add_to_inbox(session, user, notice):
+    notification_id = await add_to_inbox(session, user, notice)
+    if notification_id is None:
         return
     if channels is None:
         channels = await get_preferred_channels(session, user_id, notice.category)
@@ -69,6 +71,7 @@ async def notify_user(
         for device in await session.exec(select_owned(PushDevice, user_id)):
             message = build_message(notice, Channel.push, device.token, user.language, user_id)
             message.platform = device.platform
+            message.link = build_push_link(notice, notification_id)
             messages.append(message)
     await queue_messages(session, messages)
 
@@ -112,8 +115,8 @@ async def get_preferred_channels(
     return DEFAULT_CHANNELS if preference is None else preference.channels
 
 
-async def add_to_inbox(session: AsyncSession, user: User, notice: Notice) -> bool:
-    """Return False if the inbox already holds `notice.deduplication_key`."""
+async def add_to_inbox(session: AsyncSession, user: User, notice: Notice) -> UUID | None:
+    """Return the item's id, or None if the inbox already holds `notice.deduplication_key`."""
     notification = Notification(
         user_id=user.id,
         category=notice.category,
@@ -123,7 +126,13 @@ async def add_to_inbox(session: AsyncSession, user: User, notice: Notice) -> boo
         deduplication_key=notice.deduplication_key,
     )
     statement = insert(Notification).values(notification.model_dump()).on_conflict_do_nothing()
-    return (await session.exec(statement.returning(col(Notification.id)))).first() is not None
+    return (await session.exec(statement.returning(col(Notification.id)))).scalar()
+
+
+def build_push_link(notice: Notice, notification_id: UUID) -> str:
+    """The app marks the inbox item `notificationId` as read when the push is tapped."""
+    link = URL(notice.link or f"/inbox/{notification_id}")
+    return str(link.include_query_params(notificationId=notification_id))
 
 
 async def list_addresses(

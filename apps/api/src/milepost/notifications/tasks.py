@@ -5,12 +5,12 @@ from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from milepost.core.clock import get_current_time
+from milepost.core.field_types import format_phone
 from milepost.core.jobs import Job, JobPriority, handle_job
 from milepost.core.runtime import Runtime
 from milepost.gateways.email import Attachment, Email
 from milepost.gateways.errors import GatewayRejectedError
 from milepost.gateways.messages import GatewayMessage
-from milepost.gateways.registry import Gateways
 from milepost.notifications.consent import PHONE_CHANNELS, is_opted_out
 from milepost.notifications.models import Channel, MessageStatus, OutboundMessage, PushDevice
 from milepost.notifications.service import DELIVER_MESSAGE
@@ -29,7 +29,7 @@ async def deliver_message(runtime: Runtime, *, message_id: UUID) -> None:
             message.status = MessageStatus.withdrawn
             return
         try:
-            is_accepted = await send_message(runtime.gateways, message)
+            is_accepted = await send_message(runtime, message)
         except GatewayRejectedError:
             message.status = MessageStatus.failed
             return
@@ -68,10 +68,10 @@ async def is_obsolete(session: AsyncSession, message: OutboundMessage) -> bool:
     )
 
 
-async def send_message(gateways: Gateways, message: OutboundMessage) -> bool:
+async def send_message(runtime: Runtime, message: OutboundMessage) -> bool:
     """Return False if the gateway reports that `message.destination` does not exist."""
     if message.channel is Channel.email:
-        await gateways.email.send(build_email(message))
+        await runtime.gateways.email.send(build_email(message, runtime.settings.help_phone))
         return True
     gateway_message = GatewayMessage.model_validate(
         {
@@ -82,11 +82,11 @@ async def send_message(gateways: Gateways, message: OutboundMessage) -> bool:
             ),
         }
     )
-    [result] = await gateways.messages.send([gateway_message])
+    [result] = await runtime.gateways.messages.send([gateway_message])
     return result.status == "accepted"
 
 
-def build_email(message: OutboundMessage) -> Email:
+def build_email(message: OutboundMessage, help_phone: str) -> Email:
     attachment = None
     if message.attachment_name and message.attachment_mime and message.attachment_content:
         attachment = Attachment(
@@ -96,6 +96,6 @@ def build_email(message: OutboundMessage) -> Email:
         deduplication_key=str(message.id),
         to=message.destination,
         subject=message.title,
-        body=message.body,
+        body=f"{message.body}\n{format_phone(help_phone)}",
         attachment=attachment,
     )

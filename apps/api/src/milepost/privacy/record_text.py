@@ -69,12 +69,12 @@ NOTE = Text(en="Note", es="Nota")
 
 PROGRAM_NAMES = {
     ProgramType.interlock: Text(en="Ignition interlock", es="Bloqueo de encendido"),
-    ProgramType.mobile: Text(en="Mobile breath-test device", es="Dispositivo móvil de aliento"),
+    ProgramType.mobile: Text(en="Mobile breath test", es="Prueba de aliento móvil"),
     ProgramType.checkin: Text(en="Check-in", es="Control presencial"),
 }
 ACCOUNT_STATUSES = {
     AccountStatus.enrolling: Text(en="Enrolling", es="En inscripción"),
-    AccountStatus.pending_install: Text(en="Awaiting first visit", es="Espera la primera cita"),
+    AccountStatus.pending_install: Text(en="Awaiting first visit", es="Primera cita pendiente"),
     AccountStatus.active: Text(en="Active", es="Activa"),
     AccountStatus.suspended: Text(en="Suspended", es="Suspendida"),
     AccountStatus.closed: Text(en="Closed", es="Cerrada"),

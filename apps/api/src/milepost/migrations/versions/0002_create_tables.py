@@ -774,9 +774,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_appointments")),
     )
     op.create_index(
-        op.f("ix_appointments_account_id_created_at_id"),
+        op.f("ix_appointments_account_id_starts_at_id"),
         "appointments",
-        ["account_id", "created_at", "id"],
+        ["account_id", "starts_at", "id"],
         unique=False,
     )
     op.create_index(
