@@ -1,7 +1,7 @@
 """What staff publish: centers, their weekly templates and their closed dates."""
 
 from collections.abc import Sequence
-from datetime import date, timedelta
+from datetime import date, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
@@ -45,6 +45,12 @@ async def replace_templates(
     await sync_schedule(session, center_id=center_id)
 
 
+def get_remaining_period(center: ServiceCenter, day: date) -> tuple[datetime, datetime]:
+    """Return the `[start, end)` of the part of `day`, in the center's zone, that has not passed."""
+    start = max(get_current_time(), get_day_start(day, center.time_zone))
+    return start, get_day_start(day + timedelta(days=1), center.time_zone)
+
+
 async def close_day(session: AsyncSession, *, center_id: UUID, day: date) -> list[UUID]:
     """Close `day`, a date in the center's zone, and return the ids of its remaining slots.
 
@@ -54,9 +60,7 @@ async def close_day(session: AsyncSession, *, center_id: UUID, day: date) -> lis
     closed_date = ClosedDate(center_id=center_id, closed_on=day)
     await session.exec(insert(ClosedDate).values(closed_date.model_dump()).on_conflict_do_nothing())
 
-    start = max(get_current_time(), get_day_start(day, center.time_zone))
-    end = get_day_start(day + timedelta(days=1), center.time_zone)
-    slots = await lock_slots(session, center_id, start, end)
+    slots = await lock_slots(session, center_id, *get_remaining_period(center, day))
     for slot in slots:
         slot.is_closed = True
     await session.flush()

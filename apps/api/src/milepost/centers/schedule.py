@@ -44,7 +44,7 @@ async def sync_schedule(session: AsyncSession, *, center_id: UUID) -> None:
     A slot that the templates no longer produce is closed, and keeps its time and bookings.
     """
     center = await lock_center(session, center_id)
-    templates = await _list_templates(session, center_id)
+    templates = await list_templates(session, center_id)
     now = get_current_time()
     open_days = await _list_open_days(session, center)
     plan = [
@@ -58,7 +58,7 @@ async def sync_schedule(session: AsyncSession, *, center_id: UUID) -> None:
     await session.flush()
 
 
-async def _list_templates(session: AsyncSession, center_id: UUID) -> Sequence[OpeningTemplate]:
+async def list_templates(session: AsyncSession, center_id: UUID) -> Sequence[OpeningTemplate]:
     statement = select(OpeningTemplate).where(OpeningTemplate.center_id == center_id)
     weekly_order = (col(OpeningTemplate.weekday), col(OpeningTemplate.opens_at))
     templates = (await session.exec(statement.order_by(*weekly_order))).all()

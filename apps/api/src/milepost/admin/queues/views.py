@@ -1,8 +1,16 @@
 from starlette.requests import Request
 from starlette.responses import Response
 
-from milepost.admin.pages import MenuGroup, StaffView, open_read_session, page_route, render
+from milepost.admin.pages import (
+    MenuGroup,
+    StaffView,
+    get_staff,
+    open_read_session,
+    page_route,
+    render,
+)
 from milepost.admin.paging import get_cursor
+from milepost.admin.publishing.setup import list_setup_steps
 from milepost.admin.queues.definitions import MAX_COUNT, QUEUES, count_queues
 from milepost.core.errors import NotFoundError
 from milepost.privacy.retention import GRACE_PERIOD
@@ -31,8 +39,9 @@ class TodayView(StaffView):
                 for key, queue in QUEUES.items()
                 if counts[key]
             }
+            setup_steps = await list_setup_steps(session) if get_staff(request).is_admin else []
         context = QUEUE_CONTEXT | {"title": "Today", "counts": counts, "pages": pages}
-        return render(request, "queues/today.html", 200, **context)
+        return render(request, "queues/today.html", 200, setup_steps=setup_steps, **context)
 
     @page_route("/queues/{key}")
     async def show_queue(self, request: Request) -> Response:

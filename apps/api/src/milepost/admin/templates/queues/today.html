@@ -3,6 +3,7 @@
 {% block subtitle %}{{ get_current_time() | local_date }}{% endblock %}
 {% block actions %}{{ ui.dialog_link("/admin/accounts/new", "New walk-in account", "btn btn-primary") }}{% endblock %}
 {% block content %}
+{% include "publishing/setup_notice.html" %}
 <div class="stack">
   {% include "queues/tiles.html" %}
   {% for key, page in pages.items() %}
