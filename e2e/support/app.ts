@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { API_URL, APP_URL, GATEWAY_URL } from "./server-urls";
+import { APP_URL, DEV_SERVER_URLS } from "./server-urls";
 import type { Translate } from "./translate";
 
 type AgeSignal = "adult" | "minor" | "unknown";
@@ -10,6 +10,7 @@ export class App {
   constructor(
     private readonly page: Page,
     private readonly t: Translate,
+    private readonly urls = DEV_SERVER_URLS,
   ) {}
 
   /** Opens a fresh install whose phone reports `ageSignal`. */
@@ -32,7 +33,8 @@ export class App {
   }
 
   private async launch(path: string, settings: Record<string, string>): Promise<void> {
-    const allSettings = { ...settings, "dev.apiUrl": API_URL, "dev.gatewayUrl": GATEWAY_URL };
+    const { apiUrl, gatewayUrl } = this.urls;
+    const allSettings = { ...settings, "dev.apiUrl": apiUrl, "dev.gatewayUrl": gatewayUrl };
     const localStorage = Object.entries(allSettings).map(([name, value]) => ({ name, value }));
     await this.page
       .context()

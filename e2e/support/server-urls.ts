@@ -9,3 +9,4 @@ function getUrl(variableName: string): string {
 export const APP_URL = getUrl("E2E_APP_URL");
 export const API_URL = getUrl("E2E_API_URL");
 export const GATEWAY_URL = getUrl("E2E_GATEWAY_URL");
+export const DEV_SERVER_URLS = { apiUrl: API_URL, gatewayUrl: GATEWAY_URL };

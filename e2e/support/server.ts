@@ -1,6 +1,6 @@
 import { type APIRequestContext, expect } from "@playwright/test";
 
-import { API_URL, GATEWAY_URL } from "./server-urls";
+import { DEV_SERVER_URLS } from "./server-urls";
 
 /** A new client's credentials, plus the ids that the scenario returns. */
 export type Scenario<Ids = object> = { email: string; password: string; token: string } & Ids;
@@ -11,10 +11,13 @@ const ONE_TIME_CODE_PATTERN = /\b\d{6}\b/;
 
 /** Arranges and inspects state on the dev server and its gateway stand-ins. */
 export class Server {
-  constructor(private readonly request: APIRequestContext) {}
+  constructor(
+    private readonly request: APIRequestContext,
+    private readonly urls = DEV_SERVER_URLS,
+  ) {}
 
   createScenario<Ids = { accountId: string }>(name: string, data?: object): Promise<Scenario<Ids>> {
-    return this.fetchJson(`${API_URL}/dev/scenarios/${name}`, { method: "POST", data });
+    return this.fetchJson(`${this.urls.apiUrl}/dev/scenarios/${name}`, { method: "POST", data });
   }
 
   /** Calls the API as the scenario's client. */
@@ -23,7 +26,7 @@ export class Server {
     path: string,
     options: { method?: string; data?: object } = {},
   ): Promise<Body> {
-    return this.fetchJson(`${API_URL}${path}`, {
+    return this.fetchJson(`${this.urls.apiUrl}${path}`, {
       ...options,
       headers: { Authorization: `Bearer ${token}`, "Idempotency-Key": crypto.randomUUID() },
     });
@@ -31,7 +34,7 @@ export class Server {
 
   /** Lists what was sent to an email address or E.164 phone number, oldest first. */
   getMessages(to: string): Promise<SentMessage[]> {
-    return this.fetchJson(`${GATEWAY_URL}/messages`, { params: { to } });
+    return this.fetchJson(`${this.urls.gatewayUrl}/messages`, { params: { to } });
   }
 
   /** Waits for the one-time code at `index` among those sent to `to`, oldest first. */

@@ -64,11 +64,19 @@ def prepare_dev_database(database_url: str) -> None:
 
 
 @contextmanager
-def create_temporary_database(database_url: str) -> Iterator[str]:
-    """Yield the URL of a new, migrated database on the server of `database_url`."""
+def create_empty_database(database_url: str) -> Iterator[str]:
+    """Yield the URL of a temporary database without tables on the server of `database_url`."""
     temporary_url = replace_database_name(database_url, f"milepost_temporary_{uuid4().hex[:12]}")
     try:
-        prepare_dev_database(temporary_url)
+        create_database_if_absent(temporary_url)
         yield temporary_url
     finally:
         drop_database(temporary_url)
+
+
+@contextmanager
+def create_temporary_database(database_url: str) -> Iterator[str]:
+    """Yield the URL of a new, migrated database on the server of `database_url`."""
+    with create_empty_database(database_url) as temporary_url:
+        prepare_dev_database(temporary_url)
+        yield temporary_url
