@@ -1,10 +1,16 @@
 """Runs the jobs that the domains' `tasks.py` modules register."""
 
+import asyncio
+import signal
 from collections.abc import Mapping
+from contextlib import suppress
 from typing import Any, get_type_hints
 
+import structlog
 from procrastinate import App, BaseRetryStrategy, JobContext, PsycopgConnector, RetryDecision
+from procrastinate.exceptions import ConnectorException
 from procrastinate.jobs import Job as QueuedJob
+from psycopg import OperationalError
 from pydantic import TypeAdapter
 
 from milepost.core.error_handlers import DEPENDENCY_FAILURES
@@ -13,9 +19,12 @@ from milepost.core.runtime import Runtime
 from milepost.discovery import import_domain_modules
 from milepost.gateways.errors import GatewayRejectedError
 
+logger = structlog.get_logger()
+
 MAX_ATTEMPTS = 12
 MAX_RETRY_DELAY_SECONDS = 300
 POLLING_INTERVAL_SECONDS = 1
+RECONNECT_DELAY_SECONDS = 1
 STALLED_AFTER_SECONDS = 30
 
 
@@ -81,13 +90,31 @@ def create_worker_app(runtime: Runtime) -> App:
     return app
 
 
-async def run_worker(runtime: Runtime, *, install_signal_handlers: bool = True) -> None:
+async def process_jobs(runtime: Runtime) -> None:
+    """Run until cancellation or the loss of the database; running jobs end first."""
     app = create_worker_app(runtime)
-    async with app.open_async():
-        await app.run_worker_async(
-            concurrency=runtime.settings.worker_concurrency,
-            fetch_job_polling_interval=POLLING_INTERVAL_SECONDS,
-            delete_jobs="successful",
-            install_signal_handlers=install_signal_handlers,
-        )
+    try:
+        async with app.open_async():
+            await app.run_worker_async(
+                concurrency=runtime.settings.worker_concurrency,
+                fetch_job_polling_interval=POLLING_INTERVAL_SECONDS,
+                delete_jobs="successful",
+                install_signal_handlers=False,
+            )
+    except (ConnectorException, OperationalError) as error:
+        logger.error("job_queue_unavailable", exc_info=error)
+
+
+async def run_worker(runtime: Runtime, *, install_signal_handlers: bool = True) -> None:
+    """Run until cancellation, SIGINT or SIGTERM, and reconnect after a database restart."""
+    task = asyncio.current_task()
+    assert task is not None
+    if install_signal_handlers:
+        for stop_signal in (signal.SIGINT, signal.SIGTERM):
+            asyncio.get_running_loop().add_signal_handler(stop_signal, task.cancel)
+    with suppress(asyncio.CancelledError):
+        # During an outage, a database error can replace the `CancelledError`.
+        while not task.cancelling():
+            await process_jobs(runtime)
+            await asyncio.sleep(RECONNECT_DELAY_SECONDS)
     await runtime.database.close()

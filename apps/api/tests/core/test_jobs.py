@@ -4,7 +4,9 @@ from types import SimpleNamespace
 import pytest
 from sqlalchemy import text
 
+from milepost.core.clock import get_current_time
 from milepost.core.jobs import Job, defer_job
+from milepost.core.tasks import MAX_JOB_DURATION, release_abandoned_jobs
 from milepost.gateways.errors import GatewayUnavailableError
 from milepost.worker import MAX_ATTEMPTS, BackoffStrategy, create_worker_app
 
@@ -45,3 +47,20 @@ def test_only_outage_is_retried_past_max_attempts(error, is_retried):
     decision = BackoffStrategy().get_retry_decision(exception=error, job=job)
 
     assert (decision is not None) == is_retried
+
+
+@pytest.mark.parametrize(
+    ("age", "stalled_count"), [(MAX_JOB_DURATION / 2, 0), (MAX_JOB_DURATION * 2, 1)]
+)
+async def test_job_of_live_worker_is_stalled_after_max_duration(
+    runtime, session, time_machine, age, stalled_count
+):
+    await defer_job(session, Job("example"))
+    async with create_worker_app(runtime).open_async() as worker_app:
+        job_manager = worker_app.job_manager
+        await job_manager.fetch_job(queues=None, worker_id=await job_manager.register_worker())
+        time_machine.move_to(get_current_time() + age)
+
+        await release_abandoned_jobs(runtime)
+
+        assert len(await job_manager.get_stalled_jobs()) == stalled_count

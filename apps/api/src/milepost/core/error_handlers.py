@@ -7,6 +7,7 @@ import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from procrastinate.exceptions import ConnectorException
 from sqlalchemy import exc
 from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
@@ -32,6 +33,8 @@ MESSAGE_BY_VALIDATION_TYPE = {
 DEPENDENCY_FAILURES = (
     exc.OperationalError,
     exc.TimeoutError,
+    # `defer_job` bypasses SQLAlchemy, so its database errors are Procrastinate's.
+    ConnectorException,
     GatewayUnavailableError,
     GatewayRejectedError,
 )
