@@ -2,13 +2,16 @@ import asyncio
 from datetime import date
 
 import pytest
+from sqlmodel import select
 
 from dev.factories.billing import create_card, create_charge
 from dev.factories.users import save_row
 from dev.stand_ins.cards import CardBehavior
 from milepost.accounts.models import AccountStatus
 from milepost.billing import schedule_tasks
+from milepost.billing.autopay_runs import start_due_runs
 from milepost.billing.models import Autopay, AutopayAuthorization, Payment
+from milepost.billing.payment_tasks import send_charge
 from milepost.notifications.models import Category, Preference
 
 
@@ -130,6 +133,22 @@ async def test_parallel_workers_run_once(
     )
 
     assert len(await list_rows(Payment)) == 1
+
+
+async def test_run_repeated_after_a_restore_charges_once(
+    runtime, account, put_autopay, card, charge, travel_to, run_schedules, stand_ins, get_balance
+):
+    await put_autopay(card)
+    travel_to("2031-03-15")
+    async with runtime.database.begin() as transaction:
+        accounts = await schedule_tasks.lock_accounts(transaction, [account.id])
+        await start_due_runs(transaction, accounts)
+        await send_charge(runtime.gateways.processor, await transaction.scalar(select(Payment)))
+        await transaction.rollback()
+
+    await run_schedules()
+
+    assert (len(stand_ins.processor.charges), await get_balance()) == (1, 0)
 
 
 async def test_downtime_of_two_months_runs_once(put_autopay, card, charge, run_on, list_rows):

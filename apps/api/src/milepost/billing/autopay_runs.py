@@ -1,6 +1,7 @@
 """The scheduled work of autopay, on a batch of accounts whose row locks the caller holds."""
 
 from collections.abc import Sequence
+from uuid import uuid5
 
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -48,6 +49,8 @@ async def start_due_runs(session: AsyncSession, accounts: Sequence[Account]) -> 
             account, kind=PaymentKind.autopay, amount_cents=amount_cents, method=method
         )
         payment.autopay_month = run_on.replace(day=1)
+        # A restored backup repeats the run. With the same id, the processor charges only once.
+        payment.id = uuid5(account.id, payment.autopay_month.isoformat())
         if reason := FAILURE_REASON_BY_CARD_STATUS.get(get_card_status(method, today)):
             session.add(payment)
             await settlement.mark_failed(session, account, payment, reason)
