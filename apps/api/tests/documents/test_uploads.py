@@ -18,6 +18,7 @@ from milepost.documents.files import MAX_FILE_BYTES
 from milepost.documents.models import Document
 from milepost.documents.uploads import ORPHAN_CHECK_DELAY, UPLOAD_LIMIT
 from milepost.gateways.errors import GatewayUnavailableError
+from tests.faults.processes import wait_until
 
 
 def build_pdf(**encryption):
@@ -145,6 +146,23 @@ async def test_store_outage_leaves_no_document(upload, session, runtime, monkeyp
 
     assert (await upload()).status_code == 503
     assert await count_documents(session) == 0
+
+
+async def test_stalled_store_leaves_connections_for_other_writes(upload, runtime, monkeypatch):
+    store_recovered = asyncio.Event()
+    monkeypatch.setattr(runtime.gateways.files, "put", lambda *_: store_recovered.wait())
+    pool = runtime.database.transaction_engine.pool
+
+    async def are_uploads_queued():
+        return uploads.STORAGE_LIMITER.statistics().tasks_waiting >= pool.size()
+
+    requests = asyncio.gather(*(upload() for _ in range(2 * pool.size())))
+    await wait_until(are_uploads_queued)
+    connection_count = pool.checkedout()
+    store_recovered.set()
+    await requests
+
+    assert connection_count < pool.size() / 2
 
 
 async def test_file_of_a_rolled_back_upload_is_deleted(

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path, Query
 
+from milepost.accounts.models import Account
 from milepost.accounts.service import AccountFilterQuery, AccountIdQuery
 from milepost.appointments import queries, service
 from milepost.appointments.schemas import (
@@ -15,6 +16,7 @@ from milepost.appointments.schemas import (
 from milepost.auth.dependencies import CurrentUser
 from milepost.core.dependencies import ReadSession, WriteSession
 from milepost.core.idempotency import IdempotencyKey, claim_idempotency_key
+from milepost.core.ownership import get_owned
 from milepost.core.pagination import Page, PageQuery
 
 router = APIRouter(prefix="/appointments", tags=["appointments"])
@@ -30,6 +32,8 @@ async def list_appointments(
     account_id: AccountFilterQuery = None,
     is_open: Annotated[bool | None, Query(alias="isOpen")] = None,
 ) -> Page[AppointmentRead]:
+    if account_id is not None:
+        await get_owned(session, Account, account_id, user_id=user.id)
     return await queries.list_visits(
         session, user_id=user.id, account_id=account_id, is_open=is_open, page=page
     )

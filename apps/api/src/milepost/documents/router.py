@@ -51,6 +51,8 @@ async def list_documents(
     page: PageQuery,
     account_id: AccountFilterQuery = None,
 ) -> Page[DocumentRead]:
+    if account_id is not None:
+        await get_owned(session, Account, account_id, user_id=user.id)
     rows = await service.list_documents(session, user_id=user.id, account_id=account_id, page=page)
     return build_page(rows, page, lambda document: build_document_read(document, language))
 

@@ -1,6 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
+from anyio import CapacityLimiter
 from sqlmodel import col, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -13,13 +14,15 @@ from milepost.core.ownership import get_owned
 from milepost.core.rate_limits import RateLimit, count_attempt
 from milepost.core.runtime import Runtime
 from milepost.documents.errors import UnknownDocumentTypeError
-from milepost.documents.files import inspect_file
+from milepost.documents.files import InspectedFile, inspect_file
 from milepost.documents.messages import OTHER_TITLE
 from milepost.documents.models import OTHER_DOC_TYPE, Document
 from milepost.documents.schemas import DocumentUpload
 from milepost.documents.service import AWAITS_REPLACEMENT, belongs_to_account, find_document_type
 
 UPLOAD_LIMIT = RateLimit("document_upload", max_attempts=60, window=timedelta(hours=1))
+# Each upload holds a database connection while it writes, so a slow store could take them all.
+STORAGE_LIMITER = CapacityLimiter(4)
 DELETE_ORPHAN_FILE = Job("documents.delete_orphan_file", JobPriority.bulk)
 # Far longer than any request, so that the job never deletes a file whose row is about to commit.
 ORPHAN_CHECK_DELAY = timedelta(days=1)
@@ -30,9 +33,24 @@ REFERENCE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTVWXYZ"
 async def upload_document(
     session: AsyncSession, runtime: Runtime, *, user_id: UUID, key: str, upload: DocumentUpload
 ) -> Document:
-    """Store the file, then add its row, so that an acknowledged document always has its file."""
     await count_attempt(runtime, UPLOAD_LIMIT, user_id)
     file = await inspect_file(upload.file.file)
+    async with STORAGE_LIMITER:
+        return await store_document(
+            session, runtime, user_id=user_id, key=key, upload=upload, file=file
+        )
+
+
+async def store_document(
+    session: AsyncSession,
+    runtime: Runtime,
+    *,
+    user_id: UUID,
+    key: str,
+    upload: DocumentUpload,
+    file: InspectedFile,
+) -> Document:
+    """Store the file, then add its row, so that an acknowledged document always has its file."""
     claim = await claim_idempotency_key(
         session,
         user_id=user_id,
@@ -44,6 +62,8 @@ async def upload_document(
         return await get_owned(session, Document, claim.resource_id, user_id=user_id)
 
     account = await get_owned(session, Account, upload.account_id, user_id=user_id)
+    if upload.replaces_id is not None:
+        await get_owned(session, Document, upload.replaces_id, user_id=user_id)
     title = await get_type_title(session, account, upload.doc_type)
     storage_key = build_storage_key(claim.resource_id)
     await schedule_orphan_check(runtime, claim.resource_id)

@@ -2,6 +2,7 @@
 
 from collections.abc import AsyncIterator, Iterator
 from contextlib import contextmanager, suppress
+from datetime import timedelta
 from typing import IO, TYPE_CHECKING, Protocol
 
 from obstore.exceptions import BaseError
@@ -15,6 +16,8 @@ if TYPE_CHECKING:
 STREAM_CHUNK_BYTES = 256 * 1024
 # The smallest part that S3 accepts. One part at a time bounds the memory of an upload.
 UPLOAD_PART_BYTES = 5 * 1024 * 1024
+# The default of three minutes outlasts the request of the client who is waiting.
+RETRY_TIMEOUT = timedelta(seconds=10)
 
 
 class FileStore(Protocol):
@@ -56,7 +59,9 @@ class ObjectFileStore:
         if url.startswith("file://"):
             self._store = LocalStore.from_url(url, mkdir=True)
         elif url.startswith("s3://"):
-            self._store = S3Store.from_url(url)
+            self._store = S3Store.from_url(
+                url, retry_config={"max_retries": 3, "retry_timeout": RETRY_TIMEOUT}
+            )
         else:
             raise ValueError("url must start with file:// or s3://")
 
