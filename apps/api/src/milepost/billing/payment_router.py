@@ -28,10 +28,6 @@ PaymentId = Annotated[UUID, Path(alias="paymentId")]
 RECEIPT_LIMIT = RateLimit("receipt", max_attempts=20, window=timedelta(minutes=1))
 
 
-class PdfResponse(Response):
-    media_type = "application/pdf"
-
-
 @router.get("/payments")
 async def list_payments(
     user: CurrentUser, runtime: AppRuntime, page: PageQuery, account_id: AccountFilterQuery = None
@@ -60,13 +56,17 @@ async def get_payment(
     return await history.get_payment_detail(session, payment_id, user_id=user.id)
 
 
-@router.get("/payments/{paymentId}/receipt", response_class=PdfResponse)
+@router.get(
+    "/payments/{paymentId}/receipt",
+    response_class=Response,
+    responses={200: {"content": {"application/pdf": {}}}},
+)
 async def download_receipt(
     payment_id: PaymentId,
     user: CurrentUser,
     runtime: AppRuntime,
     language: RequestLanguage,
-) -> PdfResponse:
+) -> Response:
     await count_attempt(runtime, RECEIPT_LIMIT, user.id)
     async with runtime.database.connect() as session:
         payment = await get_owned(session, Payment, payment_id, user_id=user.id)
@@ -77,6 +77,8 @@ async def download_receipt(
         render_receipt, account, payment, language=language, help_phone=runtime.settings.help_phone
     )
     filename = f"milepost-{payment.confirmation_number}.pdf"
-    return PdfResponse(
-        content, headers={"Content-Disposition": f'attachment; filename="{filename}"'}
+    return Response(
+        content,
+        media_type="application/pdf",
+        headers={"Content-Disposition": f'attachment; filename="{filename}"'},
     )

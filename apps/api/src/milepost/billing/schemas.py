@@ -77,7 +77,9 @@ class BalanceRead(Schema):
 
 
 class CardSessionCreate(Schema):
-    return_url: str = Field(max_length=500, pattern=r"^(milepost|exps?|https?)://[!-~]*$")
+    return_url: str = Field(
+        max_length=500, pattern=r"^(milepost|exps?|https?)://[A-Za-z0-9._~:/?#%&=+-]*$"
+    )
 
 
 class CardSessionRead(Schema):

@@ -762,7 +762,7 @@ export type GetPaymentApiResponse = /** status 200 Successful Response */ Paymen
 export type GetPaymentApiArg = {
   paymentId: string;
 };
-export type DownloadReceiptApiResponse = unknown;
+export type DownloadReceiptApiResponse = /** status 200 Successful Response */ Blob;
 export type DownloadReceiptApiArg = {
   paymentId: string;
 };
