@@ -144,6 +144,7 @@ async def test_problem_in_a_later_batch_imports_nothing(
     [
         ({"Account number": "ex100241"}, "column A (Account number): This repeats row 2."),
         ({"Name": ""}, "column B (Name): This is required."),
+        ({"Opening balance": "n/a"}, 'column F (Opening balance), "n/a": Enter an amount'),
         ({"Next due date": ""}, "column H (Next due date): An active account needs"),
         ({"Lockout date": "2/21/2027"}, "column P (Lockout date): Give a next service date"),
         ({"Term start": ""}, "column R (Term end): Give a term start"),

@@ -77,7 +77,7 @@ def test_saved_form_gives_the_same_rows(form):
 
 
 def test_typed_workbook_cells_give_the_same_row():
-    cells = {"E2": 482, "F2": 119.9 + 0.1, "H2": date(2027, 2, 15), "K2": 2145550161}
+    cells = {"E2": 482, "F2": 131120.01 - 131000.01, "H2": date(2027, 2, 15), "K2": 2145550161}
 
     rows = read_rows(write_workbook([HEADER, ROWS[0]], cells=cells))
 

@@ -16,7 +16,7 @@ from milepost.core.clock import get_local_date
 from milepost.core.errors import InvalidValueError
 from milepost.core.i18n import Text
 
-US_CALLING_REGIONS = {"US", "PR", "VI", "GU", "AS", "MP"}
+US_CALLING_REGIONS = ("US", "PR", "VI", "GU", "AS", "MP")
 STATE_CODES = frozenset(
     re.findall(
         r"\w+",
@@ -55,8 +55,9 @@ def normalize_phone(value: str) -> str:
         number = phonenumbers.parse(value, "US")
     except phonenumbers.NumberParseException as error:
         raise InvalidValueError(INVALID_PHONE) from error
-    is_us_number = phonenumbers.region_code_for_number(number) in US_CALLING_REGIONS
-    if not is_us_number or not phonenumbers.is_valid_number(number):
+    if not any(
+        phonenumbers.is_valid_number_for_region(number, code) for code in US_CALLING_REGIONS
+    ):
         raise InvalidValueError(INVALID_PHONE)
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
 

@@ -74,6 +74,8 @@ class AccountRow(Row):
             values.parse_cents,
             ("Balance", "Balance due"),
             is_header_required=True,
+            # An unknown amount must not pass for zero.
+            empty_markers=frozenset(),
         ),
     ] = 0
     monthly_fee_cents: Annotated[
@@ -83,6 +85,7 @@ class AccountRow(Row):
             values.parse_price_cents,
             ("Rate", "Monthly fee"),
             is_header_required=True,
+            empty_markers=frozenset(),
         ),
     ] = None
     next_due_date: Annotated[

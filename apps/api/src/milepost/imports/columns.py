@@ -3,7 +3,6 @@
 import re
 from collections.abc import Callable, Iterator, Mapping
 from dataclasses import MISSING, dataclass, fields
-from functools import cache
 from itertools import islice
 from typing import Generic, TypeVar, get_type_hints
 
@@ -15,8 +14,7 @@ from milepost.imports.values import clean_cell
 MAX_QUOTED_LENGTH = 60
 TOTAL_ROW_LABELS = {"total", "totals", "grandtotal"}
 HEADER_SYNONYMS = {"licence": "license", "no": "number", "num": "number", "acct": "account"}
-# Exports write these for an empty cell.
-EMPTY_MARKERS = {"", "-", "--", "–", "—", "n/a", "null"}
+EMPTY_MARKERS = frozenset({"-", "--", "–", "—", "n/a", "null"})
 
 
 @dataclass(frozen=True)
@@ -28,6 +26,8 @@ class Column:
     aliases: tuple[str, ...] = ()
     is_header_required: bool = False
     """For a field with a default: its cells may be empty, but the column must be present."""
+    empty_markers: frozenset[str] = EMPTY_MARKERS
+    """What exports write for an empty cell."""
 
 
 @dataclass(kw_only=True)
@@ -40,7 +40,6 @@ class Row:
 RowT = TypeVar("RowT", bound=Row)
 
 
-@cache
 def get_columns(row_type: type[Row]) -> Mapping[str, Column]:
     hints = get_type_hints(row_type, include_extras=True)
     return {name: hint.__metadata__[0] for name, hint in hints.items() if name != "row_number"}
@@ -134,7 +133,8 @@ class RowReader(Generic[RowT]):
         batch = list(islice(self._rows, batch_size))
         if not batch:
             return None
-        self.progress_percent = min(100, batch[-1][0] * 100 // self._header.sheet.row_count)
+        percent = batch[-1][0] * 100 // self._header.sheet.row_count
+        self.progress_percent = 100 if len(batch) < batch_size else min(100, percent)
         results = [
             result
             for row_number, cells in batch
@@ -152,7 +152,7 @@ class RowReader(Generic[RowT]):
         column = self._columns[field_name].title
         if field_name in self._index_by_field:
             column = f"{format_column_letters(self._index_by_field[field_name])} ({column})"
-        quoted_value = " ".join(value[:MAX_QUOTED_LENGTH].split()) or None
+        quoted_value = "".join(filter(str.isprintable, value.strip()[:MAX_QUOTED_LENGTH])) or None
         return Problem(message=message, row_number=row_number, column=column, value=quoted_value)
 
     def _index_fields(self) -> dict[str, int]:
@@ -184,8 +184,9 @@ class RowReader(Generic[RowT]):
         for name, index in self._index_by_field.items():
             cell = cells[index] if index < len(cells) else ""
             try:
-                if (text := clean_cell(cell)).lower() not in EMPTY_MARKERS:
-                    values[name] = self._columns[name].parse(text)
+                text, column = clean_cell(cell), self._columns[name]
+                if text and text.lower() not in column.empty_markers:
+                    values[name] = column.parse(text)
                 elif name in self._required_fields:
                     raise ValueError("This is required.")
             except ValueError as error:

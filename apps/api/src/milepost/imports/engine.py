@@ -2,7 +2,8 @@
 
 import asyncio
 from collections import Counter
-from collections.abc import Awaitable, Callable, Hashable, Mapping
+from collections.abc import AsyncIterator, Awaitable, Callable, Hashable, Mapping
+from functools import partial
 from importlib.resources import files
 from typing import Any, Generic
 
@@ -62,6 +63,20 @@ async def import_file(
     return file_import.report
 
 
+async def iterate_batches(
+    reader: RowReader[RowT],
+) -> AsyncIterator[tuple[list[RowT], list[Problem]]]:
+    """Parse the next batch in a thread while the caller waits for the database."""
+    read_batch = partial(asyncio.get_running_loop().run_in_executor, None, reader.read_batch)
+    next_batch = read_batch(BATCH_SIZE)
+    try:
+        while batch := await next_batch:
+            next_batch = read_batch(BATCH_SIZE)
+            yield batch
+    finally:
+        next_batch.cancel()
+
+
 class FileImport(Generic[RowT]):
     def __init__(self, importer: Importer[RowT]) -> None:
         self.report = ImportReport()
@@ -73,8 +88,7 @@ class FileImport(Generic[RowT]):
     async def process_file(self, content: bytes, report_progress: ProgressCallback) -> None:
         reader = await asyncio.to_thread(RowReader, content, self._importer.row_type)
         self.report.ignored_columns = reader.list_ignored_columns()
-        while batch := await asyncio.to_thread(reader.read_batch, BATCH_SIZE):
-            rows, problems = batch
+        async for rows, problems in iterate_batches(reader):
             await self._importer.load_batch(rows)
             new_rows = []
             for row in rows:

@@ -5,7 +5,7 @@ import io
 import re
 import sys
 import zlib
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from copy import copy
 from dataclasses import dataclass
 from datetime import timedelta
@@ -30,6 +30,7 @@ MAX_FILE_BYTES = 25 * MEGABYTE
 MAX_UNZIPPED_BYTES = 150 * MEGABYTE
 MAX_CELL_COUNT = 3_000_000
 MAX_HEADER_ROW_NUMBER = 50
+MAX_DECIMAL_COUNT = 8
 FILE_TOO_LARGE = (
     f"The file is larger than {MAX_FILE_BYTES // MEGABYTE} MB. Split it and import each part."
 )
@@ -164,14 +165,15 @@ def parse_column_number(letters: bytes) -> int:
 def iterate_cells(sheet: CalamineSheet) -> Iterator[NumberedRow]:
     # Calamine yields the empty rows above the data, but not the empty columns before it.
     padding = [""] * (sheet.start[1] if sheet.start else 0)
-    for row_number, cells in enumerate(sheet.iter_rows(preserve_errors=True), start=1):
+    rows: Iterator[Sequence[object]] = sheet.iter_rows(preserve_errors=True)
+    for row_number, cells in enumerate(rows, start=1):
         yield row_number, [*padding, *map(format_cell, cells)]
 
 
 def format_cell(value: object) -> str:
     if isinstance(value, float):
-        # A spreadsheet keeps 15 significant digits; the rest is binary rounding.
-        return f"{value:.15g}"
+        # Formulas leave binary rounding errors, and a spreadsheet keeps 15 significant digits.
+        return f"{round(value, MAX_DECIMAL_COUNT):.15g}"
     if isinstance(value, CellError):
         return value.value
     if isinstance(value, timedelta):

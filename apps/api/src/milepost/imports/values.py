@@ -17,10 +17,12 @@ LICENCE_DIGIT_COUNT = 4
 ValueT = TypeVar("ValueT")
 
 INVISIBLE_CHARACTERS = dict.fromkeys(map(ord, "\u200b\u200e\u200f\u202a\u202c\u202d\u2060\ufeff"))
+PLAIN_CELL_PATTERN = re.compile(rf"[A-Za-z0-9][!-~]{{0,{MAX_TEXT_LENGTH - 1}}}")
+CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\x7f]")
 FORMULA_ERROR_PATTERN = re.compile(r"#(N/A|[A-Z/0_]+[!?]|#{2,})")
 # UTF-8 that an earlier program read as Windows-1252, or characters that it could not decode.
 MISDECODED_TEXT_PATTERN = re.compile("\ufffd|Ã[\u0080-\u00bf‘“‰]|â€")  # noqa: RUF001
-SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d([.,]\d+E\+?|E\+)\d+", re.IGNORECASE)
+SCIENTIFIC_NOTATION_PATTERN = re.compile(r"-?\d([.,]\d+E\+?|E\+)\d+", re.IGNORECASE)
 AMOUNT_PATTERN = re.compile(
     r"(?P<prefix>[-+(]?)(?P<whole>[1-9]\d{0,2}(,\d{3})+|\d*)(?P<fraction>\.\d*)?(?P<suffix>[-)]|CR|)"
 )
@@ -42,6 +44,8 @@ TIME_ZONE_BY_NAME = {
 
 def clean_cell(cell: str) -> str:
     """Collapse white space, and unwrap the `="007"` and `'007` that protect leading zeros."""
+    if PLAIN_CELL_PATTERN.fullmatch(cell):
+        return cell
     if not cell.isascii():
         if MISDECODED_TEXT_PATTERN.search(cell):
             raise ValueError("An earlier save garbled this text's encoding. Export it again.")
@@ -49,6 +53,8 @@ def clean_cell(cell: str) -> str:
     text = " ".join(cell.split())
     if len(text) > MAX_TEXT_LENGTH:
         raise ValueError(f"Use at most {MAX_TEXT_LENGTH} characters.")
+    if CONTROL_CHARACTER_PATTERN.search(text):
+        raise ValueError("This holds a control character. Type the value again.")
     if text.startswith("#") and FORMULA_ERROR_PATTERN.fullmatch(text):
         raise ValueError("This is a spreadsheet error. Replace it with the value.")
     if text.startswith('="') and text.endswith('"'):
@@ -56,14 +62,23 @@ def clean_cell(cell: str) -> str:
     return text[1:] if text.startswith("'") and text[1:2].isdigit() else text
 
 
-def parse_identifier(text: str) -> str:
-    """Undo what a spreadsheet adds to digits that it takes for a number."""
+def refuse_scientific_notation(text: str) -> None:
     if SCIENTIFIC_NOTATION_PATTERN.fullmatch(text):
         raise ValueError(
-            "Scientific notation has lost digits. Format the column as text and export it again."
+            "Scientific notation drops digits. Format the column as text and export it again."
         )
-    if len(text) > MAX_IDENTIFIER_LENGTH or not field_types.normalize_identifier(text):
-        raise ValueError(f"Enter up to {MAX_IDENTIFIER_LENGTH} letters and digits.")
+
+
+def parse_identifier(text: str) -> str:
+    """Undo what a spreadsheet adds to digits that it takes for a number."""
+    refuse_scientific_notation(text)
+    is_ascii = text.isascii() or all(
+        character.isascii() for character in text if character.isalnum()
+    )
+    if len(text) > MAX_IDENTIFIER_LENGTH or not (
+        is_ascii and field_types.normalize_identifier(text)
+    ):
+        raise ValueError(f"Enter up to {MAX_IDENTIFIER_LENGTH} letters (A to Z) and digits.")
     if match := re.fullmatch(r"(\d{1,3}(?:,\d{3})+|\d+)(?:\.0{1,2})?", text):
         return match[1].replace(",", "")
     return text
@@ -94,7 +109,10 @@ def parse_phone(text: str) -> str:
 
 def parse_cents(text: str) -> int:
     """A minus sign, parentheses or "CR" make the amount negative."""
-    amount = re.sub(r"USD|US\$|[$\s]", "", text.upper().replace("\N{MINUS SIGN}", "-"))
+    refuse_scientific_notation(text)
+    amount = re.sub(
+        r"USD|US\$|\$|(?<!\d) | (?!\d\d?\b)", "", text.upper().replace("\N{MINUS SIGN}", "-")
+    )
     if amount == "-":
         return 0
     if re.fullmatch(r"[-+(]?[\d.]*\d,\d{1,2}[-)]?", amount):
@@ -144,6 +162,7 @@ def build_choice_parser(choices: Mapping[str, ValueT]) -> Callable[[str], ValueT
 
 def build_decimal_parser(minimum: int, maximum: int) -> Callable[[str], float]:
     def parse_decimal(text: str) -> float:
+        refuse_scientific_notation(text)
         number = text.replace("\N{MINUS SIGN}", "-").removesuffix("°")
         if not re.fullmatch(r"[-+]?\d+(\.\d+)?", number) or not minimum <= float(number) <= maximum:
             raise ValueError(f"Enter a number from {minimum} to {maximum}, with a decimal point.")

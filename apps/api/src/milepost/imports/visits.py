@@ -74,7 +74,7 @@ class VisitImporter(Importer[VisitRow]):
             self.session, {row.account_number for row in rows}, lock=not self.is_dry_run
         )
         self._centers = await load_centers(self.session)
-        closed_dates = select(ClosedDate.center_id, ClosedDate.closed_on).where(
+        closed_dates = select(col(ClosedDate.center_id), col(ClosedDate.closed_on)).where(
             col(ClosedDate.closed_on).in_({row.local_date for row in rows})
         )
         self._closed_dates = {
