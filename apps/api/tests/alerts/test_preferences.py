@@ -113,7 +113,7 @@ async def test_stop_from_a_number_without_a_user_is_recorded(guest, session):
 
 @pytest.mark.parametrize(
     ("body", "options", "expected_status"),
-    [("See you at 9", {}, 204), ("STOP", {"secret": "whsec_" + "A" * 32}, 401)],
+    [("See you at 9", {}, 204), ("STOP", {"secret": "whsec_" + "A" * 32}, 400)],
 )
 async def test_other_text_or_wrong_signature_changes_nothing(
     client, guest, user, body, options, expected_status

@@ -1,10 +1,5 @@
-from milepost.core.errors import AppError, ConflictError, UnprocessableError
+from milepost.core.errors import ConflictError, UnprocessableError
 from milepost.core.i18n import Text
-
-
-class InvalidSignatureError(AppError):
-    code = "invalid_signature"
-    message = Text(en="The signature is not valid.", es="La firma no es válida.")
 
 
 class NothingDueError(ConflictError):

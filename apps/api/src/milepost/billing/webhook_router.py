@@ -4,13 +4,12 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col
 
 from milepost.billing import cards, settlement
-from milepost.billing.errors import InvalidSignatureError
 from milepost.billing.models import ProcessorWebhook
 from milepost.core.clock import get_current_time
 from milepost.core.dependencies import AppRuntime, WriteSession
 from milepost.core.errors import InvalidInputError
+from milepost.core.webhooks import read_webhook
 from milepost.gateways.processor import ChargeUpdated, ProcessorEvent, processor_event_adapter
-from milepost.gateways.webhooks import InvalidWebhookError, verify_webhook
 
 router = APIRouter(include_in_schema=False)
 
@@ -30,20 +29,15 @@ async def receive_processor_webhook(
     request: Request, session: WriteSession, runtime: AppRuntime
 ) -> None:
     """Store and apply the event in one transaction, so that a redelivery finds both or neither."""
-    body = await request.body()
-    secret = runtime.settings.processor_webhook_secret.get_secret_value()
-    try:
-        webhook_id = verify_webhook(secret, body, request.headers)
-    except InvalidWebhookError as error:
-        raise InvalidSignatureError from error
-    event = parse_event(body)
+    webhook = await read_webhook(request, runtime.settings.processor_webhook_secret)
+    event = parse_event(webhook.body)
     if event is None:
         return
     # The card is left out of the stored copy, which outlives a request for deletion.
     stored_body = event.model_dump_json(exclude={"data": {"card"}})
     insertion = await session.exec(
         insert(ProcessorWebhook)
-        .values(id=webhook_id, body=stored_body, received_at=get_current_time())
+        .values(id=webhook.id, body=stored_body, received_at=get_current_time())
         .on_conflict_do_nothing()
         .returning(col(ProcessorWebhook.id))
     )
