@@ -171,6 +171,26 @@ async def test_bar_during_a_purchase_refunds_it(
     assert stand_ins.processor.compute_totals().refunded_cents == 5000
 
 
+async def test_bar_during_the_gateway_call_revokes_the_code_and_refunds_it(
+    database, gateways, account, buy_code, card, run_jobs, stand_ins, fetch_payment, monkeypatch
+):
+    issue_code = gateways.devices.issue_code
+
+    async def bar_and_issue_code(request):
+        async with database.begin() as session:
+            await staff.set_unlock_barred(session, account.id, is_barred=True)
+        return await issue_code(request)
+
+    monkeypatch.setattr(gateways.devices, "issue_code", bar_and_issue_code)
+    response = await buy_code(card)
+
+    await run_jobs()
+
+    payment = await fetch_payment(response)
+    assert (payment["status"], payment["unlockCode"]["code"]) == ("refunded", None)
+    assert stand_ins.revoked_code_references == {UUID(payment["unlockCode"]["id"])}
+
+
 async def test_refund_voids_the_code_and_leaves_the_balance(
     account, client, guest, buy_code, card, run_jobs, stand_ins, get_balance
 ):

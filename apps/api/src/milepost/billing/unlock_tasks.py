@@ -79,7 +79,8 @@ async def finish_issuing(
             await defer_job(session, jobs.REVOKE_UNLOCK_CODE, unlock_code_id=unlock_code_id)
         return
     payment = await session.get_one(Payment, unlock_code.payment_id)
-    if device_code is None:
+    # Staff may have barred codes during the gateway call.
+    if device_code is None or account.is_unlock_barred:
         await withdraw_code(session, unlock_code, UnlockCodeStatus.failed)
         notice = payment_notices.build_code_failure_notice(payment)
         await settlement.notify_payer(session, account, payment, notice)
