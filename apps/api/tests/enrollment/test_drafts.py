@@ -1,13 +1,16 @@
 import asyncio
 from datetime import UTC, datetime
+from uuid import UUID
 
 import pytest
-from sqlmodel import select
+from sqlmodel import select, text
 
 from dev.factories.documents import create_document, create_document_type
 from dev.factories.forms import create_form, create_submission
 from dev.factories.users import create_profile
 from milepost.accounts.models import Account
+from milepost.accounts.service import lock_account
+from milepost.profiles.service import lock_user_and_accounts
 
 
 async def get_enrollment(client):
@@ -20,6 +23,30 @@ async def test_parallel_starts_create_one_draft(client, session):
     await asyncio.gather(*(client.put("/enrollment/program", json=body) for _ in range(5)))
 
     assert (await session.exec(select(Account.status))).all() == ["enrolling"]
+
+
+async def wait_until_lock_is_awaited(session):
+    statement = text(
+        "SELECT 1 FROM pg_stat_activity"
+        " WHERE datname = current_database() AND wait_event_type = 'Lock'"
+    )
+    for _ in range(1000):
+        if await session.scalar(statement):
+            return
+        await asyncio.sleep(0.01)
+    pytest.fail("No transaction waited for a lock")
+
+
+async def test_discard_does_not_deadlock_with_a_profile_change(
+    client, database, session, user, draft_id
+):
+    async with database.begin() as profile_change:
+        await lock_account(profile_change, UUID(draft_id))
+        discard = asyncio.create_task(client.delete("/enrollment"))
+        await wait_until_lock_is_awaited(session)
+        await lock_user_and_accounts(profile_change, user.id)
+
+    assert (await discard).status_code == 204
 
 
 async def test_program_change_keeps_draft(client, draft_id):

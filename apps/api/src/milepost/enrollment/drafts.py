@@ -2,7 +2,6 @@
 
 from uuid import UUID
 
-from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from milepost.accounts.models import Account, AccountStatus, ProgramType
@@ -13,11 +12,12 @@ from milepost.documents.service import delete_documents
 from milepost.enrollment.errors import IdentityLockedError
 from milepost.enrollment.models import EnrollmentDraft
 from milepost.enrollment.schemas import EnrollmentProgress, PersonalDetails
-from milepost.users.models import Profile, User
+from milepost.profiles.service import lock_user_and_accounts
+from milepost.users.models import Profile
 
 
 async def lock_draft(session: AsyncSession, user_id: UUID) -> EnrollmentDraft | None:
-    await session.exec(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
+    await lock_user_and_accounts(session, user_id)
     return await session.get(EnrollmentDraft, user_id)
 
 
