@@ -21,7 +21,7 @@ from milepost.core.field_types import normalize_identifier
 from milepost.core.rate_limits import RateLimit, count_attempt, refund_attempt
 from milepost.core.runtime import Runtime
 from milepost.notifications.service import notify_contact, notify_user
-from milepost.users.models import Profile
+from milepost.profiles.service import get_or_build_profile
 
 FAILURES_PER_USER = RateLimit("link_failures_per_user", 5, timedelta(hours=1), LinkingLockedError)
 FAILURES_PER_NUMBER = RateLimit(
@@ -79,7 +79,7 @@ async def lock_matching_account(
 
 
 async def copy_holder_to_profile(session: AsyncSession, account: Account, *, user_id: UUID) -> None:
-    profile = await session.get(Profile, user_id) or Profile(user_id=user_id, legal_name="")
+    profile = await get_or_build_profile(session, user_id)
     profile.legal_name = account.holder_name
     profile.dob = account.holder_dob or profile.dob
     profile.region = profile.region or account.region

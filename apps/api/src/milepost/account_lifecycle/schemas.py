@@ -1,4 +1,3 @@
-from datetime import date
 from typing import Annotated
 
 from pydantic import AfterValidator, StringConstraints
@@ -6,6 +5,7 @@ from pydantic import AfterValidator, StringConstraints
 from milepost.accounts.models import ProgramType
 from milepost.core.errors import InvalidValueError
 from milepost.core.field_types import (
+    AdultBirthDate,
     EmailAddress,
     PersonName,
     PhoneNumber,
@@ -40,12 +40,15 @@ class AccountLink(Schema):
     licence_last4: LicenceLast4
 
 
-class WalkInAccount(Schema):
-    program_type: ProgramType
+class HolderDetails(Schema):
     holder_name: PersonName
-    holder_dob: date | None = None
+    holder_dob: AdultBirthDate | None = None
     licence_last4: LicenceLast4
     contact_email: EmailAddress | None = None
     contact_phone: PhoneNumber | None = None
+
+
+class WalkInAccount(HolderDetails):
+    program_type: ProgramType
     region: StateCode
     time_zone: TimeZone

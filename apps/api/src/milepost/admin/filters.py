@@ -14,7 +14,7 @@ from milepost.appointments.models import VisitKind
 from milepost.billing.ledger import describe_entry
 from milepost.core.clock import get_current_time
 from milepost.core.field_types import format_phone
-from milepost.core.i18n import format_money
+from milepost.core.i18n import format_money, format_time
 
 EMPTY_VALUE = "–"
 
@@ -40,8 +40,7 @@ def format_visit_kind(kind: VisitKind, program_type: ProgramType) -> str:
 
 def build_filters(default_time_zone: str) -> dict[str, Callable[..., str]]:
     def format_local_time(value: datetime, time_zone: str = default_time_zone) -> str:
-        local_time = value.astimezone(ZoneInfo(time_zone))
-        return f"{dates.format_time(local_time, 'h:mm a', locale='en_US')} {local_time.tzname()}"
+        return format_time(value, time_zone)
 
     def format_local_date(value: datetime, time_zone: str = default_time_zone) -> str:
         return format_short_date(value.astimezone(ZoneInfo(time_zone)).date())

@@ -11,6 +11,7 @@ from milepost.notifications.consent import PHONE_CHANNELS, grant_consent, list_c
 from milepost.notifications.models import Category, Channel, Preference
 from milepost.notifications.service import DEFAULT_CHANNELS
 from milepost.users.models import User
+from milepost.users.service import lock_user
 
 
 class PhoneRequiredError(UnprocessableError):
@@ -49,7 +50,7 @@ async def update_preferences(
     session: AsyncSession, *, user_id: UUID, request: PreferencesUpdate
 ) -> None:
     """Save the channels, and record consent for text or call when either is first turned on."""
-    await session.get_one(User, user_id, with_for_update={"key_share": True})
+    await lock_user(session, user_id)
     current = await get_preferences(session, user_id=user_id)
     requested_channels = {channel for item in request.items for channel in item.channels}
     if unconsented := (requested_channels & PHONE_CHANNELS).difference(current.consented_channels):

@@ -87,7 +87,7 @@ async def get_default_reminders(session: AsyncSession, account: Account) -> Remi
     )
 
 
-async def send_reminder_batch(session: AsyncSession, *, batch_size: int) -> int:
+async def send_reminder_batch(session: AsyncSession, batch_size: int) -> int:
     """Send up to `batch_size` due reminders, and return the number of visits processed."""
     statement = (
         select(Appointment, Account, ServiceCenter)

@@ -61,7 +61,7 @@ async def extend_service_dates(
     return account
 
 
-async def send_lockout_notice_batch(session: AsyncSession, *, batch_size: int) -> int:
+async def send_lockout_notice_batch(session: AsyncSession, batch_size: int) -> int:
     """Notify up to `batch_size` accounts that have no visit in time, and return their number.
 
     A notice missed during downtime is sent late, unless the next one is already due.

@@ -7,7 +7,7 @@ slots and takes no account lock, so it cannot deadlock with a client's change.
 from collections.abc import Sequence
 from uuid import UUID, uuid4
 
-from sqlmodel import col, select
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from milepost.accounts.models import Account
@@ -29,8 +29,7 @@ from milepost.appointments.models import (
 from milepost.appointments.queries import get_slot_center
 from milepost.appointments.rules import SERVICE_BY_KIND, list_allowed_kinds
 from milepost.appointments.schemas import ReminderSettings
-from milepost.centers.models import Slot
-from milepost.centers.slots import move_reservation, release_slot, reserve_slot
+from milepost.centers.slots import lock_slots_by_id, move_reservation, release_slot, reserve_slot
 from milepost.core.clock import get_current_time
 from milepost.core.errors import NotFoundError
 
@@ -45,8 +44,7 @@ async def lock_visits(
 ) -> None:
     """Re-read `visits` under lock. The caller holds the lock of their account."""
     slot_ids = [visit.slot_id for visit in visits] + ([target_slot_id] if target_slot_id else [])
-    statement = select(Slot.id).where(col(Slot.id).in_(slot_ids)).order_by(col(Slot.id))
-    await session.exec(statement.with_for_update(key_share=True))
+    await lock_slots_by_id(session, slot_ids)
     for visit in visits:
         await session.refresh(visit, with_for_update={"key_share": True})
 

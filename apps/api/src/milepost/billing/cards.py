@@ -1,4 +1,7 @@
-"""Saved cards. The card number stays with the processor; only its token is stored."""
+"""Saved cards. The card number stays with the processor; only its token is stored.
+
+Each change locks the user, so that exactly one of their cards is the default.
+"""
 
 from collections.abc import Sequence
 from datetime import date
@@ -14,7 +17,7 @@ from milepost.billing.schemas import CardStatus, PaymentMethodRead
 from milepost.core.jobs import defer_job, defer_jobs
 from milepost.core.ownership import get_owned, is_owned_by, select_owned
 from milepost.gateways.processor import Card
-from milepost.users.models import User
+from milepost.users.service import lock_user
 
 MAX_CARD_COUNT = 20
 
@@ -76,7 +79,7 @@ async def save_card(session: AsyncSession, card_session_id: UUID, card: Card) ->
     card_session = await session.get(CardSession, card_session_id)
     if card_session is None:
         return
-    await _lock_user(session, card_session.user_id)
+    await lock_user(session, card_session.user_id)
     completion = await session.exec(
         update(CardSession)
         .where(col(CardSession.id) == card_session_id, ~col(CardSession.is_completed))
@@ -102,7 +105,7 @@ async def save_card(session: AsyncSession, card_session_id: UUID, card: Card) ->
 async def set_default_card(
     session: AsyncSession, method_id: UUID, *, user_id: UUID
 ) -> PaymentMethod:
-    await _lock_user(session, user_id)
+    await lock_user(session, user_id)
     method = await get_owned(session, PaymentMethod, method_id, user_id=user_id)
     await session.exec(
         update(PaymentMethod)
@@ -114,7 +117,7 @@ async def set_default_card(
 
 
 async def delete_card(session: AsyncSession, method_id: UUID, *, user_id: UUID) -> None:
-    await _lock_user(session, user_id)
+    await lock_user(session, user_id)
     method = await get_owned(session, PaymentMethod, method_id, user_id=user_id, lock=True)
     if (await session.exec(select(Autopay).where(Autopay.method_id == method_id))).first():
         raise errors.CardUsedByAutopayError
@@ -126,7 +129,7 @@ async def delete_card(session: AsyncSession, method_id: UUID, *, user_id: UUID) 
 
 async def delete_all_cards(session: AsyncSession, *, user_id: UUID) -> None:
     """The caller has turned off the user's autopay."""
-    await _lock_user(session, user_id)
+    await lock_user(session, user_id)
     await session.exec(delete(CardSession).where(is_owned_by(CardSession, user_id)))
     deleted_rows = await session.exec(
         delete(PaymentMethod)
@@ -134,8 +137,3 @@ async def delete_all_cards(session: AsyncSession, *, user_id: UUID) -> None:
         .returning(col(PaymentMethod.processor_token))
     )
     await defer_jobs(session, DELETE_CARD, [{"token": token} for token in deleted_rows.scalars()])
-
-
-async def _lock_user(session: AsyncSession, user_id: UUID) -> None:
-    """Serialize changes to one user's cards, so that exactly one of them is the default."""
-    await session.exec(select(User.id).where(User.id == user_id).with_for_update(key_share=True))

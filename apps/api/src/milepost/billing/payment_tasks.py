@@ -5,6 +5,7 @@ from uuid import UUID
 
 import structlog
 from sqlmodel import col, delete, select, update
+from sqlmodel.ext.asyncio.session import AsyncSession
 
 from milepost.billing import jobs, settlement
 from milepost.billing.models import (
@@ -15,6 +16,7 @@ from milepost.billing.models import (
     ProcessorWebhook,
 )
 from milepost.billing.payments import queue_payments
+from milepost.core.batches import run_batches
 from milepost.core.clock import get_current_time
 from milepost.core.jobs import Job, JobPriority, defer_job, handle_job
 from milepost.core.runtime import Runtime
@@ -43,19 +45,20 @@ async def reconcile_payment(runtime: Runtime, *, payment_id: UUID) -> None:
 
 @handle_job(Job("billing.reconcile_due_payments", cron="* * * * * */10"))
 async def reconcile_due_payments(runtime: Runtime) -> None:
+    await run_batches(runtime.database, queue_due_checks, batch_size=RECONCILIATION_BATCH_SIZE)
+
+
+async def queue_due_checks(session: AsyncSession, batch_size: int) -> int:
     statement = (
         select(Payment)
         .where(col(Payment.next_check_at) <= get_current_time())
         .order_by(col(Payment.next_check_at))
-        .limit(RECONCILIATION_BATCH_SIZE)
+        .limit(batch_size)
         .with_for_update(key_share=True, skip_locked=True)
     )
-    while True:
-        async with runtime.database.begin() as session:
-            payments = (await session.exec(statement)).all()
-            await queue_payments(session, jobs.RECONCILE_PAYMENT, payments)
-        if len(payments) < RECONCILIATION_BATCH_SIZE:
-            return
+    payments = (await session.exec(statement)).all()
+    await queue_payments(session, jobs.RECONCILE_PAYMENT, payments)
+    return len(payments)
 
 
 @handle_job(jobs.REFUND_PAYMENT)

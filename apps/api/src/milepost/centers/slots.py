@@ -1,5 +1,6 @@
 """Reserves and releases slots. A caller creates its appointment in the same transaction."""
 
+from collections.abc import Collection
 from datetime import timedelta
 from uuid import UUID
 
@@ -52,12 +53,16 @@ async def release_slot(session: AsyncSession, *, slot_id: UUID) -> None:
     await session.exec(update(Slot).where(col(Slot.id) == slot_id).values(booked=Slot.booked - 1))
 
 
+async def lock_slots_by_id(session: AsyncSession, slot_ids: Collection[UUID]) -> None:
+    """Lock in id order, so that two clients who swap slots cannot deadlock."""
+    statement = select(Slot.id).where(col(Slot.id).in_(slot_ids)).order_by(col(Slot.id))
+    await session.exec(statement.with_for_update(key_share=True))
+
+
 async def move_reservation(
     session: AsyncSession, *, from_slot_id: UUID, to_slot_id: UUID, is_notice_waived: bool = False
 ) -> Slot:
     """Release `from_slot_id` and reserve `to_slot_id`; a refusal must roll the session back."""
-    # Locking in id order keeps two clients who swap slots from deadlocking.
-    slot_ids = select(Slot.id).where(col(Slot.id).in_([from_slot_id, to_slot_id]))
-    await session.exec(slot_ids.order_by(col(Slot.id)).with_for_update(key_share=True))
+    await lock_slots_by_id(session, [from_slot_id, to_slot_id])
     await release_slot(session, slot_id=from_slot_id)
     return await reserve_slot(session, slot_id=to_slot_id, is_notice_waived=is_notice_waived)

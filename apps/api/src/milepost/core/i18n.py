@@ -55,10 +55,15 @@ def format_date(value: date) -> Text:
     )
 
 
+def format_time(value: datetime, time_zone: str) -> str:
+    """Format `value` as "9:30 AM CST", which both languages use."""
+    local_time = value.astimezone(ZoneInfo(time_zone))
+    return f"{dates.format_time(local_time, 'h:mm a', locale='en_US')} {local_time.tzname()}"
+
+
 def format_instant(value: datetime, time_zone: str) -> Text:
     """Format `value` as date and time in `time_zone`, with the zone's abbreviation."""
     local_time = value.astimezone(ZoneInfo(time_zone))
     return Text(en="{date} at {time}", es="{date}, {time}").format(
-        date=format_date(local_time.date()),
-        time=f"{dates.format_time(local_time, 'h:mm a', locale='en_US')} {local_time.tzname()}",
+        date=format_date(local_time.date()), time=format_time(value, time_zone)
     )

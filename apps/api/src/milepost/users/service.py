@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -12,3 +14,8 @@ async def find_user_by_contact(
     if lock:
         statement = statement.with_for_update(key_share=True)
     return (await session.exec(statement)).first()
+
+
+async def lock_user(session: AsyncSession, user_id: UUID) -> None:
+    """Serialize changes to one user's data. Take any account's lock before this one."""
+    await session.exec(select(User.id).where(User.id == user_id).with_for_update(key_share=True))

@@ -4,6 +4,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from starlette.requests import Request
 from starlette.responses import Response
 
+from milepost.account_lifecycle.schemas import HolderDetails, WalkInAccount
 from milepost.account_lifecycle.service import create_walk_in_account
 from milepost.accounts.models import Account, ProgramType
 from milepost.accounts.service import lock_account
@@ -35,7 +36,7 @@ class HolderView(StaffView):
 
     @form_route("/new")
     async def create_walk_in(self, request: Request) -> Response:
-        async def submit(session: AsyncSession, details: schemas.WalkIn) -> Change:
+        async def submit(session: AsyncSession, details: WalkInAccount) -> Change:
             account = await create_walk_in_account(session, details)
             return Change(
                 "account.create",
@@ -66,23 +67,23 @@ class HolderView(StaffView):
             submit_label="Create account",
             return_url="/admin/accounts",
         )
-        return await handle_form(request, form, schemas.WalkIn, submit)
+        return await handle_form(request, form, WalkInAccount, submit)
 
     @form_route("/{id:uuid}/holder")
     async def edit_holder(self, request: Request) -> Response:
         account = await load_record(request, Account)
 
-        async def submit(session: AsyncSession, details: schemas.HolderDetails) -> Change:
+        async def submit(session: AsyncSession, details: HolderDetails) -> Change:
             locked_account = await lock_account(session, account.id)
             if locked_account.user_id is not None:
                 raise FormError("This account is linked. Its owner changes these in the app.")
             locked_account.sqlmodel_update(details.model_dump())
             return Change("account.holder", "Changed the holder’s details.")
 
-        initial = account.model_dump(include=set(schemas.HolderDetails.model_fields))
+        initial = account.model_dump(include=set(HolderDetails.model_fields))
         initial["contact_phone"] = account.contact_phone and format_phone(account.contact_phone)
         form = Form(title="Edit the holder", fields=HOLDER_FIELDS, initial=initial)
-        return await handle_account_form(request, account, form, schemas.HolderDetails, submit)
+        return await handle_account_form(request, account, form, HolderDetails, submit)
 
     @form_route("/{id:uuid}/recover")
     async def recover_owner_sign_in(self, request: Request) -> Response:

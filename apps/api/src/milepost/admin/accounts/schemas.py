@@ -1,13 +1,8 @@
 from typing import Literal
 
-from milepost.account_lifecycle.schemas import LicenceLast4, WalkInAccount
 from milepost.admin.fields import CalendarDate, DollarsAsCents
 from milepost.auth.schemas import Contact
 from milepost.core.field_types import (
-    AdultBirthDate,
-    EmailAddress,
-    PersonName,
-    PhoneNumber,
     ShortText,
 )
 from milepost.core.schemas import Schema
@@ -41,18 +36,6 @@ class Term(Schema):
 
 class Device(Schema):
     device_serial: ShortText
-
-
-class WalkIn(WalkInAccount):
-    holder_dob: AdultBirthDate | None = None
-
-
-class HolderDetails(Schema):
-    holder_name: PersonName
-    holder_dob: AdultBirthDate | None = None
-    licence_last4: LicenceLast4
-    contact_email: EmailAddress | None = None
-    contact_phone: PhoneNumber | None = None
 
 
 class SignInRecovery(Contact):

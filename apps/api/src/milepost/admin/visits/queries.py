@@ -1,6 +1,5 @@
 """Visits and open slots as staff list them. A day is always a day in the center's zone."""
 
-from collections.abc import Sequence
 from datetime import UTC, date, datetime, time, timedelta
 from typing import Any
 from uuid import UUID
@@ -92,7 +91,7 @@ async def find_last_center_id(session: AsyncSession, account_id: UUID) -> UUID |
 
 async def list_open_slots(
     session: AsyncSession, center: ServiceCenter, first_day: date
-) -> dict[date, Sequence[Slot]]:
+) -> dict[date, list[Slot]]:
     """Group a week of open slots by day. A slot in progress is included, for a walk-in."""
     zone = ZoneInfo(center.time_zone)
     start = datetime.combine(first_day, time(), zone)
@@ -102,9 +101,9 @@ async def list_open_slots(
         col(Slot.starts_at) >= start,
         col(Slot.starts_at) < start + SLOT_PICKER_PERIOD,
     )
-    slots_by_day: dict[date, Sequence[Slot]] = {}
+    slots_by_day: dict[date, list[Slot]] = {}
     for slot in await session.exec(statement.order_by(col(Slot.starts_at))):
         if slot.starts_at + timedelta(minutes=slot.duration_min) > get_current_time():
             day = slot.starts_at.astimezone(zone).date()
-            slots_by_day[day] = [*slots_by_day.get(day, []), slot]
+            slots_by_day.setdefault(day, []).append(slot)
     return slots_by_day
