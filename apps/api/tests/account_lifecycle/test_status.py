@@ -18,15 +18,6 @@ async def fees(session):
 
 
 @pytest.fixture
-def run_as_staff(database):
-    async def run(action, *arguments, **options):
-        async with database.begin() as transaction:
-            await action(transaction, *arguments, **options)
-
-    return run
-
-
-@pytest.fixture
 async def new_account(session, user):
     return await create_account(
         session, user, status=AccountStatus.pending_install, device_serial=None

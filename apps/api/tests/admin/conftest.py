@@ -1,13 +1,7 @@
 import pytest
 
 from dev.factories.billing import create_fees
-from dev.factories.centers import create_center
 from dev.factories.queues import create_queued_work
-
-
-@pytest.fixture
-async def center(session):
-    return await create_center(session)
 
 
 @pytest.fixture

@@ -19,15 +19,6 @@ def submit(agent_client, account):
     return submit_action
 
 
-@pytest.fixture
-def get_balance(session, account):
-    async def get():
-        await session.refresh(account)
-        return account.balance_cents
-
-    return get
-
-
 def parse_csv(response):
     return list(csv.DictReader(response.content.decode("utf-8-sig").splitlines()))
 

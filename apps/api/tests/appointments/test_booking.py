@@ -14,11 +14,6 @@ from milepost.centers.models import CenterService
 
 
 @pytest.fixture
-async def center(session):
-    return await create_center(session)
-
-
-@pytest.fixture
 async def slot(session, center):
     return await create_slot(session, center, capacity=2)
 

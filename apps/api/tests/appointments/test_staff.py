@@ -22,15 +22,6 @@ def list_subjects(user, run_jobs, stand_ins):
     return list_email_subjects
 
 
-@pytest.fixture
-def run_as_staff(database):
-    async def run_in_transaction(action, *args, **kwargs):
-        async with database.begin() as session:
-            return await action(session, *args, **kwargs)
-
-    return run_in_transaction
-
-
 def get_center_date(slot, center):
     return slot.starts_at.astimezone(ZoneInfo(center.time_zone)).date()
 

@@ -90,15 +90,6 @@ def list_rows(database):
 
 
 @pytest.fixture
-def get_balance(session, account):
-    async def read_balance():
-        await session.refresh(account)
-        return account.balance_cents
-
-    return read_balance
-
-
-@pytest.fixture
 def list_subjects(stand_ins, user):
     """`list_subjects()` returns the subjects of the emails sent to `user`."""
     return lambda: [message.title for message in stand_ins.get_messages(user.email)]

@@ -12,11 +12,6 @@ def fixed_time(time_machine):
     time_machine.move_to(datetime(2027, 1, 11, 18, tzinfo=UTC), tick=False)
 
 
-@pytest.fixture
-async def center(session):
-    return await create_center(session)
-
-
 async def get_items(guest, path, **params):
     return (await guest.get(path, params=params)).json()["items"]
 

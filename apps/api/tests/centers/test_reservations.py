@@ -12,11 +12,6 @@ from milepost.centers.slots import move_reservation, release_slot, reserve_slot
 from milepost.core.errors import NotFoundError
 
 
-@pytest.fixture
-async def center(session):
-    return await create_center(session)
-
-
 async def get_booked_counts(session, *slots):
     for slot in slots:
         await session.refresh(slot)

@@ -4,7 +4,6 @@ import pytest
 from pydantic import ValidationError
 from sqlmodel import col, select
 
-from dev.factories.centers import create_center
 from milepost.centers import publishing
 from milepost.centers.errors import OverlappingTemplatesError
 from milepost.centers.models import Slot
@@ -21,11 +20,6 @@ SATURDAY, SUNDAY, MONDAY = date(2027, 3, 13), date(2027, 3, 14), date(2027, 3, 1
 @pytest.fixture(autouse=True)
 def fixed_time(time_machine):
     time_machine.move_to(FRIDAY_NOON)
-
-
-@pytest.fixture
-async def center(session):
-    return await create_center(session)
 
 
 @pytest.fixture
