@@ -23,6 +23,10 @@ from milepost.main import create_api, create_app
 from milepost.migrations.runner import upgrade_database
 from milepost.worker import run_worker
 
+# A new server process imports the whole app before it answers uvicorn, which by default kills it
+# after 5 seconds. On a busy machine, no process would ever finish starting.
+HEALTH_CHECK_TIMEOUT_SECONDS = 60
+
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
 
 app = typer.Typer(help="Milepost server", no_args_is_help=True, pretty_exceptions_enable=False)
@@ -58,6 +62,7 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> No
         access_log=False,
         log_config=None,
         server_header=False,
+        timeout_worker_healthcheck=HEALTH_CHECK_TIMEOUT_SECONDS,
     )
 
 

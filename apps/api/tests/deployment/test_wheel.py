@@ -75,10 +75,10 @@ def start_command(executable_path, environment, tmp_path):
 def start_server(start_command, session, staff):
     """Return a client of a new `serve` process that is ready, signed in as an admin."""
 
-    async def start(**changes):
+    async def start(*options, **changes):
         with socket.create_server(("127.0.0.1", 0)) as listener:
             port = listener.getsockname()[1]
-        start_command("serve", "--port", str(port), **changes)
+        start_command("serve", "--port", str(port), *options, **changes)
         client = BackOfficeClient(base_url=f"http://127.0.0.1:{port}", timeout=TIMEOUT_SECONDS)
         client.cookies.set(SESSION_COOKIE, await start_staff_session(session, staff))
         await wait_for_text(client, "/health/ready", "ok")
@@ -132,7 +132,7 @@ def test_empty_database_is_migrated_and_gets_its_first_admin(start_command, data
 
 async def test_server_and_worker_process_an_upload(start_command, start_server):
     start_command("worker")
-    client = await start_server()
+    client = await start_server("--workers", "2")
 
     response = await upload_example(client)
 
