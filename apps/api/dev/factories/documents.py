@@ -7,8 +7,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.factories.users import save_row
 from milepost.accounts.models import Account, ProgramType
+from milepost.core.references import build_reference
 from milepost.documents.models import Document, DocumentType
-from milepost.documents.uploads import build_reference
 from milepost.gateways.storage import FileStore
 
 

@@ -4,6 +4,7 @@ from uuid import uuid4
 import pyotp
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from dev.factories.users import save_row
 from dev.logins import LOGINS, STAFF_TOTP_SECRET
 from milepost.admin.access.models import StaffRole, StaffUser
 from milepost.auth.passwords import PASSWORD_HASHER
@@ -30,7 +31,4 @@ async def create_staff_user(
         "password_hash": STAFF_PASSWORD_HASH,
         "encrypted_totp_secret": encrypt_text(settings, STAFF_TOTP_SECRET),
     }
-    staff = StaffUser(**defaults | overrides)
-    session.add(staff)
-    await session.flush()
-    return staff
+    return await save_row(session, StaffUser(**defaults | overrides))

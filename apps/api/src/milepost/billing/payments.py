@@ -1,9 +1,8 @@
 """Starts payments. A request only commits a pending row; a job calls the processor."""
 
-import secrets
 from collections.abc import Collection, Sequence
 from datetime import timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -25,10 +24,9 @@ from milepost.core.clock import get_current_time, get_local_date
 from milepost.core.i18n import format_money
 from milepost.core.jobs import Job, defer_jobs
 from milepost.core.ownership import get_owned
+from milepost.core.references import build_reference
 
 MAX_BALANCE_MULTIPLE = 10
-# Without 0, 1, I, L, O and U, which are misread over the phone.
-CONFIRMATION_ALPHABET = "23456789ABCDEFGHJKMNPQRSTVWXYZ"
 # A queued job sets the next check itself. This delay only covers a job that never finishes.
 QUEUED_CHECK_DELAY = timedelta(hours=1)
 
@@ -44,11 +42,6 @@ def validate_amount(amount_cents: int, *, min_cents: int, max_cents: int) -> Non
         raise errors.AmountTooLargeError(maximum=format_money(max_cents))
 
 
-def generate_confirmation_number() -> str:
-    characters = "".join(secrets.choice(CONFIRMATION_ALPHABET) for _ in range(8))
-    return f"{characters[:4]}-{characters[4:]}"
-
-
 def build_payment(
     account: Account, *, kind: PaymentKind, amount_cents: int, method: PaymentMethod | None
 ) -> Payment:
@@ -58,7 +51,7 @@ def build_payment(
         user_id=account.user_id,
         kind=kind,
         amount_cents=amount_cents,
-        confirmation_number=generate_confirmation_number(),
+        confirmation_number=build_reference(uuid4()),
     )
     if method is not None:
         payment.method_id = method.id

@@ -33,7 +33,7 @@ def validate_autopay_limit(limit_cents: int) -> int:
 
 Cents = Annotated[int, Field(strict=True)]
 CardStatus = Literal["usable", "expired", "declined"]
-UnlockObstacle = Literal["program", "inactive", "barred", "not_set_up"]
+UnlockUnavailableReason = Literal["program", "inactive", "barred", "not_set_up"]
 
 
 class FeeRead(Schema):
@@ -147,7 +147,7 @@ class UnlockCodePurchase(Schema):
 class UnlockOfferRead(Schema):
     account_id: UUID
     fee_cents: int | None
-    unavailable_reason: UnlockObstacle | None
+    unavailable_reason: UnlockUnavailableReason | None
     unavailable_message: str | None
     valid_code: UnlockCodeRead | None
     pending_payment_id: UUID | None

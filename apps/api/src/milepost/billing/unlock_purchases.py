@@ -21,15 +21,15 @@ from milepost.billing.payments import build_payment, queue_payments
 from milepost.billing.schemas import (
     UnlockCodePurchase,
     UnlockCodeRead,
-    UnlockObstacle,
     UnlockOfferRead,
+    UnlockUnavailableReason,
 )
 from milepost.billing.unlock_codes import is_valid_code
 from milepost.core.clock import get_local_date
 from milepost.core.i18n import Language, Text, format_money
 from milepost.core.ownership import get_owned, select_owned
 
-MESSAGE_BY_OBSTACLE: dict[UnlockObstacle, Text] = {
+MESSAGE_BY_REASON: dict[UnlockUnavailableReason, Text] = {
     "program": Text(
         en="Check-in accounts do not use unlock codes.",
         es="Las cuentas de control presencial no usan códigos de desbloqueo.",
@@ -49,7 +49,7 @@ MESSAGE_BY_OBSTACLE: dict[UnlockObstacle, Text] = {
 }
 
 
-def find_obstacle(account: Account, fee: Fee | None) -> UnlockObstacle | None:
+def find_unavailable_reason(account: Account, fee: Fee | None) -> UnlockUnavailableReason | None:
     if account.program_type is ProgramType.checkin:
         return "program"
     if account.status is not AccountStatus.active:
@@ -80,7 +80,7 @@ async def build_offer(
 ) -> UnlockOfferRead:
     account = await get_owned(session, Account, account_id, user_id=user_id)
     fee = await session.get(Fee, account.program_type)
-    obstacle = find_obstacle(account, fee)
+    reason = find_unavailable_reason(account, fee)
     # Read before the code: one issued between the two reads must show in at least one of them.
     pending_payment_id = await find_pending_purchase_id(session, account_id)
     valid_code = await session.scalar(
@@ -92,8 +92,8 @@ async def build_offer(
     return UnlockOfferRead(
         account_id=account_id,
         fee_cents=fee.unlock_code_cents if fee else None,
-        unavailable_reason=obstacle,
-        unavailable_message=MESSAGE_BY_OBSTACLE[obstacle].translate(language) if obstacle else None,
+        unavailable_reason=reason,
+        unavailable_message=MESSAGE_BY_REASON[reason].translate(language) if reason else None,
         valid_code=UnlockCodeRead.model_validate(valid_code) if valid_code else None,
         pending_payment_id=pending_payment_id,
     )
@@ -102,8 +102,8 @@ async def build_offer(
 async def check_eligibility(session: AsyncSession, account: Account) -> int:
     """Return the fee in cents, or raise if the locked `account` cannot get a code now."""
     fee = await session.get(Fee, account.program_type)
-    if obstacle := find_obstacle(account, fee):
-        raise errors.UnlockUnavailableError(reason=MESSAGE_BY_OBSTACLE[obstacle])
+    if reason := find_unavailable_reason(account, fee):
+        raise errors.UnlockUnavailableError(reason=MESSAGE_BY_REASON[reason])
     if await find_pending_purchase_id(session, account.id):
         raise errors.UnlockPendingError
     return fee.unlock_code_cents if fee else 0

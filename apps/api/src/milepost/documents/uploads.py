@@ -12,6 +12,7 @@ from milepost.core.idempotency import claim_idempotency_key
 from milepost.core.jobs import Job, JobPriority, defer_job
 from milepost.core.ownership import get_owned
 from milepost.core.rate_limits import RateLimit, count_attempt
+from milepost.core.references import build_reference
 from milepost.core.runtime import Runtime
 from milepost.documents.errors import UnknownDocumentTypeError
 from milepost.documents.files import InspectedFile, inspect_file
@@ -26,8 +27,6 @@ STORAGE_LIMITER = CapacityLimiter(4)
 DELETE_ORPHAN_FILE = Job("documents.delete_orphan_file", JobPriority.bulk)
 # Far longer than any request, so that the job never deletes a file whose row is about to commit.
 ORPHAN_CHECK_DELAY = timedelta(days=1)
-# Without the characters that are confused when read aloud or copied by hand.
-REFERENCE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTVWXYZ"
 
 
 async def upload_document(
@@ -97,13 +96,6 @@ async def schedule_orphan_check(runtime: Runtime, document_id: UUID) -> None:
 
 def build_storage_key(document_id: UUID) -> str:
     return f"documents/{document_id}"
-
-
-def build_reference(document_id: UUID) -> str:
-    characters = "".join(
-        REFERENCE_ALPHABET[byte % len(REFERENCE_ALPHABET)] for byte in document_id.bytes[-8:]
-    )
-    return f"{characters[:4]}-{characters[4:]}"
 
 
 async def get_type_title(session: AsyncSession, account: Account, doc_type: str) -> Text:
