@@ -1,9 +1,11 @@
 """Reads. Callers pass only accounts that they have checked the ownership of."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
+from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import String, any_, case, cast, true
+from sqlalchemy import ARRAY, String, Uuid, any_, bindparam, case, cast, true
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
@@ -21,7 +23,6 @@ from milepost.centers.models import ServiceCenter, Slot
 from milepost.centers.schemas import CenterSummary
 from milepost.centers.service import filter_calendar_slots
 from milepost.centers.slots import IS_SLOT_OPEN
-from milepost.core.clock import get_current_time
 from milepost.core.errors import NotFoundError
 from milepost.core.ownership import is_owned_by
 from milepost.core.pagination import Page, PageRequest, build_page, limit_to_page
@@ -39,7 +40,17 @@ def select_visits() -> VisitSelect:
     )
 
 
-async def read_visits(session: AsyncSession, statement: VisitSelect) -> list[AppointmentRead]:
+# Home's statements are built once, since building them costs more than running them.
+IS_LISTED_ACCOUNT = col(Account.id) == any_(bindparam("account_ids", type_=ARRAY(Uuid)))
+SELECT_OPEN_VISITS = (
+    select_visits().where(IS_LISTED_ACCOUNT, IS_VISIT_OPEN).order_by(col(Appointment.starts_at))
+)
+
+
+async def read_visits(
+    session: AsyncSession, statement: VisitSelect, parameters: Mapping[str, Any] | None = None
+) -> list[AppointmentRead]:
+    rows = await session.exec(statement, params=parameters)
     return [
         AppointmentRead(
             **visit.model_dump(include=set(AppointmentRead.model_fields)),
@@ -48,7 +59,7 @@ async def read_visits(session: AsyncSession, statement: VisitSelect) -> list[App
             changeable_until=visit.starts_at - CHANGE_CUTOFF,
             center=CenterSummary.model_validate(center),
         )
-        for visit, center, duration_min, program_type in await session.exec(statement)
+        for visit, center, duration_min, program_type in rows
     ]
 
 
@@ -90,8 +101,7 @@ async def summarize_visits(
 ) -> dict[UUID, VisitSummary]:
     """Return each account's open visits and offer, in two statements for any number of them."""
     account_ids = [account.id for account in accounts]
-    statement = select_visits().where(col(Appointment.account_id).in_(account_ids), IS_VISIT_OPEN)
-    all_open_visits = await read_visits(session, statement.order_by(col(Appointment.starts_at)))
+    all_open_visits = await read_visits(session, SELECT_OPEN_VISITS, {"account_ids": account_ids})
     usual_centers = await find_usual_centers(session, account_ids)
 
     summaries = {}
@@ -111,10 +121,8 @@ async def summarize_visits(
     return summaries
 
 
-async def find_usual_centers(
-    session: AsyncSession, account_ids: Sequence[UUID]
-) -> dict[UUID, tuple[CenterSummary, OfferedSlot | None]]:
-    """Find the last center each account used that still offers the service it needs next."""
+@cache
+def select_usual_centers() -> Select[UUID, ServiceCenter, Any, Any]:
     needed_service = case(
         *(
             (col(Account.status) == status, cast(SERVICE_BY_KIND[kinds[0]], String))
@@ -140,23 +148,30 @@ async def find_usual_centers(
     )
     earliest_slot = (
         select(Slot.id, Slot.starts_at)
-        .where(IS_SLOT_OPEN, *filter_calendar_slots(get_current_time()))
+        .where(IS_SLOT_OPEN, *filter_calendar_slots())
         .order_by(col(Slot.starts_at))
         .limit(1)
         .correlate(ServiceCenter)
         .lateral()
     )
-    statement = (
+    return (
         select(Account.id, ServiceCenter, earliest_slot.c.id, earliest_slot.c.starts_at)
         .join_from(Account, usual_center_id, true())
         .join(ServiceCenter, col(ServiceCenter.id) == usual_center_id.c.center_id)
         .outerjoin(earliest_slot, true())
-        .where(col(Account.id).in_(account_ids))
+        .where(IS_LISTED_ACCOUNT)
     )
+
+
+async def find_usual_centers(
+    session: AsyncSession, account_ids: Sequence[UUID]
+) -> dict[UUID, tuple[CenterSummary, OfferedSlot | None]]:
+    """Find the last center each account used that still offers the service it needs next."""
+    rows = await session.exec(select_usual_centers(), params={"account_ids": account_ids})
     return {
         account_id: (
             CenterSummary.model_validate(center),
             OfferedSlot(id=slot_id, starts_at=starts_at) if slot_id else None,
         )
-        for account_id, center, slot_id, starts_at in await session.exec(statement)
+        for account_id, center, slot_id, starts_at in rows
     }

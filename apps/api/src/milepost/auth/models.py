@@ -14,7 +14,7 @@ class UserSession(Record, table=True):
     token_hash: bytes = Field(unique=True)
     device_name: str | None = None
     authenticated_at: datetime = Field(default_factory=get_current_time)
-    last_seen_at: datetime = Field(default_factory=get_current_time)
+    last_seen_at: datetime = Field(default_factory=get_current_time, index=True)
 
 
 class OneTimeCode(Table, table=True):

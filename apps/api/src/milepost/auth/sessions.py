@@ -80,12 +80,10 @@ async def end_user_sessions(
 
 
 async def authenticate_token(database: Database, token: str) -> SignedInUser:
-    async with database.autocommit_engine.connect() as connection:
-        result = await connection.execute(SELECT_SIGNED_IN_USER, {"token_hash": hash_token(token)})
-    row = result.first()
-    if row is None:
+    rows = await database.fetch_rows(SELECT_SIGNED_IN_USER, {"token_hash": hash_token(token)})
+    if not rows:
         raise UnauthenticatedError
-    user = SignedInUser(*row)
+    user = SignedInUser(*rows[0])
     idle_duration = get_current_time() - user.last_seen_at
     if idle_duration > IDLE_LIFETIME:
         raise UnauthenticatedError

@@ -4,6 +4,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
+from pydantic import TypeAdapter
 from sqlalchemy import Integer, Select, bindparam, select, tuple_
 from sqlalchemy.orm import class_mapper
 from sqlmodel import col
@@ -17,13 +18,16 @@ from milepost.core.database import Database
 from milepost.core.ownership import get_owned, is_owned_by
 from milepost.core.pagination import Page, PageRequest, build_page
 
+PAYMENT_FIELDS = tuple(PaymentRead.model_fields)
+PAYMENTS_ADAPTER = TypeAdapter(list[PaymentRead])
+
 
 @cache
 def build_history_statement(*, has_account: bool, has_cursor: bool) -> Select[*tuple[Any, ...]]:
     """Cached, since building the statement costs about as much as running it."""
     columns = class_mapper(Payment).columns
     statement = (
-        select(*(columns[name] for name in PaymentRead.model_fields))
+        select(*(columns[name] for name in PAYMENT_FIELDS))
         .where(is_owned_by(Payment, bindparam("user_id")))
         .order_by(columns.created_at.desc(), columns.id.desc())
         .limit(bindparam("row_count", type_=Integer))
@@ -53,13 +57,14 @@ async def list_payments(
         "before_id": before_id,
         "row_count": page.limit + 1,
     }
-    async with database.autocommit_engine.connect() as connection:
-        rows = (await connection.execute(statement, parameters)).all()
+    rows = await database.fetch_rows(statement, parameters)
     if not rows and account_id is not None:
         # Only an empty page can belong to another user's account, which is not found.
         async with database.connect() as session:
             await get_owned(session, Account, account_id, user_id=user_id)
-    return build_page(rows, page, lambda row: PaymentRead.model_validate(row._asdict()))
+    values = [dict(zip(PAYMENT_FIELDS, row, strict=True)) for row in rows]
+    payments = PAYMENTS_ADAPTER.validate_python(values, by_alias=False, by_name=True)
+    return build_page(payments, page, lambda payment: payment)
 
 
 async def get_payment_detail(

@@ -1,9 +1,10 @@
 """Billing for Home: every account of a user, in one statement."""
 
+from functools import cache
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, or_, select, true
+from sqlalchemy import BindParameter, ColumnElement, Select, bindparam, func, or_, select, true
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -41,7 +42,9 @@ def _alias_latest(
     return aliased(model, statement.limit(row_count).correlate(Account).lateral())
 
 
-def _build_statement(user_id: UUID) -> Select[*tuple[Any, ...]]:
+@cache
+def _build_statement() -> Select[*tuple[Any, ...]]:
+    user_id: BindParameter[UUID] = bindparam("user_id")
     is_account_payment = col(Payment.account_id) == Account.id
     is_own_payment = is_account_payment & is_owned_by(Payment, user_id)
     pending_payment = _alias_latest(
@@ -84,7 +87,7 @@ async def list_billing_summaries(
 ) -> list[tuple[Account, BillingSummary]]:
     """Return each of the user's accounts, oldest first, with its summary."""
     results: dict[UUID, tuple[Account, BillingSummary]] = {}
-    rows = await session.exec(_build_statement(user_id))  # type: ignore[call-overload]
+    rows = await session.exec(_build_statement(), params={"user_id": user_id})  # type: ignore[call-overload]
     for account, autopay, fee, pending, latest, unlock_code, entry, total_paid_cents in rows:
         if account.id not in results:
             has_failed = latest and latest.status is PaymentStatus.failed

@@ -9,7 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from milepost.billing.jobs import ISSUE_UNLOCK_CODE, REVOKE_UNLOCK_CODE
 from milepost.billing.models import Payment, UnlockCode, UnlockCodeStatus
-from milepost.core.clock import get_current_time
+from milepost.core.clock import CURRENT_TIME, get_current_time
 from milepost.core.jobs import defer_job
 
 CODE_LIFETIME = timedelta(days=7)
@@ -18,7 +18,7 @@ CODE_LIFETIME = timedelta(days=7)
 def is_valid_code() -> ColumnElement[bool]:
     return and_(
         col(UnlockCode.status) == UnlockCodeStatus.issued,
-        col(UnlockCode.expires_at) > get_current_time(),
+        col(UnlockCode.expires_at) > CURRENT_TIME,
     )
 
 

@@ -1,6 +1,6 @@
 """What anyone may read: centers with their availability, and a center's calendar."""
 
-from datetime import datetime, timedelta
+from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
@@ -11,21 +11,21 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from milepost.centers.models import ClosedDate, ServiceCenter, Slot
 from milepost.centers.schemas import CenterRead, SlotRead
 from milepost.centers.slots import IS_SLOT_OPEN, MINIMUM_NOTICE
-from milepost.core.clock import get_current_time
+from milepost.core.clock import CURRENT_TIME, get_current_time
 from milepost.core.errors import NotFoundError
 from milepost.core.pagination import Page, PageRequest, build_page, limit_to_page
 
 CALENDAR_LENGTH = timedelta(days=30)
 
 
-def filter_calendar_slots(now: datetime) -> list[ColumnElement[bool]]:
+def filter_calendar_slots() -> list[ColumnElement[bool]]:
     """Slots with enough notice that start in the center's next 30 local days, today included."""
-    local_midnight = func.date_trunc("day", func.timezone(ServiceCenter.time_zone, now))
+    local_midnight = func.date_trunc("day", func.timezone(ServiceCenter.time_zone, CURRENT_TIME))
     calendar_end = func.timezone(ServiceCenter.time_zone, local_midnight + CALENDAR_LENGTH)
     return [
         col(Slot.center_id) == ServiceCenter.id,
         col(ServiceCenter.is_active).is_(True),
-        col(Slot.starts_at) > now + MINIMUM_NOTICE,
+        col(Slot.starts_at) > CURRENT_TIME + MINIMUM_NOTICE,
         col(Slot.starts_at) < calendar_end,
     ]
 
@@ -37,7 +37,7 @@ def _select_centers() -> Select[*tuple[Any, ...]]:
             func.count().label("open_slot_count"),
             func.min(Slot.starts_at).label("earliest_slot_at"),
         )
-        .where(IS_SLOT_OPEN, *filter_calendar_slots(now))
+        .where(IS_SLOT_OPEN, *filter_calendar_slots())
         .correlate(ServiceCenter)
         .lateral()
     )
@@ -83,7 +83,7 @@ async def list_slots(session: AsyncSession, *, center_id: UUID) -> list[SlotRead
         .where(
             col(ServiceCenter.id) == center_id,
             ~col(Slot.is_closed),
-            *filter_calendar_slots(get_current_time()),
+            *filter_calendar_slots(),
         )
         .order_by(col(Slot.starts_at))
     )

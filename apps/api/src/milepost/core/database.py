@@ -1,9 +1,10 @@
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Mapping, Sequence
 from contextlib import asynccontextmanager
 from typing import Any
 
-from sqlalchemy import URL, make_url
+from sqlalchemy import URL, Executable, Row, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.util import greenlet_spawn
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 
@@ -37,6 +38,20 @@ class Database:
     def connect(self) -> AsyncSession:
         """Return a session in which each statement commits by itself."""
         return AsyncSession(self.autocommit_engine, expire_on_commit=False)
+
+    async def fetch_rows(
+        self, statement: Executable, parameters: Mapping[str, object]
+    ) -> Sequence[Row[*tuple[Any, ...]]]:
+        """Run one autocommit statement without a session, for the most frequent requests.
+
+        `AsyncEngine.connect` takes three greenlets and a task for the same work.
+        """
+
+        def execute_statement() -> Sequence[Row[*tuple[Any, ...]]]:
+            with self.autocommit_engine.sync_engine.connect() as connection:
+                return connection.execute(statement, parameters).all()
+
+        return await greenlet_spawn(execute_statement)
 
     @asynccontextmanager
     async def begin(self) -> AsyncIterator[AsyncSession]:
