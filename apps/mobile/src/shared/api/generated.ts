@@ -1,21 +1,21 @@
 import { baseApi as api } from "./base-api";
 export const addTagTypes = [
+  "me",
+  "auth",
+  "payments",
+  "home",
   "accounts",
   "push",
   "notifications",
   "preferences",
   "appointments",
-  "me",
-  "auth",
   "autopay",
   "fees",
-  "payments",
   "paymentMethods",
   "centers",
   "documents",
   "enrollment",
   "forms",
-  "home",
   "notes",
   "privacy",
   "profile",
@@ -27,6 +27,100 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      getMe: build.query<GetMeApiResponse, GetMeApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ["me"],
+      }),
+      setLanguage: build.mutation<SetLanguageApiResponse, SetLanguageApiArg>({
+        query: (queryArg) => ({
+          url: `/me/language`,
+          method: "PUT",
+          body: queryArg.languageChange,
+        }),
+        invalidatesTags: ["me"],
+      }),
+      changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
+        query: (queryArg) => ({
+          url: `/me/password`,
+          method: "PUT",
+          body: queryArg.passwordChange,
+        }),
+        invalidatesTags: ["me"],
+      }),
+      changeContact: build.mutation<ChangeContactApiResponse, ChangeContactApiArg>({
+        query: (queryArg) => ({ url: `/me/contact`, method: "PUT", body: queryArg.contactProof }),
+        invalidatesTags: ["me"],
+      }),
+      signInWithPassword: build.mutation<SignInWithPasswordApiResponse, SignInWithPasswordApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/password`,
+          method: "POST",
+          body: queryArg.passwordSignIn,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/code/request`,
+          method: "POST",
+          body: queryArg.contact,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/code/verify`,
+          method: "POST",
+          body: queryArg.codeSignIn,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      reauthenticate: build.mutation<ReauthenticateApiResponse, ReauthenticateApiArg>({
+        query: (queryArg) => ({ url: `/auth/reauthenticate`, method: "POST", body: queryArg.body }),
+        invalidatesTags: ["auth"],
+      }),
+      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+        query: () => ({ url: `/auth/sign-out`, method: "POST" }),
+        invalidatesTags: ["auth"],
+      }),
+      listPayments: build.query<ListPaymentsApiResponse, ListPaymentsApiArg>({
+        query: (queryArg) => ({
+          url: `/payments`,
+          params: {
+            accountId: queryArg.accountId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["payments"],
+      }),
+      createPayment: build.mutation<CreatePaymentApiResponse, CreatePaymentApiArg>({
+        query: (queryArg) => ({
+          url: `/payments`,
+          method: "POST",
+          body: queryArg.paymentCreate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["payments"],
+      }),
+      getPayment: build.query<GetPaymentApiResponse, GetPaymentApiArg>({
+        query: (queryArg) => ({
+          url: `/payments/${encodeURIComponent(String(queryArg.paymentId))}`,
+        }),
+        providesTags: ["payments"],
+      }),
+      downloadReceipt: build.query<DownloadReceiptApiResponse, DownloadReceiptApiArg>({
+        query: (queryArg) => ({
+          url: `/payments/${encodeURIComponent(String(queryArg.paymentId))}/receipt`,
+        }),
+        providesTags: ["payments"],
+      }),
+      getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
+        query: () => ({ url: `/home` }),
+        providesTags: ["home"],
+      }),
       linkAccount: build.mutation<LinkAccountApiResponse, LinkAccountApiArg>({
         query: (queryArg) => ({
           url: `/accounts/link`,
@@ -153,62 +247,6 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["appointments"],
       }),
-      getMe: build.query<GetMeApiResponse, GetMeApiArg>({
-        query: () => ({ url: `/me` }),
-        providesTags: ["me"],
-      }),
-      setLanguage: build.mutation<SetLanguageApiResponse, SetLanguageApiArg>({
-        query: (queryArg) => ({
-          url: `/me/language`,
-          method: "PUT",
-          body: queryArg.languageChange,
-        }),
-        invalidatesTags: ["me"],
-      }),
-      changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
-        query: (queryArg) => ({
-          url: `/me/password`,
-          method: "PUT",
-          body: queryArg.passwordChange,
-        }),
-        invalidatesTags: ["me"],
-      }),
-      changeContact: build.mutation<ChangeContactApiResponse, ChangeContactApiArg>({
-        query: (queryArg) => ({ url: `/me/contact`, method: "PUT", body: queryArg.contactProof }),
-        invalidatesTags: ["me"],
-      }),
-      signInWithPassword: build.mutation<SignInWithPasswordApiResponse, SignInWithPasswordApiArg>({
-        query: (queryArg) => ({
-          url: `/auth/password`,
-          method: "POST",
-          body: queryArg.passwordSignIn,
-        }),
-        invalidatesTags: ["auth"],
-      }),
-      requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
-        query: (queryArg) => ({
-          url: `/auth/code/request`,
-          method: "POST",
-          body: queryArg.contact,
-        }),
-        invalidatesTags: ["auth"],
-      }),
-      verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
-        query: (queryArg) => ({
-          url: `/auth/code/verify`,
-          method: "POST",
-          body: queryArg.codeSignIn,
-        }),
-        invalidatesTags: ["auth"],
-      }),
-      reauthenticate: build.mutation<ReauthenticateApiResponse, ReauthenticateApiArg>({
-        query: (queryArg) => ({ url: `/auth/reauthenticate`, method: "POST", body: queryArg.body }),
-        invalidatesTags: ["auth"],
-      }),
-      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
-        query: () => ({ url: `/auth/sign-out`, method: "POST" }),
-        invalidatesTags: ["auth"],
-      }),
       getAutopay: build.query<GetAutopayApiResponse, GetAutopayApiArg>({
         query: (queryArg) => ({
           url: `/autopay`,
@@ -288,40 +326,6 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["paymentMethods"],
-      }),
-      listPayments: build.query<ListPaymentsApiResponse, ListPaymentsApiArg>({
-        query: (queryArg) => ({
-          url: `/payments`,
-          params: {
-            accountId: queryArg.accountId,
-            cursor: queryArg.cursor,
-            limit: queryArg.limit,
-          },
-        }),
-        providesTags: ["payments"],
-      }),
-      createPayment: build.mutation<CreatePaymentApiResponse, CreatePaymentApiArg>({
-        query: (queryArg) => ({
-          url: `/payments`,
-          method: "POST",
-          body: queryArg.paymentCreate,
-          headers: {
-            "Idempotency-Key": queryArg["Idempotency-Key"],
-          },
-        }),
-        invalidatesTags: ["payments"],
-      }),
-      getPayment: build.query<GetPaymentApiResponse, GetPaymentApiArg>({
-        query: (queryArg) => ({
-          url: `/payments/${encodeURIComponent(String(queryArg.paymentId))}`,
-        }),
-        providesTags: ["payments"],
-      }),
-      downloadReceipt: build.query<DownloadReceiptApiResponse, DownloadReceiptApiArg>({
-        query: (queryArg) => ({
-          url: `/payments/${encodeURIComponent(String(queryArg.paymentId))}/receipt`,
-        }),
-        providesTags: ["payments"],
       }),
       getUnlockOffer: build.query<GetUnlockOfferApiResponse, GetUnlockOfferApiArg>({
         query: (queryArg) => ({
@@ -477,10 +481,6 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["forms"],
       }),
-      getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
-        query: () => ({ url: `/home` }),
-        providesTags: ["home"],
-      }),
       listNotes: build.query<ListNotesApiResponse, ListNotesApiArg>({
         query: (queryArg) => ({
           url: `/notes`,
@@ -610,6 +610,59 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
+export type GetMeApiResponse = /** status 200 Successful Response */ UserRead;
+export type GetMeApiArg = void;
+export type SetLanguageApiResponse = unknown;
+export type SetLanguageApiArg = {
+  languageChange: LanguageChange;
+};
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = {
+  passwordChange: PasswordChange;
+};
+export type ChangeContactApiResponse = unknown;
+export type ChangeContactApiArg = {
+  contactProof: ContactProof;
+};
+export type SignInWithPasswordApiResponse = /** status 200 Successful Response */ SessionRead;
+export type SignInWithPasswordApiArg = {
+  passwordSignIn: PasswordSignIn;
+};
+export type RequestCodeApiResponse = /** status 202 Successful Response */ unknown;
+export type RequestCodeApiArg = {
+  contact: Contact;
+};
+export type VerifyCodeApiResponse = /** status 200 Successful Response */ SessionRead;
+export type VerifyCodeApiArg = {
+  codeSignIn: CodeSignIn;
+};
+export type ReauthenticateApiResponse = unknown;
+export type ReauthenticateApiArg = {
+  body: PasswordProof | ContactProof;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type ListPaymentsApiResponse = /** status 200 Successful Response */ PagePaymentRead;
+export type ListPaymentsApiArg = {
+  accountId?: string | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreatePaymentApiResponse = /** status 201 Successful Response */ PaymentDetail;
+export type CreatePaymentApiArg = {
+  "Idempotency-Key": string;
+  paymentCreate: PaymentCreate;
+};
+export type GetPaymentApiResponse = /** status 200 Successful Response */ PaymentDetail;
+export type GetPaymentApiArg = {
+  paymentId: string;
+};
+export type DownloadReceiptApiResponse = /** status 200 Successful Response */ Blob;
+export type DownloadReceiptApiArg = {
+  paymentId: string;
+};
+export type GetHomeApiResponse = /** status 200 Successful Response */ HomeRead;
+export type GetHomeApiArg = void;
 export type LinkAccountApiResponse = /** status 200 Successful Response */ AccountRead;
 export type LinkAccountApiArg = {
   accountLink: AccountLink;
@@ -673,38 +726,6 @@ export type UpdateAppointmentRemindersApiArg = {
   appointmentId: string;
   reminderSettings: ReminderSettings;
 };
-export type GetMeApiResponse = /** status 200 Successful Response */ UserRead;
-export type GetMeApiArg = void;
-export type SetLanguageApiResponse = unknown;
-export type SetLanguageApiArg = {
-  languageChange: LanguageChange;
-};
-export type ChangePasswordApiResponse = unknown;
-export type ChangePasswordApiArg = {
-  passwordChange: PasswordChange;
-};
-export type ChangeContactApiResponse = unknown;
-export type ChangeContactApiArg = {
-  contactProof: ContactProof;
-};
-export type SignInWithPasswordApiResponse = /** status 200 Successful Response */ SessionRead;
-export type SignInWithPasswordApiArg = {
-  passwordSignIn: PasswordSignIn;
-};
-export type RequestCodeApiResponse = /** status 202 Successful Response */ unknown;
-export type RequestCodeApiArg = {
-  contact: Contact;
-};
-export type VerifyCodeApiResponse = /** status 200 Successful Response */ SessionRead;
-export type VerifyCodeApiArg = {
-  codeSignIn: CodeSignIn;
-};
-export type ReauthenticateApiResponse = unknown;
-export type ReauthenticateApiArg = {
-  body: PasswordProof | ContactProof;
-};
-export type SignOutApiResponse = unknown;
-export type SignOutApiArg = void;
 export type GetAutopayApiResponse = /** status 200 Successful Response */ AutopayDetail;
 export type GetAutopayApiArg = {
   accountId: string;
@@ -746,25 +767,6 @@ export type SetDefaultPaymentMethodApiArg = {
 export type DeletePaymentMethodApiResponse = unknown;
 export type DeletePaymentMethodApiArg = {
   methodId: string;
-};
-export type ListPaymentsApiResponse = /** status 200 Successful Response */ PagePaymentRead;
-export type ListPaymentsApiArg = {
-  accountId?: string | null;
-  cursor?: string | null;
-  limit?: number;
-};
-export type CreatePaymentApiResponse = /** status 201 Successful Response */ PaymentDetail;
-export type CreatePaymentApiArg = {
-  "Idempotency-Key": string;
-  paymentCreate: PaymentCreate;
-};
-export type GetPaymentApiResponse = /** status 200 Successful Response */ PaymentDetail;
-export type GetPaymentApiArg = {
-  paymentId: string;
-};
-export type DownloadReceiptApiResponse = /** status 200 Successful Response */ Blob;
-export type DownloadReceiptApiArg = {
-  paymentId: string;
 };
 export type GetUnlockOfferApiResponse = /** status 200 Successful Response */ UnlockOfferRead;
 export type GetUnlockOfferApiArg = {
@@ -843,8 +845,6 @@ export type SubmitFormApiArg = {
   formId: string;
   formAnswers: FormAnswers;
 };
-export type GetHomeApiResponse = /** status 200 Successful Response */ HomeRead;
-export type GetHomeApiArg = void;
 export type ListNotesApiResponse = /** status 200 Successful Response */ PageNoteRead;
 export type ListNotesApiArg = {
   accountId: string;
@@ -911,137 +911,6 @@ export type SaveTrainingProgressApiArg = {
   videoId: string;
   progressUpdate: ProgressUpdate;
 };
-export type ProgramType = "interlock" | "mobile" | "checkin";
-export type AccountStatus = "enrolling" | "pending_install" | "active" | "suspended" | "closed";
-export type AccountRead = {
-  id: string;
-  accountNumber: string;
-  programType: ProgramType;
-  status: AccountStatus;
-  holderName: string;
-  timeZone: string;
-  balanceCents: number;
-  currency: "USD";
-  nextDueDate: string | null;
-  isUnlockBarred: boolean;
-  nextServiceOn: string | null;
-  lockoutOn: string | null;
-};
-export type ErrorBody = {
-  code: string;
-  message: string;
-  fields?: {
-    [key: string]: string;
-  } | null;
-};
-export type AccountLink = {
-  accountNumber: string;
-  licenceLast4: string;
-};
-export type PageAccountRead = {
-  items: AccountRead[];
-  nextCursor: string | null;
-};
-export type Platform = "ios" | "android";
-export type PushRegistration = {
-  token: string;
-  platform: Platform;
-};
-export type Category = "billing" | "appointments" | "account";
-export type InboxItem = {
-  id: string;
-  kind: "account" | "service_alert" | "emergency_alert";
-  category: Category | null;
-  title: string;
-  body: string;
-  link: string | null;
-  createdAt: string;
-  expiresAt: string | null;
-  readAt: string | null;
-  isUnread: boolean;
-};
-export type PageInboxItem = {
-  items: InboxItem[];
-  nextCursor: string | null;
-};
-export type Channel = "push" | "email" | "sms" | "voice";
-export type CategoryPreference = {
-  category: Category;
-  channels: Channel[];
-};
-export type PreferencesRead = {
-  items: CategoryPreference[];
-  email: string | null;
-  phone: string | null;
-  consentedChannels: Channel[];
-};
-export type PreferencesUpdate = {
-  items: CategoryPreference[];
-};
-export type ReminderChannel = "email" | "sms" | "voice";
-export type VisitKind = "install" | "calibration" | "removal";
-export type AppointmentStatus = "booked" | "rescheduled" | "cancelled" | "completed" | "no_show";
-export type CenterSummary = {
-  id: string;
-  name: string;
-  addressText: string;
-  phone: string;
-  lat: number;
-  lng: number;
-  timeZone: string;
-};
-export type AppointmentRead = {
-  reminderChannels: ReminderChannel[];
-  /** Hours before the visit */
-  reminderLeads: (24 | 2)[];
-  id: string;
-  accountId: string;
-  programType: ProgramType;
-  kind: VisitKind;
-  status: AppointmentStatus;
-  slotId: string;
-  startsAt: string;
-  durationMin: number;
-  changeableUntil: string;
-  center: CenterSummary;
-  createdAt: string;
-};
-export type PageAppointmentRead = {
-  items: AppointmentRead[];
-  nextCursor: string | null;
-};
-export type AppointmentCreate = {
-  reminderChannels: ReminderChannel[];
-  /** Hours before the visit */
-  reminderLeads: (24 | 2)[];
-  accountId: string;
-  slotId: string;
-  kind: VisitKind;
-};
-export type OfferedSlot = {
-  id: string;
-  startsAt: string;
-};
-export type VisitOffer = {
-  kind: VisitKind;
-  center: CenterSummary;
-  earliestSlot: OfferedSlot | null;
-};
-export type ReminderSettings = {
-  reminderChannels: ReminderChannel[];
-  /** Hours before the visit */
-  reminderLeads: (24 | 2)[];
-};
-export type VisitOverview = {
-  /** Earliest first */
-  openVisits: AppointmentRead[];
-  bookableKinds: VisitKind[];
-  offer: VisitOffer | null;
-  defaultReminders: ReminderSettings;
-};
-export type AppointmentMove = {
-  slotId: string;
-};
 export type Language = "en" | "es";
 export type UserRead = {
   id: string;
@@ -1051,6 +920,13 @@ export type UserRead = {
   hasPassword: boolean;
   createdAt: string;
   deletionRequestedAt: string | null;
+};
+export type ErrorBody = {
+  code: string;
+  message: string;
+  fields?: {
+    [key: string]: string;
+  } | null;
 };
 export type LanguageChange = {
   language: Language;
@@ -1087,108 +963,6 @@ export type CodeSignIn = {
 };
 export type PasswordProof = {
   password: string;
-};
-export type AutopayDetail = {
-  accountId: string;
-  enabled: boolean;
-  methodId: string | null;
-  dayOfMonth: number;
-  limitCents: number;
-  nextRunOn: string | null;
-  /** An estimate; 0 if the run will be skipped. */
-  nextAmountCents: number | null;
-  failureCount: number;
-  minLimitCents: number;
-  maxLimitCents: number;
-  authorizationText: string;
-};
-export type AutopayUpdate = {
-  accountId: string;
-  enabled: boolean;
-  methodId?: string | null;
-  dayOfMonth: number;
-  /** Leave it out to keep the current limit. */
-  limitCents?: number | null;
-};
-export type FeeRead = {
-  programType: ProgramType;
-  unlockCodeCents: number;
-  monthlyCents: number;
-  installationCents: number;
-  calibrationCents: number;
-  removalCents: number;
-};
-export type PageFeeRead = {
-  items: FeeRead[];
-  nextCursor: string | null;
-};
-export type OpenChargeRead = {
-  description: string;
-  postedOn: string | null;
-  unpaidCents: number;
-};
-export type BalanceRead = {
-  accountId: string;
-  balanceCents: number;
-  nextDueDate: string | null;
-  minPaymentCents: number;
-  maxPaymentCents: number;
-  /** Oldest first, the order in which a payment covers them. */
-  openCharges: OpenChargeRead[];
-  pendingPaymentId: string | null;
-};
-export type EntryKind = "charge" | "payment" | "refund" | "adjustment";
-export type EntrySubject =
-  | "monthly_fee"
-  | "installation"
-  | "calibration"
-  | "removal"
-  | "opening_balance"
-  | "card_payment"
-  | "cash_payment"
-  | "autopay"
-  | "refund"
-  | "other";
-export type LedgerEntryRead = {
-  id: string;
-  accountId: string;
-  kind: EntryKind;
-  subject: EntrySubject;
-  description: string;
-  /** Positive for a charge, negative for a credit. */
-  amountCents: number;
-  balanceAfterCents: number;
-  postedOn: string;
-  paymentId: string | null;
-  createdAt: string;
-};
-export type PageLedgerEntryRead = {
-  items: LedgerEntryRead[];
-  nextCursor: string | null;
-};
-export type PaymentMethodRead = {
-  id: string;
-  brand: string;
-  last4: string;
-  expMonth: number;
-  expYear: number;
-  isDefault: boolean;
-  status: "usable" | "expired" | "declined";
-  autopayAccountIds: string[];
-};
-export type PagePaymentMethodRead = {
-  items: PaymentMethodRead[];
-  nextCursor: string | null;
-};
-export type PaymentMethodCreate = {
-  sessionId: string;
-};
-export type CardSessionRead = {
-  id: string;
-  url: string;
-};
-export type CardSessionCreate = {
-  returnUrl: string;
 };
 export type PaymentKind = "balance" | "unlock_code" | "autopay";
 export type PaymentStatus = "pending" | "succeeded" | "failed" | "refunded";
@@ -1247,6 +1021,304 @@ export type PaymentCreate = {
   accountId: string;
   methodId: string;
   amountCents: number;
+};
+export type ProgramType = "interlock" | "mobile" | "checkin";
+export type AccountStatus = "enrolling" | "pending_install" | "active" | "suspended" | "closed";
+export type AutopayRead = {
+  accountId: string;
+  enabled: boolean;
+  methodId: string | null;
+  dayOfMonth: number;
+  limitCents: number;
+  nextRunOn: string | null;
+  /** An estimate; 0 if the run will be skipped. */
+  nextAmountCents: number | null;
+  failureCount: number;
+};
+export type EntryKind = "charge" | "payment" | "refund" | "adjustment";
+export type EntrySubject =
+  | "monthly_fee"
+  | "installation"
+  | "calibration"
+  | "removal"
+  | "opening_balance"
+  | "card_payment"
+  | "cash_payment"
+  | "autopay"
+  | "refund"
+  | "other";
+export type LedgerEntryRead = {
+  id: string;
+  accountId: string;
+  kind: EntryKind;
+  subject: EntrySubject;
+  description: string;
+  /** Positive for a charge, negative for a credit. */
+  amountCents: number;
+  balanceAfterCents: number;
+  postedOn: string;
+  paymentId: string | null;
+  createdAt: string;
+};
+export type BillingSummary = {
+  autopay: AutopayRead;
+  pendingPayment: PaymentRead | null;
+  /** The latest payment toward the balance, if it failed and money is still due. */
+  failedPayment: PaymentRead | null;
+  /** Valid, or being issued. */
+  unlockCode: UnlockCodeRead | null;
+  latestEntries: LedgerEntryRead[];
+  totalPaidCents: number;
+  monthlyFeeCents: number;
+};
+export type ReminderChannel = "email" | "sms" | "voice";
+export type VisitKind = "install" | "calibration" | "removal";
+export type AppointmentStatus = "booked" | "rescheduled" | "cancelled" | "completed" | "no_show";
+export type CenterSummary = {
+  id: string;
+  name: string;
+  addressText: string;
+  phone: string;
+  lat: number;
+  lng: number;
+  timeZone: string;
+};
+export type AppointmentRead = {
+  reminderChannels: ReminderChannel[];
+  /** Hours before the visit */
+  reminderLeads: (24 | 2)[];
+  id: string;
+  accountId: string;
+  programType: ProgramType;
+  kind: VisitKind;
+  status: AppointmentStatus;
+  slotId: string;
+  startsAt: string;
+  durationMin: number;
+  changeableUntil: string;
+  center: CenterSummary;
+  createdAt: string;
+};
+export type OfferedSlot = {
+  id: string;
+  startsAt: string;
+};
+export type VisitOffer = {
+  kind: VisitKind;
+  center: CenterSummary;
+  earliestSlot: OfferedSlot | null;
+};
+export type VisitSummary = {
+  /** Earliest first */
+  openVisits: AppointmentRead[];
+  bookableKinds: VisitKind[];
+  offer: VisitOffer | null;
+};
+export type RejectedDocument = {
+  id: string;
+  title: string;
+  rejectReason: string;
+};
+export type Paperwork = {
+  rejectedDocuments: RejectedDocument[];
+  unfinishedVideoCount: number;
+};
+export type ProgramProgress = {
+  startsOn: string;
+  /** An estimate, which staff can move. */
+  endsOn: string;
+  paidCents: number;
+  /** An estimate: the balance plus the monthly fees to come, without visit fees. */
+  remainingCents: number;
+};
+export type HomeAccount = {
+  id: string;
+  accountNumber: string;
+  programType: ProgramType;
+  status: AccountStatus;
+  holderName: string;
+  timeZone: string;
+  balanceCents: number;
+  currency: "USD";
+  nextDueDate: string | null;
+  isUnlockBarred: boolean;
+  nextServiceOn: string | null;
+  lockoutOn: string | null;
+  billing: BillingSummary;
+  visits: VisitSummary;
+  paperwork: Paperwork;
+  progress: ProgramProgress | null;
+};
+export type Category = "billing" | "appointments" | "account";
+export type InboxItem = {
+  id: string;
+  kind: "account" | "service_alert" | "emergency_alert";
+  category: Category | null;
+  title: string;
+  body: string;
+  link: string | null;
+  createdAt: string;
+  expiresAt: string | null;
+  readAt: string | null;
+  isUnread: boolean;
+};
+export type InboxSummary = {
+  unreadCount: number;
+  alerts: InboxItem[];
+};
+export type HomeRead = {
+  accounts: HomeAccount[];
+  isEnrolling: boolean;
+  inbox: InboxSummary;
+};
+export type AccountRead = {
+  id: string;
+  accountNumber: string;
+  programType: ProgramType;
+  status: AccountStatus;
+  holderName: string;
+  timeZone: string;
+  balanceCents: number;
+  currency: "USD";
+  nextDueDate: string | null;
+  isUnlockBarred: boolean;
+  nextServiceOn: string | null;
+  lockoutOn: string | null;
+};
+export type AccountLink = {
+  accountNumber: string;
+  licenceLast4: string;
+};
+export type PageAccountRead = {
+  items: AccountRead[];
+  nextCursor: string | null;
+};
+export type Platform = "ios" | "android";
+export type PushRegistration = {
+  token: string;
+  platform: Platform;
+};
+export type PageInboxItem = {
+  items: InboxItem[];
+  nextCursor: string | null;
+};
+export type Channel = "push" | "email" | "sms" | "voice";
+export type CategoryPreference = {
+  category: Category;
+  channels: Channel[];
+};
+export type PreferencesRead = {
+  items: CategoryPreference[];
+  email: string | null;
+  phone: string | null;
+  consentedChannels: Channel[];
+};
+export type PreferencesUpdate = {
+  items: CategoryPreference[];
+};
+export type PageAppointmentRead = {
+  items: AppointmentRead[];
+  nextCursor: string | null;
+};
+export type AppointmentCreate = {
+  reminderChannels: ReminderChannel[];
+  /** Hours before the visit */
+  reminderLeads: (24 | 2)[];
+  accountId: string;
+  slotId: string;
+  kind: VisitKind;
+};
+export type ReminderSettings = {
+  reminderChannels: ReminderChannel[];
+  /** Hours before the visit */
+  reminderLeads: (24 | 2)[];
+};
+export type VisitOverview = {
+  /** Earliest first */
+  openVisits: AppointmentRead[];
+  bookableKinds: VisitKind[];
+  offer: VisitOffer | null;
+  defaultReminders: ReminderSettings;
+};
+export type AppointmentMove = {
+  slotId: string;
+};
+export type AutopayDetail = {
+  accountId: string;
+  enabled: boolean;
+  methodId: string | null;
+  dayOfMonth: number;
+  limitCents: number;
+  nextRunOn: string | null;
+  /** An estimate; 0 if the run will be skipped. */
+  nextAmountCents: number | null;
+  failureCount: number;
+  minLimitCents: number;
+  maxLimitCents: number;
+  authorizationText: string;
+};
+export type AutopayUpdate = {
+  accountId: string;
+  enabled: boolean;
+  methodId?: string | null;
+  dayOfMonth: number;
+  /** Leave it out to keep the current limit. */
+  limitCents?: number | null;
+};
+export type FeeRead = {
+  programType: ProgramType;
+  unlockCodeCents: number;
+  monthlyCents: number;
+  installationCents: number;
+  calibrationCents: number;
+  removalCents: number;
+};
+export type PageFeeRead = {
+  items: FeeRead[];
+  nextCursor: string | null;
+};
+export type OpenChargeRead = {
+  description: string;
+  postedOn: string | null;
+  unpaidCents: number;
+};
+export type BalanceRead = {
+  accountId: string;
+  balanceCents: number;
+  nextDueDate: string | null;
+  minPaymentCents: number;
+  maxPaymentCents: number;
+  /** Oldest first, the order in which a payment covers them. */
+  openCharges: OpenChargeRead[];
+  pendingPaymentId: string | null;
+};
+export type PageLedgerEntryRead = {
+  items: LedgerEntryRead[];
+  nextCursor: string | null;
+};
+export type PaymentMethodRead = {
+  id: string;
+  brand: string;
+  last4: string;
+  expMonth: number;
+  expYear: number;
+  isDefault: boolean;
+  status: "usable" | "expired" | "declined";
+  autopayAccountIds: string[];
+};
+export type PagePaymentMethodRead = {
+  items: PaymentMethodRead[];
+  nextCursor: string | null;
+};
+export type PaymentMethodCreate = {
+  sessionId: string;
+};
+export type CardSessionRead = {
+  id: string;
+  url: string;
+};
+export type CardSessionCreate = {
+  returnUrl: string;
 };
 export type UnlockOfferRead = {
   accountId: string;
@@ -1447,78 +1519,6 @@ export type FormAnswers = {
     [key: string]: string | boolean;
   };
 };
-export type AutopayRead = {
-  accountId: string;
-  enabled: boolean;
-  methodId: string | null;
-  dayOfMonth: number;
-  limitCents: number;
-  nextRunOn: string | null;
-  /** An estimate; 0 if the run will be skipped. */
-  nextAmountCents: number | null;
-  failureCount: number;
-};
-export type BillingSummary = {
-  autopay: AutopayRead;
-  pendingPayment: PaymentRead | null;
-  /** The latest payment toward the balance, if it failed and money is still due. */
-  failedPayment: PaymentRead | null;
-  /** Valid, or being issued. */
-  unlockCode: UnlockCodeRead | null;
-  latestEntries: LedgerEntryRead[];
-  totalPaidCents: number;
-  monthlyFeeCents: number;
-};
-export type VisitSummary = {
-  /** Earliest first */
-  openVisits: AppointmentRead[];
-  bookableKinds: VisitKind[];
-  offer: VisitOffer | null;
-};
-export type RejectedDocument = {
-  id: string;
-  title: string;
-  rejectReason: string;
-};
-export type Paperwork = {
-  rejectedDocuments: RejectedDocument[];
-  unfinishedVideoCount: number;
-};
-export type ProgramProgress = {
-  startsOn: string;
-  /** An estimate, which staff can move. */
-  endsOn: string;
-  paidCents: number;
-  /** An estimate: the balance plus the monthly fees to come, without visit fees. */
-  remainingCents: number;
-};
-export type HomeAccount = {
-  id: string;
-  accountNumber: string;
-  programType: ProgramType;
-  status: AccountStatus;
-  holderName: string;
-  timeZone: string;
-  balanceCents: number;
-  currency: "USD";
-  nextDueDate: string | null;
-  isUnlockBarred: boolean;
-  nextServiceOn: string | null;
-  lockoutOn: string | null;
-  billing: BillingSummary;
-  visits: VisitSummary;
-  paperwork: Paperwork;
-  progress: ProgramProgress | null;
-};
-export type InboxSummary = {
-  unreadCount: number;
-  alerts: InboxItem[];
-};
-export type HomeRead = {
-  accounts: HomeAccount[];
-  isEnrolling: boolean;
-  inbox: InboxSummary;
-};
 export type NoteAuthor = "client" | "staff";
 export type NoteRead = {
   id: string;
@@ -1631,6 +1631,25 @@ export type ProgressUpdate = {
   watchedRanges: WatchedRange[];
 };
 export const {
+  useGetMeQuery,
+  useLazyGetMeQuery,
+  useSetLanguageMutation,
+  useChangePasswordMutation,
+  useChangeContactMutation,
+  useSignInWithPasswordMutation,
+  useRequestCodeMutation,
+  useVerifyCodeMutation,
+  useReauthenticateMutation,
+  useSignOutMutation,
+  useListPaymentsQuery,
+  useLazyListPaymentsQuery,
+  useCreatePaymentMutation,
+  useGetPaymentQuery,
+  useLazyGetPaymentQuery,
+  useDownloadReceiptQuery,
+  useLazyDownloadReceiptQuery,
+  useGetHomeQuery,
+  useLazyGetHomeQuery,
   useLinkAccountMutation,
   useListAccountsQuery,
   useLazyListAccountsQuery,
@@ -1652,16 +1671,6 @@ export const {
   useRescheduleAppointmentMutation,
   useCancelAppointmentMutation,
   useUpdateAppointmentRemindersMutation,
-  useGetMeQuery,
-  useLazyGetMeQuery,
-  useSetLanguageMutation,
-  useChangePasswordMutation,
-  useChangeContactMutation,
-  useSignInWithPasswordMutation,
-  useRequestCodeMutation,
-  useVerifyCodeMutation,
-  useReauthenticateMutation,
-  useSignOutMutation,
   useGetAutopayQuery,
   useLazyGetAutopayQuery,
   useUpdateAutopayMutation,
@@ -1677,13 +1686,6 @@ export const {
   useCreateCardSessionMutation,
   useSetDefaultPaymentMethodMutation,
   useDeletePaymentMethodMutation,
-  useListPaymentsQuery,
-  useLazyListPaymentsQuery,
-  useCreatePaymentMutation,
-  useGetPaymentQuery,
-  useLazyGetPaymentQuery,
-  useDownloadReceiptQuery,
-  useLazyDownloadReceiptQuery,
   useGetUnlockOfferQuery,
   useLazyGetUnlockOfferQuery,
   usePurchaseUnlockCodeMutation,
@@ -1711,8 +1713,6 @@ export const {
   useLazyListFormsQuery,
   useSaveFormDraftMutation,
   useSubmitFormMutation,
-  useGetHomeQuery,
-  useLazyGetHomeQuery,
   useListNotesQuery,
   useLazyListNotesQuery,
   useCreateNoteMutation,

@@ -728,6 +728,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
         sa.UniqueConstraint("token_hash", name=op.f("uq_user_sessions_token_hash")),
     )
+    op.create_index(
+        op.f("ix_user_sessions_last_seen_at"), "user_sessions", ["last_seen_at"], unique=False
+    )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
         "appointments",
