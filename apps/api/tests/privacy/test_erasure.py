@@ -114,6 +114,17 @@ async def test_retained_records_are_erased_after_closure(
     assert count_files() == 0
 
 
+async def test_retained_account_takes_latest_contact(client, session, user, run_erasure):
+    await create_profile(session, user)
+    account = await create_account(session, user, contact_email="outdated@example.com")
+    await client.post("/me/deletion")
+
+    await run_erasure()
+
+    await session.refresh(account)
+    assert account.contact_email == user.email
+
+
 async def test_retained_account_can_be_linked_again(
     client, session, sign_in, populated_account, run_erasure
 ):

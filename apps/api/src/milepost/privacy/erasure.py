@@ -55,7 +55,7 @@ async def erase_user(session: AsyncSession, user_id: UUID) -> None:
         if account.user_id == user_id:
             account.user_id = account.linked_at = None
         if find_retention_reason(account):
-            await retain_record(session, profile, account, is_holder=account.id in held_ids)
+            await retain_record(session, user, account, is_holder=account.id in held_ids)
         elif account.id in held_ids:
             await anonymize_account(session, account)
     await delete_user(session, user)
@@ -96,7 +96,7 @@ async def list_used_accounts(session: AsyncSession, user_id: UUID) -> Sequence[A
 
 
 async def retain_record(
-    session: AsyncSession, profile: Profile, account: Account, *, is_holder: bool
+    session: AsyncSession, user: User, account: Account, *, is_holder: bool
 ) -> None:
     """Move the user's rows on `account` to a placeholder user, out of reach of the cascade."""
     placeholder = User()
@@ -104,11 +104,15 @@ async def retain_record(
     await session.flush()
     session.add(RetainedRecord(user_id=placeholder.id, account_id=account.id, is_holder=is_holder))
     if is_holder:
-        session.add(Profile(**profile.model_dump() | {"user_id": placeholder.id}))
+        profile = await get_or_build_profile(session, user.id)
+        session.add(Profile(**profile.model_dump(exclude={"user_id"}), user_id=placeholder.id))
+        # An unlinked account's notices, lockout warnings among them, go to its own contact.
+        account.contact_email = user.email or account.contact_email
+        account.contact_phone = user.phone or account.contact_phone
     for model in RETAINED_MODELS:
         await session.exec(
             update(model)
-            .where(is_owned_by(model, profile.user_id), col(model.account_id) == account.id)
+            .where(is_owned_by(model, user.id), col(model.account_id) == account.id)
             .values(user_id=placeholder.id)
         )
 

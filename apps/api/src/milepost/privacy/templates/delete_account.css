@@ -8,7 +8,7 @@
   --primary: #ab8ae6; --on-primary: #140b26; --danger: #f87171; }
 }
 * { box-sizing: border-box; }
-body { max-width: 32rem; margin: 0 auto; padding: 0 1.25rem 2rem; background: var(--background); color: var(--text); font: 1rem/1.5 system-ui, Roboto, sans-serif; overflow-wrap: anywhere; }
+body { max-width: 32rem; margin: 0 auto; padding: 0 1.25rem 2rem; background: var(--background); color: var(--text); font: 1rem/1.5 -apple-system, "Segoe UI", Roboto, sans-serif; overflow-wrap: anywhere; }
 header { display: flex; align-items: center; justify-content: space-between; padding: 1rem 0; }
 .brand { color: var(--primary); font-size: 1.375rem; font-weight: 700; }
 h1 { margin: 1rem 0 0.5rem; font-size: 1.625rem; line-height: 1.25; }
