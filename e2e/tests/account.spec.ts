@@ -13,6 +13,20 @@ test("a ZIP code fills in the city and state of a new address", async ({ app, pa
   await expect(page.getByRole("button", { name: /5 Sample Ave, Tulsa, OK 74103/ })).toBeVisible();
 });
 
+test("leaving an edited address asks first", async ({ app, page, server }) => {
+  await app.openSignedIn(await server.createScenario("client"), "/profile");
+  await page.getByRole("button", { name: /^Address/ }).click();
+  await page.getByLabel("Street address").fill("5 Sample Ave");
+
+  await page.getByRole("button", { name: "Back" }).click();
+  await page.getByRole("button", { name: "Keep editing" }).click();
+  await expect(page.getByLabel("Street address")).toHaveValue("5 Sample Ave");
+
+  await page.getByRole("button", { name: "Back" }).click();
+  await page.getByRole("button", { name: "Discard" }).click();
+  await expect(page.getByRole("button", { name: /100 Example St/ })).toBeVisible();
+});
+
 test("a new email is proved by code after reauthentication", async ({ app, page, server }) => {
   const client = await server.createScenario<{ userId: string }>("client");
   await server.createScenario("stale-sign-in", { userId: client.userId });

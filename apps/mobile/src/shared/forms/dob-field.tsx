@@ -2,12 +2,11 @@ import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Masks } from "react-native-mask-input";
 import { z } from "zod";
 
-import { FormTextField } from "@/shared/components";
 import { parseTypedDate, type PlainDate } from "@/shared/lib/plain-date";
 
+import { DateField } from "./date-field";
 import type { FormFieldProps } from "./types";
 
 export function buildDobSchema(t: TFunction): z.ZodType<PlainDate, string> {
@@ -22,13 +21,5 @@ export function DobField<Values extends FieldValues, Output>(
 ): ReactElement {
   const { t } = useTranslation();
 
-  return (
-    <FormTextField
-      label={t("fields.dob")}
-      placeholder={t("fields.datePlaceholder")}
-      mask={Masks.DATE_MMDDYYYY}
-      inputMode="numeric"
-      {...props}
-    />
-  );
+  return <DateField label={t("fields.dob")} {...props} />;
 }

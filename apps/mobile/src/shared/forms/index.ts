@@ -1,3 +1,4 @@
+export { DateField } from "./date-field";
 export { buildDobSchema, DobField } from "./dob-field";
 export { FormError, SubmitButton } from "./form-parts";
 export { FormScreen } from "./form-screen";

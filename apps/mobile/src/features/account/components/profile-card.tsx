@@ -40,7 +40,7 @@ export function ProfileCard({ user, legalName }: ProfileCardProps): ReactElement
       </View>
       <View className="flex-1">
         <Text variant="button">{legalName ?? t("menu.profileFallback")}</Text>
-        <Text variant="label" tone="secondary">
+        <Text variant="label" tone="secondary" numberOfLines={1}>
           {contact ? formatPhone(contact) : t("menu.profileHint")}
         </Text>
       </View>

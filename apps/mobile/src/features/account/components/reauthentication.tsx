@@ -153,14 +153,16 @@ function CodeProofForm({
         {phone ? (
           <ListRow
             icon={MessageSquareText}
-            title={t("reauthentication.sendCode", { destination: formatPhone(phone) })}
+            title={t("reauthentication.sendText")}
+            subtitle={formatPhone(phone)}
             onPress={() => sendCode({ phone }, phone)}
           />
         ) : null}
         {email ? (
           <ListRow
             icon={Mail}
-            title={t("reauthentication.sendCode", { destination: email })}
+            title={t("reauthentication.sendEmail")}
+            subtitle={email}
             onPress={() => sendCode({ email }, email)}
           />
         ) : null}

@@ -34,6 +34,7 @@ export const en = {
     passwordNeedsEmail: "Add an email first",
     notSet: "Not added yet",
   },
+  discard: { title: "Discard your changes?", confirm: "Discard", cancel: "Keep editing" },
   address: {
     title: "Your address",
     description: "We use your state to send the alerts that affect you.",
@@ -64,7 +65,8 @@ export const en = {
     passwordDescription: "Enter your current password to finish this change.",
     codeDescription: "To finish this change, get a code at the phone or email we have on file.",
     password: "Current password",
-    sendCode: "Send a code to {{destination}}",
+    sendText: "Text me a code",
+    sendEmail: "Email me a code",
     useCode: "Use a code instead",
   },
   request: {

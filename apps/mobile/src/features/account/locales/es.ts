@@ -36,6 +36,7 @@ export const es: typeof en = {
     passwordNeedsEmail: "Primero agregue un correo",
     notSet: "Sin agregar",
   },
+  discard: { title: "¿Descartar los cambios?", confirm: "Descartar", cancel: "Seguir editando" },
   address: {
     title: "Su dirección",
     description: "Usamos su estado para enviarle los avisos que le afectan.",
@@ -67,7 +68,8 @@ export const es: typeof en = {
     codeDescription:
       "Para terminar este cambio, reciba un código en el teléfono o correo registrado.",
     password: "Contraseña actual",
-    sendCode: "Enviar un código a {{destination}}",
+    sendText: "Recibir un código por texto",
+    sendEmail: "Recibir un código por correo",
     useCode: "Usar un código",
   },
   request: {

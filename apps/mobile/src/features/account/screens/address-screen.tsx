@@ -7,6 +7,7 @@ import { type ProfileRead, useUpdateProfileMutation } from "@/shared/api/generat
 import { FormScreen, useRequestForm } from "@/shared/forms";
 
 import { ProfileQueryState } from "../components/profile-query-state";
+import { useConfirmDiscard } from "../lib/use-confirm-discard";
 import { useFinishEdit } from "../lib/use-finish-edit";
 
 export function AddressScreen(): ReactElement {
@@ -28,6 +29,7 @@ function AddressForm({ profile }: { profile: ProfileRead }): ReactElement {
     },
     onSubmit: (addressUpdate) => finishEdit(updateProfile({ addressUpdate }), t("address.saved")),
   });
+  useConfirmDiscard(requestForm.form.control);
 
   return (
     <FormScreen

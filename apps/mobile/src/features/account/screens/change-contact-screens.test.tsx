@@ -8,12 +8,12 @@ import { ChangePhoneScreen } from "./change-contact-screens";
 
 async function submitPhone(phone: string) {
   await renderApp(<ChangePhoneScreen />);
-  await userEvent.paste(screen.getByLabelText(/number/i), phone);
+  await userEvent.paste(screen.getByLabelText("Mobile number"), phone);
   await press("Send code");
 }
 
 async function enterCode(code: string) {
-  await userEvent.paste(await screen.findByLabelText(/code/i), code);
+  await userEvent.paste(await screen.findByLabelText("6-digit code"), code);
 }
 
 test("the new number is saved with the code sent to it", async () => {
@@ -46,7 +46,7 @@ test("a user without a password reauthenticates by a code to the old number", as
   await submitPhone("214 555 0199");
   await enterCode("123456");
 
-  await press("Send a code to (214) 555-0142");
+  await press(/Text me a code/);
   await enterCode("654321");
 
   await screen.findByText("Phone number updated");

@@ -7,6 +7,7 @@ import { FormTextField } from "@/shared/components";
 import { buildDobSchema, DobField, FormScreen, useRequestForm } from "@/shared/forms";
 
 import { RequestBanner } from "../components/request-banner";
+import { useConfirmDiscard } from "../lib/use-confirm-discard";
 import { useFinishEdit } from "../lib/use-finish-edit";
 
 const MAX_TEXT_LENGTH = 200;
@@ -37,6 +38,7 @@ function ChangeRequestForm({ field }: { field: IdentityField }): ReactElement {
       finishEdit(createChangeRequest({ changeRequestCreate }), t("request.sent")),
   });
   const { form, submit } = requestForm;
+  useConfirmDiscard(form.control);
   const valueProps = {
     control: form.control,
     name,

@@ -6,6 +6,7 @@ import Phone from "lucide-react-native/icons/phone";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { useSignOut } from "@/features/auth";
 import { DataCredits } from "@/features/centers";
@@ -26,20 +27,24 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title={t("settings.title")}>
       <Section title={t("settings.theme")}>
-        <SegmentedControl
-          label={t("settings.theme")}
-          options={THEMES.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
-          value={theme}
-          onChange={(value) => setPreferences({ theme: value })}
-        />
+        <View className="mt-2">
+          <SegmentedControl
+            label={t("settings.theme")}
+            options={THEMES.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
+            value={theme}
+            onChange={(value) => setPreferences({ theme: value })}
+          />
+        </View>
       </Section>
       <Section title={t("settings.language")}>
-        <SegmentedControl
-          label={t("settings.language")}
-          options={LANGUAGES.map((value) => ({ value, label: t(`settings.languages.${value}`) }))}
-          value={language}
-          onChange={(value) => setPreferences({ language: value })}
-        />
+        <View className="mt-2">
+          <SegmentedControl
+            label={t("settings.language")}
+            options={LANGUAGES.map((value) => ({ value, label: t(`settings.languages.${value}`) }))}
+            value={language}
+            onChange={(value) => setPreferences({ language: value })}
+          />
+        </View>
         <Text variant="label" tone="secondary" className="mt-2">
           {t("settings.languageHint")}
         </Text>

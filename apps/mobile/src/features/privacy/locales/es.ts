@@ -19,12 +19,12 @@ export const es: typeof en = {
   switcher: {
     title: "Vista previa oculta",
     subtitle: "Sus pantallas no se ven en las apps recientes",
-    status: "Sí",
+    status: "Activa",
   },
   devices: {
     title: "Sesiones abiertas",
     subtitle: "Vea dónde inició sesión",
-    current: "Este",
+    current: "Actual",
     unnamed: "Dispositivo sin nombre",
     signedInOn: "Inicio: {{date}}",
     lastUsedOn: "Último uso: {{date}}",
@@ -42,7 +42,7 @@ export const es: typeof en = {
   },
   record: {
     title: "Constancia",
-    heading: "Sus pruebas, en un PDF",
+    heading: "Su comprobante, en un PDF",
     description:
       "Lo que pagó, las citas a las que asistió y los documentos que envió, para un tribunal, su oficial de libertad condicional o su abogado.",
     period: "Período",
@@ -82,7 +82,7 @@ export const es: typeof en = {
       detail: "Acceso, perfil, mensajes, notas y documentos, salvo lo que debemos conservar.",
     },
     kept: "Lo que debemos conservar",
-    account: "Registros de la cuenta {{number}}",
+    account: "Cuenta {{number}}",
     reasons: {
       supervision:
         "Está bajo supervisión, así que la ley nos exige conservar sus datos, citas, formularios, notas y documentos hasta que se cierre. Sus citas y pagos siguen vigentes.",

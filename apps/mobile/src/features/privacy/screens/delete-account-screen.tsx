@@ -61,6 +61,7 @@ function RequestButton(): ReactElement {
   const confirm = useConfirm();
   const toast = useToast();
   const getErrorMessage = useErrorMessage();
+  const isOnline = useIsOnline();
   const dispatch = useAppDispatch();
   const [requestDeletion] = useRequestDeletionMutation();
 
@@ -83,7 +84,7 @@ function RequestButton(): ReactElement {
     <Button
       variant="danger"
       label={t("deletion.request")}
-      isDisabled={!useIsOnline()}
+      isDisabled={!isOnline}
       onPress={confirmDeletion}
     />
   );
@@ -93,6 +94,7 @@ function WithdrawButton(): ReactElement {
   const { t } = useTranslation(["privacy", "auth"]);
   const toast = useToast();
   const getErrorMessage = useErrorMessage();
+  const isOnline = useIsOnline();
   const [withdrawDeletion] = useWithdrawDeletionMutation();
 
   async function withdraw(): Promise<void> {
@@ -101,7 +103,5 @@ function WithdrawButton(): ReactElement {
     else toast.showSuccess(t("auth:deletion.withdrawn"));
   }
 
-  return (
-    <Button label={t("auth:deletion.withdraw")} isDisabled={!useIsOnline()} onPress={withdraw} />
-  );
+  return <Button label={t("auth:deletion.withdraw")} isDisabled={!isOnline} onPress={withdraw} />;
 }

@@ -3,7 +3,7 @@ import FileBadge from "lucide-react-native/icons/file-badge";
 import MessageSquareText from "lucide-react-native/icons/message-square-text";
 import Share from "lucide-react-native/icons/share";
 import { type ReactElement, useState } from "react";
-import { Controller, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -13,7 +13,7 @@ import { useSelectedAccount } from "@/shared/api/use-accounts";
 import {
   Button,
   EmptyState,
-  FormChipGroup,
+  ChipGroup,
   IconTile,
   OfflineLine,
   QueryState,
@@ -25,7 +25,7 @@ import {
   SwitchRow,
   Text,
 } from "@/shared/components";
-import { DobField, FormError, useRequestForm } from "@/shared/forms";
+import { DateField, FormError, useRequestForm } from "@/shared/forms";
 import { LANGUAGES } from "@/shared/i18n/language";
 import { getDateInZone } from "@/shared/lib/date-format";
 import { formatTypedDate } from "@/shared/lib/plain-date";
@@ -87,7 +87,10 @@ function RecordForm({ accounts, initialAccount }: RecordFormProps): ReactElement
       }),
   });
   const { control } = form;
-  const period = useWatch({ control, name: "period" });
+  const [period, language, includeNotes] = useWatch({
+    control,
+    name: ["period", "language", "includeNotes"],
+  });
 
   return (
     <Screen
@@ -126,51 +129,43 @@ function RecordForm({ accounts, initialAccount }: RecordFormProps): ReactElement
         </Section>
       )}
       <Section title={t("record.period")}>
-        <FormChipGroup
-          control={control}
-          name="period"
-          label={t("record.period")}
-          options={PERIODS.map((value) => ({ value, label: t(`record.periods.${value}`) }))}
-        />
+        <View className="mt-2">
+          <ChipGroup
+            label={t("record.period")}
+            options={PERIODS.map((value) => ({ value, label: t(`record.periods.${value}`) }))}
+            value={period}
+            onChange={(value) => form.setValue("period", value)}
+          />
+        </View>
       </Section>
       {period === "custom" && (
         <View className="flex-row gap-3">
           {(["startsOn", "endsOn"] as const).map((name) => (
             <View key={name} className="flex-1">
-              <DobField control={control} name={name} label={t(`record.${name}`)} />
+              <DateField control={control} name={name} label={t(`record.${name}`)} />
             </View>
           ))}
         </View>
       )}
       <Section title={t("record.language")}>
-        <Controller
-          control={control}
-          name="language"
-          render={({ field }) => (
-            <SegmentedControl
-              label={t("record.language")}
-              options={LANGUAGES.map((value) => ({
-                value,
-                label: t(`account:settings.languages.${value}`),
-              }))}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
-      </Section>
-      <Controller
-        control={control}
-        name="includeNotes"
-        render={({ field }) => (
-          <SwitchRow
-            icon={MessageSquareText}
-            title={t("record.includeNotes")}
-            subtitle={t("record.includeNotesHint")}
-            value={field.value}
-            onChange={field.onChange}
+        <View className="mt-2">
+          <SegmentedControl
+            label={t("record.language")}
+            options={LANGUAGES.map((value) => ({
+              value,
+              label: t(`account:settings.languages.${value}`),
+            }))}
+            value={language}
+            onChange={(value) => form.setValue("language", value)}
           />
-        )}
+        </View>
+      </Section>
+      <SwitchRow
+        icon={MessageSquareText}
+        title={t("record.includeNotes")}
+        subtitle={t("record.includeNotesHint")}
+        value={includeNotes}
+        onChange={(value) => form.setValue("includeNotes", value)}
       />
       <Text variant="label" tone="secondary">
         {t("record.disclaimer")}
