@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 
 import { buildUser } from "../../../../test/factories";
 import { press } from "../../../../test/press";
@@ -13,7 +13,7 @@ async function submitPhone(phone: string) {
 }
 
 async function enterCode(code: string) {
-  await userEvent.paste(await screen.findByLabelText("6-digit code"), code);
+  fireEvent.changeText(await screen.findByLabelText("6-digit code"), code);
 }
 
 test("the new number is saved with the code sent to it", async () => {
