@@ -1,7 +1,8 @@
 import { createFakeSecureStore } from "../../../test/fakes/secure-store";
 import { createEncryption } from "./encryption";
 
-// Node's AES-GCM stands in for the native module, behind the same interface.
+// Node's AES-GCM stands in for the Android module: it takes sealed data only as bytes, and its
+// decrypted output is padded.
 jest.mock("expo-crypto", () => {
   const { createCipheriv, createDecipheriv, randomBytes } = jest.requireActual("node:crypto");
   const { Buffer } = jest.requireActual("node:buffer");
@@ -15,17 +16,23 @@ jest.mock("expo-crypto", () => {
       generate: async () => buildKey(randomBytes(32)),
       import: async (text: string, encoding: string) => buildKey(Buffer.from(text, encoding)),
     },
-    AESSealedData: { fromCombined: (text: string) => Buffer.from(text, "base64") },
+    AESSealedData: {
+      fromCombined(bytes: Uint8Array) {
+        if (typeof bytes === "string") throw new TypeError("combined must be a Uint8Array");
+        return { bytes, combinedSize: bytes.length, ivSize: 12, tagSize: 16 };
+      },
+    },
     async aesEncryptAsync(plaintext: Uint8Array, key: { bytes: Uint8Array }) {
       const iv = randomBytes(12);
       const cipher = createCipheriv("aes-256-gcm", key.bytes, iv);
       const parts = [iv, cipher.update(plaintext), cipher.final(), cipher.getAuthTag()];
       return { combined: async (encoding: string) => Buffer.concat(parts).toString(encoding) };
     },
-    async aesDecryptAsync(sealed: Uint8Array, key: { bytes: Uint8Array }) {
+    async aesDecryptAsync({ bytes: sealed }: { bytes: Uint8Array }, key: { bytes: Uint8Array }) {
       const decipher = createDecipheriv("aes-256-gcm", key.bytes, sealed.subarray(0, 12));
       decipher.setAuthTag(sealed.subarray(-16));
-      return Buffer.concat([decipher.update(sealed.subarray(12, -16)), decipher.final()]);
+      const plaintext = decipher.update(sealed.subarray(12, -16));
+      return Buffer.concat([plaintext, decipher.final(), Buffer.alloc(16)]);
     },
   };
 });

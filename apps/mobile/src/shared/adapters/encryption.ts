@@ -10,6 +10,11 @@ export interface Encryption {
 
 const KEY_NAME = "storageKey";
 
+function decodeBase64(text: string): Uint8Array {
+  const binaryText = atob(text);
+  return new Uint8Array(binaryText.length).map((_, index) => binaryText.charCodeAt(index));
+}
+
 async function loadOrCreateKey(secureStore: SecureStore): Promise<AESEncryptionKey> {
   const encodedKey = await secureStore.getItem(KEY_NAME);
   if (encodedKey !== null) return AESEncryptionKey.import(encodedKey, "hex");
@@ -41,8 +46,12 @@ export function createEncryption(secureStore: SecureStore): Encryption {
       // An unavailable key must reject. Reporting it as unreadable data would lose that data.
       const key = await getKey();
       try {
-        const bytes = await aesDecryptAsync(AESSealedData.fromCombined(ciphertext), key);
-        return new TextDecoder().decode(bytes);
+        // `fromCombined` is typed to take base64 text, but on Android it takes only bytes.
+        const sealedData = AESSealedData.fromCombined(decodeBase64(ciphertext));
+        const bytes = await aesDecryptAsync(sealedData, key);
+        // Android returns its whole output buffer, which can be longer than the plaintext.
+        const length = sealedData.combinedSize - sealedData.ivSize - sealedData.tagSize;
+        return new TextDecoder().decode(bytes.subarray(0, length));
       } catch {
         return null;
       }
