@@ -1,4 +1,4 @@
-import { createDateFormatters, getDateInZone } from "./date-format";
+import { createDateFormatters, getDateInZone, getTimeInZone } from "./date-format";
 
 const LOS_ANGELES_EVENING = "2027-01-15T03:30:00Z";
 
@@ -17,4 +17,11 @@ test("an instant is shown in the named zone", () => {
 
 test("an instant falls on the named zone's day", () => {
   expect(getDateInZone(LOS_ANGELES_EVENING, "America/Los_Angeles")).toBe("2027-01-14");
+});
+
+test.each([
+  [LOS_ANGELES_EVENING, "19:30:00"],
+  ["2027-01-15T08:05:00Z", "00:05:00"],
+])("the wall-clock time of %s in Los Angeles is %s", (instant, expected) => {
+  expect(getTimeInZone(instant, "America/Los_Angeles")).toBe(expected);
 });

@@ -1,6 +1,3 @@
-import { TZDate } from "@date-fns/tz";
-import { format } from "date-fns/format";
-
 import { type PlainDate, toUtcDate } from "./plain-date";
 
 /** An ISO timestamp, epoch milliseconds or a Date. */
@@ -41,6 +38,16 @@ const INSTANT_STYLES = {
   dateTimeWithZone: { ...DATE_STYLES.medium, ...TIME, timeZoneName: "short" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+/** Formats that the code reads back, so they are always in English. */
+const NUMERIC_STYLES = {
+  /** 01/14/2027 */
+  numericDate: { month: "2-digit", day: "2-digit", year: "numeric" },
+  /** 21:30:00 */
+  numericTime: { hour: "2-digit", minute: "2-digit", second: "2-digit", hourCycle: "h23" },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+const ALL_STYLES = { ...INSTANT_STYLES, ...NUMERIC_STYLES };
+
 type DateStyle = keyof typeof DATE_STYLES;
 type InstantStyle = keyof typeof INSTANT_STYLES;
 
@@ -53,11 +60,15 @@ export interface DateFormatters {
 // Constructing an Intl.DateTimeFormat costs milliseconds on Hermes, too much for each list row.
 const formatCache = new Map<string, Intl.DateTimeFormat>();
 
-function getFormat(language: string, style: InstantStyle, timeZone?: string): Intl.DateTimeFormat {
+function getFormat(
+  language: string,
+  style: keyof typeof ALL_STYLES,
+  timeZone?: string,
+): Intl.DateTimeFormat {
   const cacheKey = [language, style, timeZone].join();
   const dateFormat =
     formatCache.get(cacheKey) ??
-    new Intl.DateTimeFormat(`${language}-US`, { ...INSTANT_STYLES[style], timeZone });
+    new Intl.DateTimeFormat(`${language}-US`, { ...ALL_STYLES[style], timeZone });
   formatCache.set(cacheKey, dateFormat);
   return dateFormat;
 }
@@ -73,6 +84,13 @@ export function createDateFormatters(language: string): DateFormatters {
 
 /** The calendar date of `instant` in the IANA zone `timeZone`, or in the phone's zone. */
 export function getDateInZone(instant: Instant, timeZone?: string): PlainDate {
-  const date = new Date(instant);
-  return format(timeZone ? new TZDate(date, timeZone) : date, "yyyy-MM-dd");
+  // Time zone libraries read `timeZoneName: "longOffset"`, which is not dependable on Hermes.
+  const dateText = getFormat("en", "numericDate", timeZone).format(new Date(instant));
+  const [month, day, year] = dateText.split("/");
+  return [year, month, day].join("-");
+}
+
+/** The wall-clock time of `instant` in the IANA zone `timeZone`, as "21:30:00". */
+export function getTimeInZone(instant: Instant, timeZone: string): string {
+  return getFormat("en", "numericTime", timeZone).format(new Date(instant));
 }

@@ -1,8 +1,5 @@
-import { TZDate } from "@date-fns/tz";
-import { format } from "date-fns/format";
-
 import type { CenterRead } from "@/shared/api/generated";
-import { getDateInZone } from "@/shared/lib/date-format";
+import { getDateInZone, getTimeInZone } from "@/shared/lib/date-format";
 import { addCalendarDays, type PlainDate, toUtcDate } from "@/shared/lib/plain-date";
 
 type Schedule = Pick<CenterRead, "hours" | "closedDates" | "timeZone">;
@@ -33,7 +30,7 @@ export function getOpeningStatus(
   now: number,
 ): OpeningStatus {
   const today = getDateInZone(now, timeZone);
-  const time = format(new TZDate(now, timeZone), "HH:mm:ss");
+  const time = getTimeInZone(now, timeZone);
 
   for (let dayOffset = 0; dayOffset < LOOKAHEAD_DAY_COUNT; dayOffset += 1) {
     const date = addCalendarDays(today, dayOffset);
