@@ -47,6 +47,8 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    // Android issues no push token without this file.
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BRAND_COLOR },
     // Libraries declare these, but the system pickers and the system event form need none of them.
     blockedPermissions: [
