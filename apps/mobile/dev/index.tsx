@@ -1,6 +1,6 @@
 import { registerRootComponent } from "expo";
 import { type ReactElement, Suspense, use } from "react";
-import { Platform } from "react-native";
+import { LogBox, Platform } from "react-native";
 
 import { AppRoot } from "@/root/app-root";
 import { createDeviceAdapters } from "@/root/device-adapters";
@@ -10,6 +10,9 @@ import { createPreviewAdapters } from "./adapters/preview-adapters";
 import { createDevPushGateway } from "./adapters/push-gateway";
 import { signInWithPresetToken } from "./preset-session";
 import { devConfig } from "./settings";
+
+// gluestack reads React Native's deprecated SafeAreaView when it loads.
+LogBox.ignoreLogs(["SafeAreaView has been deprecated"]);
 
 async function createDevAdapters(): Promise<Adapters> {
   const adapters =

@@ -20,5 +20,5 @@ export const devConfig: AppConfig & { gatewayUrl: string } = {
   gatewayUrl:
     readPreviewSetting("gatewayUrl") ??
     buildDevServerUrl(process.env.EXPO_PUBLIC_FAKE_GATEWAY_PORT ?? "8100"),
-  helpPhone: process.env.EXPO_PUBLIC_HELP_PHONE ?? "+18005550100",
+  helpPhone: process.env.EXPO_PUBLIC_HELP_PHONE ?? "+12145550142",
 };

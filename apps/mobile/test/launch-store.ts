@@ -1,6 +1,7 @@
 import { type AppStore, createStore } from "@/root/create-store";
+import { baseApi } from "@/shared/api/base-api";
 import { restoreDevice } from "@/shared/store/device-thunks";
-import type { Session } from "@/shared/store/session-slice";
+import { type Session, sessionEnded } from "@/shared/store/session-slice";
 import { storeSession } from "@/shared/store/session-storage";
 import { restoreSession } from "@/shared/store/session-thunks";
 
@@ -21,6 +22,16 @@ export interface LaunchedStore {
   flushStorage: () => Promise<void>;
 }
 
+const launchedStores: AppStore[] = [];
+
+// A store left signed in keeps retrying its outbox, and those timers would keep Jest from exiting.
+afterEach(() => {
+  for (const store of launchedStores.splice(0)) {
+    store.dispatch(sessionEnded({ hasExpired: false }));
+    store.dispatch(baseApi.util.resetApiState());
+  }
+});
+
 /** Starts the store as a launch does. A second call in one test finds the first one's storage. */
 export async function launchStore({
   adapters = createFakeAdapters(),
@@ -29,6 +40,7 @@ export async function launchStore({
   if (session) await storeSession(adapters.secureStore, session);
 
   const store = createStore(adapters, API_URL);
+  launchedStores.push(store);
   await store.dispatch(restoreDevice());
   await store.dispatch(restoreSession());
 

@@ -11,7 +11,7 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 );
 jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
-  ...jest.requireActual("@gorhom/bottom-sheet/mock"),
+  ...jest.requireActual("./fakes/bottom-sheet").fakeBottomSheet,
 }));
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
@@ -20,6 +20,15 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+// gluestack reads React Native's deprecated SafeAreaView when it loads.
+jest.mock("react-native/Libraries/Utilities/warnOnce", () => {
+  const { default: warnOnce } = jest.requireActual("react-native/Libraries/Utilities/warnOnce");
+  return {
+    __esModule: true,
+    default: (key: string, message: string) =>
+      key !== "safe-area-view-deprecated" && warnOnce(key, message),
+  };
+});
 jest.mock("expo-video", () => jest.requireActual("./fakes/expo-video"));
 jest.mock("expo-crypto", () => ({ randomUUID: () => crypto.randomUUID() }));
 

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import type { ReactElement } from "react";
 
+import { LinkResumer } from "@/root/link-resumer";
 import { useAppSelector, useIsSignedIn } from "@/shared/store/hooks";
 import { useTheme } from "@/shared/theme";
 
@@ -30,6 +31,7 @@ export default function RootLayout(): ReactElement {
           <Stack.Screen name="centers" />
         </Stack.Protected>
       </Stack>
+      <LinkResumer />
     </ThemeProvider>
   );
 }

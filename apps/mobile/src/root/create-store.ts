@@ -8,6 +8,7 @@ import { resolveLanguage } from "@/shared/i18n/language";
 import { createOutboxSender } from "@/shared/store/outbox-sender";
 import { createPersistence } from "@/shared/store/persistence";
 import { rootReducer } from "@/shared/store/root-reducer";
+import { createRevocationRetrier } from "@/shared/store/session-revocation";
 import { expireSession } from "@/shared/store/session-thunks";
 import type { AppDispatch, RootState, StoreServices } from "@/shared/store/types";
 import { createUserStorage } from "@/shared/store/user-storage";
@@ -41,6 +42,7 @@ export function createStore(adapters: Adapters, apiUrl: string): AppStore {
         refreshHomeAfterWrite,
         createPersistence(services.userStorage),
         createOutboxSender(),
+        createRevocationRetrier(),
       ),
     // The default waits for an animation frame, which never comes while the app is in the background.
     enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: "tick" } }),

@@ -4,7 +4,7 @@ import { sessionStarted } from "@/shared/store/session-slice";
 
 import type { ApiError } from "./errors";
 import type { HttpClient } from "./http-client";
-import { toRehydratedState } from "./query-cache";
+import { guestCacheLoaded, toRehydratedState } from "./query-cache";
 
 export interface ApiRequest {
   url: string;
@@ -29,5 +29,7 @@ export const baseApi = createApi({
   refetchOnFocus: true,
   refetchOnReconnect: true,
   extractRehydrationInfo: (action) =>
-    sessionStarted.match(action) ? toRehydratedState(action.payload.queryCache) : undefined,
+    sessionStarted.match(action) || guestCacheLoaded.match(action)
+      ? toRehydratedState(action.payload.queryCache)
+      : undefined,
 });

@@ -86,12 +86,6 @@ export const shareFile =
     }
   };
 
-/** Returns a function that uploads a local file to an API path. It invalidates no tags. */
-export function useUploadFile<Data>(): (upload: Upload) => Promise<ApiResult<Data>> {
-  const dispatch = useAppDispatch();
-  return useCallback((upload) => dispatch(uploadFile<Data>(upload)), [dispatch]);
-}
-
 /** Returns a function that downloads an API path and opens the share sheet for it. */
 export function useShareFile(): (download: Download) => Promise<ApiResult<null>> {
   const dispatch = useAppDispatch();

@@ -1,5 +1,6 @@
 import axios, {
   AxiosError,
+  type AxiosInstance,
   type AxiosRequestConfig,
   type AxiosResponse,
   CanceledError,
@@ -21,6 +22,8 @@ interface HttpClientOptions {
 export interface HttpClient {
   /** Never rejects: every failure resolves to `{ error }`. */
   send: <Data>(request: AxiosRequestConfig) => Promise<ApiResult<Data>>;
+  /** Like `send`, for a session other than the current one. A 401 signs nobody out. */
+  sendWithToken: (token: string, request: AxiosRequestConfig) => Promise<ApiResult<unknown>>;
 }
 
 function toResult<Data>({ status, data }: AxiosResponse<unknown>): ApiResult<Data> {
@@ -50,6 +53,9 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     validateStatus: null,
   });
 
+  // A derived instance inherits the settings and none of the interceptors.
+  const sessionlessClient = client.create();
+
   const getAuthorization = (): string | undefined => {
     const token = options.getToken();
     return token === null ? undefined : `Bearer ${token}`;
@@ -77,13 +83,20 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     return response;
   });
 
+  async function sendThrough<Data>(
+    instance: AxiosInstance,
+    request: AxiosRequestConfig,
+  ): Promise<ApiResult<Data>> {
+    try {
+      return toResult(await instance.request(request));
+    } catch (error) {
+      return { error: classifyFailure(error, options.getIsOnline()) };
+    }
+  }
+
   return {
-    async send(request) {
-      try {
-        return toResult(await client.request(request));
-      } catch (error) {
-        return { error: classifyFailure(error, options.getIsOnline()) };
-      }
-    },
+    send: (request) => sendThrough(client, request),
+    sendWithToken: (token, request) =>
+      sendThrough(sessionlessClient, { ...request, headers: { Authorization: `Bearer ${token}` } }),
   };
 }

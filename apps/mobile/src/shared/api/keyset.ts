@@ -7,6 +7,21 @@ interface KeysetPage<Item> {
   nextCursor?: Cursor;
 }
 
+/** The paging part of an infinite query hook's result. */
+export interface PagedQuery {
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  isFetchNextPageError: boolean;
+  fetchNextPage: () => unknown;
+}
+
+export interface PagingProps {
+  onEndReached?: () => void;
+  isLoadingMore?: boolean;
+  /** Set while the next page has failed to load; shows a retry button under the last row. */
+  onRetryMore?: () => unknown;
+}
+
 interface KeysetQueryOptions {
   infiniteQueryOptions: {
     initialPageParam: Cursor;
@@ -31,4 +46,13 @@ export function buildKeysetQuery(url: string): KeysetQueryOptions {
 
 export function getKeysetItems<Item>(data: { pages: KeysetPage<Item>[] } | undefined): Item[] {
   return data?.pages.flatMap((page) => page.items) ?? [];
+}
+
+/** The props with which a `ListScreen` loads the further pages of `query`. */
+export function buildPagingProps(query: PagedQuery): PagingProps {
+  return {
+    onEndReached: query.hasNextPage ? () => void query.fetchNextPage() : undefined,
+    isLoadingMore: query.isFetchingNextPage,
+    onRetryMore: query.isFetchNextPageError ? query.fetchNextPage : undefined,
+  };
 }

@@ -11,6 +11,7 @@ import { buildQueryCache } from "@/shared/api/query-cache";
 
 import { sessionEnded } from "./session-slice";
 import type { RootState } from "./types";
+import { GUEST_USER_ID } from "./user-records";
 import type { UserStorage } from "./user-storage";
 
 // One screen's responses arrive together, and the cache is the only large record.
@@ -18,11 +19,14 @@ const CACHE_WRITE_DELAY_MS = 300;
 
 const SLICE_RECORD_NAMES = ["selectedAccountId", "drafts", "outbox", "idempotencyKeys"] as const;
 
+// Only public data is stored for a guest.
+const GUEST_ENDPOINT = "listAllCenters";
+
 function isCacheUpdate(action: UnknownAction): boolean {
   return isFulfilled(action) || baseApi.internalActions.queryResultPatched.match(action);
 }
 
-/** Writes each change of the signed-in user's state to `userStorage`. */
+/** Writes each change of the signed-in user's state, or a guest's centers, to `userStorage`. */
 export function createPersistence(userStorage: UserStorage): Middleware {
   const listener = createListenerMiddleware<RootState>();
 
@@ -49,6 +53,16 @@ export function createPersistence(userStorage: UserStorage): Middleware {
       if (session.current) {
         userStorage.save(session.current.userId, "queryCache", buildQueryCache(api.queries));
       }
+    },
+  });
+
+  listener.startListening({
+    predicate: (action, state) => state.session.current === null && isCacheUpdate(action),
+    effect: (_action, { getState }) => {
+      const cache = buildQueryCache(getState().api.queries).filter(
+        ({ endpointName }) => endpointName === GUEST_ENDPOINT,
+      );
+      if (cache.length > 0) userStorage.save(GUEST_USER_ID, "queryCache", cache);
     },
   });
 

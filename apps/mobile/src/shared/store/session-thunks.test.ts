@@ -69,8 +69,8 @@ test("sign-out revokes the token and wipes everything stored", async () => {
   await store.dispatch(signOut());
 
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
-  expect(adapters.secureStore.items.size).toBe(0);
-  await waitFor(() => expect(requests[0]?.headers.get("Authorization")).toBe("Bearer token-1"));
+  await waitFor(() => expect(adapters.secureStore.items.size).toBe(0));
+  expect(requests[0]?.headers.get("Authorization")).toBe("Bearer token-1");
 });
 
 test("a 401 signs out", async () => {

@@ -1,9 +1,11 @@
 import { baseApi } from "@/shared/api/base-api";
+import { guestCacheLoaded } from "@/shared/api/query-cache";
 
+import { revokeToken, retryRevocations } from "./session-revocation";
 import { type Session, sessionEnded, sessionStarted } from "./session-slice";
 import { deleteStoredSession, readStoredSession, storeSession } from "./session-storage";
 import type { AppThunk } from "./types";
-import { RECORD_NAMES, type RecordName } from "./user-records";
+import { GUEST_USER_ID, RECORD_NAMES, type RecordName } from "./user-records";
 
 const SERVER_DATA_RECORD_NAMES: RecordName[] = ["queryCache", "selectedAccountId"];
 
@@ -11,6 +13,12 @@ const loadSession =
   (session: Session): AppThunk =>
   async (dispatch, _getState, { userStorage }) => {
     dispatch(sessionStarted({ session, ...(await userStorage.load(session.userId)) }));
+  };
+
+const loadGuestCache =
+  (): AppThunk =>
+  async (dispatch, _getState, { userStorage }) => {
+    dispatch(guestCacheLoaded(await userStorage.load(GUEST_USER_ID)));
   };
 
 const endSession =
@@ -25,6 +33,7 @@ const endSession =
       deleteStoredSession(adapters.secureStore),
       userStorage.remove(session.userId, hasExpired ? SERVER_DATA_RECORD_NAMES : RECORD_NAMES),
       !hasExpired && adapters.uploadFiles.remove(session.userId),
+      dispatch(loadGuestCache()),
     ]);
   };
 
@@ -32,7 +41,8 @@ export const restoreSession =
   (): AppThunk =>
   async (dispatch, _getState, { adapters }) => {
     const session = await readStoredSession(adapters.secureStore);
-    if (session) await dispatch(loadSession(session));
+    await dispatch(session ? loadSession(session) : loadGuestCache());
+    void dispatch(retryRevocations());
   };
 
 export const startSession =
@@ -46,9 +56,8 @@ export const startSession =
 export const expireSession = (): AppThunk => endSession({ hasExpired: true });
 
 /** Wipes everything stored for the user. It does not wait for the server, so it works offline. */
-export const signOut =
-  (): AppThunk =>
-  (dispatch, _getState, { http }) => {
-    void http.send({ method: "POST", url: "/auth/sign-out" });
-    return dispatch(endSession({ hasExpired: false }));
-  };
+export const signOut = (): AppThunk => async (dispatch, getState) => {
+  const token = getState().session.current?.token;
+  if (token === undefined) return;
+  await Promise.all([dispatch(revokeToken(token)), dispatch(endSession({ hasExpired: false }))]);
+};

@@ -16,6 +16,9 @@ export interface UserData {
   idempotencyKeys?: z.infer<typeof idempotencyKeysSchema>;
 }
 
+/** The user id under which a signed-out phone stores the center list. */
+export const GUEST_USER_ID = "guest";
+
 export type RecordName = keyof UserData;
 
 interface RecordDefinition {

@@ -1,5 +1,5 @@
 export { gluestackConfig } from "./gluestack-config";
 export { useTheme, useThemeColors } from "./theme-context";
-export { type ThemePreference, ThemeProvider } from "./theme-provider";
+export { ThemeProvider } from "./theme-provider";
 export { ThemeScope } from "./theme-scope";
 export { brandColors, gradients, mapPalettes, radii, shadows, spacing, typography } from "./tokens";

@@ -1,6 +1,6 @@
 import { type ComponentProps, type ReactElement, useMemo } from "react";
 
-import { getKeysetItems } from "@/shared/api/keyset";
+import { buildPagingProps, getKeysetItems, type PagedQuery } from "@/shared/api/keyset";
 import { ListScreen, QueryState, Text } from "@/shared/components";
 import type { PlainDate } from "@/shared/lib/plain-date";
 import { useFormatters } from "@/shared/lib/use-formatters";
@@ -13,14 +13,10 @@ type FrameProps = Pick<
 >;
 
 interface MonthListScreenProps<Item> extends FrameProps {
-  query: {
+  query: PagedQuery & {
     currentData?: { pages: { items: Item[] }[] };
     error?: unknown;
     isFetching: boolean;
-    isFetchingNextPage: boolean;
-    isFetchNextPageError: boolean;
-    hasNextPage: boolean;
-    fetchNextPage: () => unknown;
     refetch: () => unknown;
   };
   /** Must keep its identity between renders, or every row is regrouped each time. */
@@ -59,11 +55,7 @@ export function MonthListScreen<Item extends { id: string }>({
         )
       }
       empty={<QueryState query={query}>{() => empty}</QueryState>}
-      onEndReached={() => {
-        if (query.hasNextPage) query.fetchNextPage();
-      }}
-      isLoadingMore={query.isFetchingNextPage}
-      onRetryMore={query.isFetchNextPageError ? query.fetchNextPage : undefined}
+      {...buildPagingProps(query)}
     />
   );
 }

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import type { EnrollmentStep } from "@/shared/api/generated";
 import { Button, PageHeading, Screen } from "@/shared/components";
+import { useFocusedAndroidBack } from "@/shared/lib/use-android-back";
 
 import { STEPS } from "../lib/steps";
-import { useAndroidBack } from "../lib/use-android-back";
 import type { Wizard } from "../lib/use-wizard";
 import { ExitButton } from "./exit-button";
 
@@ -30,7 +30,7 @@ export function StepScreen({
 }: StepScreenProps): ReactElement {
   const { t } = useTranslation("enrollment");
   const stepNumber = STEPS.indexOf(step) + 1;
-  useAndroidBack(onBack);
+  useFocusedAndroidBack(onBack);
 
   return (
     <Screen

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { AlertBanner, InboxBell, PushPrompt } from "@/features/inbox";
 import { useSelectedAccountId } from "@/shared/api/use-accounts";
+import { useHomeQuery } from "@/shared/api/use-home-query";
 import { OfflineLine, QueryState, Screen } from "@/shared/components";
 import { useIsOnline } from "@/shared/lib/use-is-online";
 
@@ -16,7 +17,6 @@ import { ProgressCard } from "../components/progress-card";
 import { QuickActions } from "../components/quick-actions";
 import { StaleBanner } from "../components/stale-banner";
 import { UpNextSection } from "../components/up-next-section";
-import { useHomeQuery } from "../lib/use-home-query";
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation("home");

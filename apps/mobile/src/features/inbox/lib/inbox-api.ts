@@ -1,5 +1,6 @@
 import { api, type InboxItem, type ListNotificationsApiResponse } from "@/shared/api/generated";
 import { buildKeysetQuery, type Cursor, getKeysetItems } from "@/shared/api/keyset";
+import { useHomeQuery } from "@/shared/api/use-home-query";
 
 const inboxApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -38,7 +39,7 @@ export const {
 });
 
 export function useUnreadCount(): number {
-  return api.useGetHomeQuery().data?.inbox.unreadCount ?? 0;
+  return useHomeQuery().data?.inbox.unreadCount ?? 0;
 }
 
 /** The copy of an item that the inbox or the alert banner already holds, for reading offline. */

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { useErrorMessage } from "@/shared/api/errors";
 import type { InboxItem } from "@/shared/api/generated";
-import { getKeysetItems } from "@/shared/api/keyset";
+import { buildPagingProps, getKeysetItems } from "@/shared/api/keyset";
 import {
   EmptyState,
   IconButton,
@@ -102,9 +102,7 @@ export function InboxScreen(): ReactElement {
         </QueryState>
       }
       onRefresh={query.refetch}
-      onEndReached={query.hasNextPage ? () => void query.fetchNextPage() : undefined}
-      isLoadingMore={query.isFetchingNextPage}
-      onRetryMore={query.isFetchNextPageError ? query.fetchNextPage : undefined}
+      {...buildPagingProps(query)}
     />
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { PushPrompt } from "@/features/inbox";
 import { createIdempotencyKey } from "@/shared/api/idempotency";
-import { getKeysetItems } from "@/shared/api/keyset";
+import { buildPagingProps, getKeysetItems } from "@/shared/api/keyset";
 import {
   EmptyState,
   HelpLine,
@@ -73,9 +73,7 @@ export function NoteThread({ accountId, accountLabel }: NoteThreadProps): ReactE
         </QueryState>
       }
       onRefresh={query.refetch}
-      onEndReached={query.hasNextPage ? () => void query.fetchNextPage() : undefined}
-      isLoadingMore={query.isFetchingNextPage}
-      onRetryMore={query.isFetchNextPageError ? query.fetchNextPage : undefined}
+      {...buildPagingProps(query)}
       footer={
         <>
           <OfflineLine message={t("offline")} />

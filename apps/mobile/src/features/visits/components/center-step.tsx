@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { CenterPicker } from "@/features/centers";
 import type { CenterService, CenterSummary, VisitKind } from "@/shared/api/generated";
 import { Button, PageHeading, Screen } from "@/shared/components";
-import { useAndroidBack } from "@/shared/lib/use-android-back";
+import { useFocusedAndroidBack } from "@/shared/lib/use-android-back";
 
 const SERVICE_BY_KIND: Record<VisitKind, CenterService> = {
   install: "install",
@@ -32,7 +32,7 @@ export function CenterStep({
     (() => {
       onChoose(currentCenter);
     });
-  useAndroidBack(keepCenter);
+  useFocusedAndroidBack(keepCenter);
 
   return (
     <Screen

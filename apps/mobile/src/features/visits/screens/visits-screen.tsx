@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { InboxBell } from "@/features/inbox";
 import { AccountChips } from "@/shared/accounts/account-chips";
 import { useGetVisitOverviewQuery } from "@/shared/api/generated";
-import { getKeysetItems } from "@/shared/api/keyset";
+import { buildPagingProps, getKeysetItems } from "@/shared/api/keyset";
 import { useSelectedAccount } from "@/shared/api/use-accounts";
 import {
   EmptyState,
@@ -64,11 +64,7 @@ export function VisitsScreen(): ReactElement {
       getKey={({ id }) => id}
       renderItem={(visit) => <PastVisitRow visit={visit} title={getVisitTitle(visit)} />}
       onRefresh={() => Promise.all(activeQueries.map(async (query) => query.refetch()))}
-      onEndReached={() => {
-        if (pastQuery.hasNextPage) void pastQuery.fetchNextPage();
-      }}
-      isLoadingMore={pastQuery.isFetchingNextPage}
-      onRetryMore={pastQuery.isFetchNextPageError ? pastQuery.fetchNextPage : undefined}
+      {...buildPagingProps(pastQuery)}
     />
   );
 }

@@ -3,17 +3,13 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import type { PagingProps } from "@/shared/api/keyset";
+
 import { Spinner } from "../content/spinner";
 import { Button } from "../controls/button";
 import { ScreenFrame, type ScreenFrameProps } from "./screen-frame";
 import { useContentPadding } from "./use-insets";
 import { useRefreshControl } from "./use-refresh-control";
-
-interface PagingProps {
-  isLoadingMore?: boolean;
-  /** Set while the next page has failed to load; shows a retry button under the last row. */
-  onRetryMore?: () => unknown;
-}
 
 interface ListScreenProps<Item> extends ScreenFrameProps, PagingProps {
   items: readonly Item[];
@@ -23,7 +19,6 @@ interface ListScreenProps<Item> extends ScreenFrameProps, PagingProps {
   listHeader?: ReactNode;
   empty?: ReactElement;
   onRefresh?: () => unknown;
-  onEndReached?: () => void;
   /** Lays the items out as a conversation: the last at the bottom, further pages at the top. */
   startsAtBottom?: boolean;
 }

@@ -12,6 +12,7 @@ import { useAndroidBack } from "@/shared/lib/use-android-back";
 
 import { Text } from "../content/text";
 import { useBottomInset } from "../layout/use-insets";
+import { useSheetRegistration } from "./sheet-provider";
 
 export interface SheetProps {
   isOpen: boolean;
@@ -38,6 +39,7 @@ function OpenSheet({
     sheetRef.current?.present();
   }, []);
 
+  useSheetRegistration();
   useAndroidBack(onClose);
 
   const renderBackdrop = useCallback(

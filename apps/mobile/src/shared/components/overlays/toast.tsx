@@ -1,7 +1,7 @@
 import { createToastHook } from "@gluestack-ui/toast";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import type { PropsWithChildren, ReactElement } from "react";
+import { type PropsWithChildren, type ReactElement, useEffect } from "react";
 import { useWindowDimensions, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 
@@ -33,10 +33,12 @@ export function useToast(): Record<"showSuccess" | "showError", (message: string
 
   function showToast({ kind, message }: ToastProps): void {
     kinds[kind].playHaptic();
+    toast.closeAll();
     toast.show({
       placement: "top",
-      duration: kinds[kind].durationMs,
-      render: () => <Toast kind={kind} message={message} />,
+      // gluestack never cancels its own timer, so the toast keeps one that ends with it.
+      duration: null,
+      render: ({ id }) => <Toast kind={kind} message={message} onExpire={() => toast.close(id)} />,
     });
   }
 
@@ -50,9 +52,14 @@ export function useToast(): Record<"showSuccess" | "showError", (message: string
   };
 }
 
-function Toast({ kind, message }: ToastProps): ReactElement {
+function Toast({ kind, message, onExpire }: ToastProps & { onExpire: () => void }): ReactElement {
   const { width } = useWindowDimensions();
   useAnnouncement(message);
+
+  useEffect(() => {
+    const timer = setTimeout(onExpire, kinds[kind].durationMs);
+    return () => clearTimeout(timer);
+  }, [kind, onExpire]);
   return (
     <View
       role="alert"
