@@ -16,7 +16,15 @@ from milepost.billing.models import EntryKind
 from milepost.billing.receipts import describe_balance
 from milepost.core.clock import get_current_time
 from milepost.core.field_types import format_phone
-from milepost.core.i18n import Language, Text, build_text, format_date, format_instant, format_money
+from milepost.core.i18n import (
+    Language,
+    Text,
+    build_text,
+    format_date,
+    format_instant,
+    format_money,
+    format_time,
+)
 from milepost.core.pdf import Alignment, BrandedPdf
 from milepost.privacy import record_text as text
 from milepost.privacy.record import ProgramRecord
@@ -86,7 +94,7 @@ def format_cell_instant(instant: datetime, time_zone: str) -> Text:
     local_time = instant.astimezone(ZoneInfo(time_zone))
     return Text(en="{date}, {time}", es="{date}, {time}").format(
         date=format_cell_date(local_time.date()),
-        time=f"{dates.format_time(local_time, 'h:mm a', locale='en_US')} {local_time.tzname()}",
+        time=format_time(instant, time_zone),
     )
 
 
