@@ -24,6 +24,8 @@ const ES_MODULE_PACKAGE_PREFIXES = [
 /** @type {import("jest").Config} */
 module.exports = {
   preset: "jest-expo/ios",
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: "100%",
   resolver: "react-native-worklets/jest/resolver",
   setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
   // With a cold cache, the first test that renders the router also transforms the whole app.
