@@ -46,7 +46,8 @@ class Appointment(Record, table=True):
             unique=True,
             postgresql_where=OPEN_PREDICATE,
         ),
-        Index("ix_appointments_open_starts_at", "starts_at", postgresql_where=OPEN_PREDICATE),
+        Index(None, "starts_at", "id"),
+        Index("ix_appointments_open_starts_at", "starts_at", "id", postgresql_where=OPEN_PREDICATE),
         CheckConstraint(
             f"next_reminder_at IS NULL OR {OPEN_PREDICATE.text}", name="reminder_only_while_open"
         ),

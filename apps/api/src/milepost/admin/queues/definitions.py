@@ -107,7 +107,9 @@ async def count_queues(session: AsyncSession) -> dict[str, int]:
     counts = []
     for queue in QUEUES.values():
         listing = queue.build_listing()
-        ids = listing.statement.with_only_columns(col(listing.model.id)).limit(MAX_COUNT + 1)
+        # In no order, PostgreSQL scans the table in the hope of reaching the limit early.
+        rows = listing.statement.order_by(None).order_by(getattr(listing.model, listing.time_field))
+        ids = rows.with_only_columns(col(listing.model.id)).limit(MAX_COUNT + 1)
         counts.append(select(func.count()).select_from(ids.subquery()).scalar_subquery())
     connection = await session.connection()
     return dict(zip(QUEUES, (await connection.execute(select(*counts))).one(), strict=True))

@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Date, cast
+from sqlalchemy import ColumnElement, Date, DateTime, cast
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
@@ -61,12 +61,17 @@ def list_overdue() -> Listing:
 
 def list_day(day: date, center_id: UUID | None) -> Listing:
     noon = datetime.combine(day, time(12), UTC)
-    statement = select_visits().where(
-        # This range selects by the index; the next condition applies the center's zone.
-        col(Slot.starts_at).between(noon - LONGEST_DAY, noon + LONGEST_DAY),
-        get_center_date(Slot.starts_at) == day,
+    # The ranges select by an index; this condition applies the center's zone.
+    statement = select_visits().where(get_center_date(Slot.starts_at) == day)
+    if center_id:
+        is_near_day = col(Slot.starts_at).between(noon - LONGEST_DAY, noon + LONGEST_DAY)
+        return list_by_start(statement.where(Slot.center_id == center_id, is_near_day))
+    time_zones = select(ServiceCenter.time_zone).distinct().correlate(None).subquery()
+    midnight = func.timezone(time_zones.c.time_zone, cast(day, DateTime))
+    first_midnight = select(func.min(midnight)).scalar_subquery()
+    return list_by_start(
+        statement.where(col(Appointment.starts_at).between(first_midnight, noon + LONGEST_DAY))
     )
-    return list_by_start(statement.where(Slot.center_id == center_id) if center_id else statement)
 
 
 async def list_centers(session: AsyncSession, kind: VisitKind | None = None) -> list[ServiceCenter]:

@@ -788,11 +788,14 @@ def upgrade() -> None:
     op.create_index(
         "ix_appointments_open_starts_at",
         "appointments",
-        ["starts_at"],
+        ["starts_at", "id"],
         unique=False,
         postgresql_where=sa.text("status IN ('booked', 'rescheduled')"),
     )
     op.create_index(op.f("ix_appointments_slot_id"), "appointments", ["slot_id"], unique=False)
+    op.create_index(
+        op.f("ix_appointments_starts_at_id"), "appointments", ["starts_at", "id"], unique=False
+    )
     op.create_index(
         "uq_appointments_open_kind",
         "appointments",
