@@ -3,7 +3,6 @@
 import asyncio
 from collections import Counter
 from collections.abc import AsyncIterator, Awaitable, Callable, Hashable, Mapping
-from functools import partial
 from importlib.resources import files
 from typing import Any, Generic
 
@@ -67,11 +66,11 @@ async def iterate_batches(
     reader: RowReader[RowT],
 ) -> AsyncIterator[tuple[list[RowT], list[Problem]]]:
     """Parse the next batch in a thread while the caller waits for the database."""
-    read_batch = partial(asyncio.get_running_loop().run_in_executor, None, reader.read_batch)
-    next_batch = read_batch(BATCH_SIZE)
+    loop = asyncio.get_running_loop()
+    next_batch = loop.run_in_executor(None, reader.read_batch, BATCH_SIZE)
     try:
         while batch := await next_batch:
-            next_batch = read_batch(BATCH_SIZE)
+            next_batch = loop.run_in_executor(None, reader.read_batch, BATCH_SIZE)
             yield batch
     finally:
         next_batch.cancel()
