@@ -27,7 +27,7 @@ import {
 } from "@/shared/components";
 import { FormScreen, type SubmitResult, useRequestForm } from "@/shared/forms";
 import { formatPhone } from "@/shared/lib/phone";
-import { useAndroidBack } from "@/shared/lib/use-android-back";
+import { useFocusedAndroidBack } from "@/shared/lib/use-android-back";
 
 interface ReauthenticationProps {
   onConfirmed: () => void;
@@ -41,7 +41,7 @@ export function Reauthentication({ onConfirmed, onCancel }: ReauthenticationProp
   const userQuery = useGetMeQuery();
   const [reauthenticate] = useReauthenticateMutation();
   const [prefersCode, setPrefersCode] = useState(false);
-  useAndroidBack(onCancel);
+  useFocusedAndroidBack(onCancel);
 
   const sendProof: SendProof = async (body) => {
     const result = await reauthenticate({ body });

@@ -10,7 +10,7 @@ import {
   type DocumentRead,
   useGetDocumentChecklistQuery,
 } from "@/shared/api/generated";
-import { getKeysetItems } from "@/shared/api/keyset";
+import { buildPagingProps, getKeysetItems } from "@/shared/api/keyset";
 import { useSelectedAccount } from "@/shared/api/use-accounts";
 import {
   EmptyState,
@@ -106,9 +106,7 @@ function AccountDocuments({ account }: { account: AccountRead }): ReactElement {
           </QueryState>
         }
         onRefresh={() => Promise.all([pagesQuery.refetch(), checklistQuery.refetch()])}
-        onEndReached={pagesQuery.hasNextPage ? pagesQuery.fetchNextPage : undefined}
-        isLoadingMore={pagesQuery.isFetchingNextPage}
-        onRetryMore={pagesQuery.isFetchNextPageError ? pagesQuery.fetchNextPage : undefined}
+        {...buildPagingProps(pagesQuery)}
       />
       {openDocument && (
         <DocumentSheet
