@@ -5,6 +5,7 @@ import {
   buildDocument,
   createAdaptersWithPick,
 } from "../../../../test/documents-factories";
+import { buildHome } from "../../../../test/home-factories";
 import { press } from "../../../../test/press";
 import { renderApp } from "../../../../test/render-app";
 import { buildPage, mockApi } from "../../../../test/server";
@@ -17,7 +18,7 @@ const rejectedDocument = buildDocument({
 });
 
 beforeEach(() => {
-  mockApi("GET /home", { inbox: { unreadCount: 0, alerts: [] } });
+  mockApi("GET /home", { ...buildHome(), inbox: { unreadCount: 0, alerts: [] } });
   mockApi("GET /documents/checklist", buildPage([buildChecklistItem()]));
   mockApi("GET /documents", buildPage([]));
 });

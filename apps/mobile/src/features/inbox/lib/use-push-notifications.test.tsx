@@ -3,6 +3,7 @@ import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import type { PushPermission } from "@/shared/adapters/push-gateway";
 
 import { createFakeAdapters } from "../../../../test/fakes/fake-adapters";
+import { buildHome } from "../../../../test/home-factories";
 import { renderApp } from "../../../../test/render-app";
 import { mockApi } from "../../../../test/server";
 import { InboxBell } from "../components/inbox-bell";
@@ -22,7 +23,10 @@ function PushHost() {
 async function renderHost(permission: PushPermission) {
   const adapters = createFakeAdapters();
   adapters.pushGateway.state.permission = permission;
-  const homeRequests = mockApi("GET /home", { inbox: { unreadCount: 0, alerts: [] } });
+  const homeRequests = mockApi("GET /home", {
+    ...buildHome(),
+    inbox: { unreadCount: 0, alerts: [] },
+  });
   const registrations = mockApi("PUT /push-device");
   await renderApp(<PushHost />, { adapters });
   await waitFor(() => expect(homeRequests).toHaveLength(1));
@@ -58,7 +62,7 @@ test("a denial registers nothing and points to the phone's settings", async () =
 
 test("a push refreshes the unread count", async () => {
   const { gateway } = await renderHost("granted");
-  mockApi("GET /home", { inbox: { unreadCount: 2, alerts: [] } });
+  mockApi("GET /home", { ...buildHome(), inbox: { unreadCount: 2, alerts: [] } });
 
   gateway.deliverMessage("/payments");
 

@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { api, type InboxItem } from "@/shared/api/generated";
 
+import { buildHome } from "../../../../test/home-factories";
 import { buildAlert, buildNotification } from "../../../../test/inbox-factories";
 import { renderApp } from "../../../../test/render-app";
 import { buildNetworkFailure, buildPage, mockApi } from "../../../../test/server";
@@ -10,7 +11,7 @@ import { InboxScreen } from "./inbox-screen";
 
 function mockInbox(items: InboxItem[]) {
   mockApi("GET /notifications", buildPage(items));
-  mockApi("GET /home", { inbox: { unreadCount: items.length, alerts: [] } });
+  mockApi("GET /home", { ...buildHome(), inbox: { unreadCount: items.length, alerts: [] } });
 }
 
 test("a notification opens its screen and is marked read", async () => {
