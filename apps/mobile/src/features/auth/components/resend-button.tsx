@@ -1,7 +1,6 @@
 import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useErrorMessage } from "@/shared/api/errors";
 import { Button, Text, useToast } from "@/shared/components";
 import type { SubmitResult } from "@/shared/forms";
 
@@ -11,7 +10,6 @@ const RESEND_DELAY_MS = 30_000;
 export function ResendButton({ onResend }: { onResend: () => SubmitResult }): ReactElement {
   const { t } = useTranslation("auth");
   const toast = useToast();
-  const getErrorMessage = useErrorMessage();
   const [now, setNow] = useState(Date.now);
   const [sentAt, setSentAt] = useState(now);
   // Read from the clock, because timers stop while the client is in their messages app.
@@ -27,7 +25,7 @@ export function ResendButton({ onResend }: { onResend: () => SubmitResult }): Re
   async function resendCode(): Promise<void> {
     const { error } = await onResend();
     if (error !== undefined) {
-      toast.showError(getErrorMessage(error));
+      toast.showRequestError(error);
       return;
     }
     setSentAt(Date.now());

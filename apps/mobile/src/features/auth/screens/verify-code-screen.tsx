@@ -1,7 +1,7 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { type ReactElement, useState } from "react";
 
-import { getErrorCode, useErrorMessage } from "@/shared/api/errors";
+import { getErrorCode } from "@/shared/api/errors";
 import { type CodeSignIn, useRequestCodeMutation } from "@/shared/api/generated";
 import { Screen, useToast } from "@/shared/components";
 import { formatPhone } from "@/shared/lib/phone";
@@ -31,7 +31,6 @@ export function VerifyCodeScreen(): ReactElement {
     purpose?: "reset";
   }>();
   const toast = useToast();
-  const getErrorMessage = useErrorMessage();
   const { signInWithCode } = useSignIn();
   const [requestCode] = useRequestCodeMutation();
   const [step, setStep] = useState<Step>("code");
@@ -44,7 +43,7 @@ export function VerifyCodeScreen(): ReactElement {
     const nextStep = STEPS_BY_ERROR_CODE[getErrorCode(error) ?? ""] ?? step;
     if (nextStep === step) return { error };
 
-    if (nextStep === "code") toast.showError(getErrorMessage(error));
+    if (nextStep === "code") toast.showRequestError(error);
     setProof(nextProof);
     setStep(nextStep);
     return {};

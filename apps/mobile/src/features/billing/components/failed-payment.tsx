@@ -20,7 +20,7 @@ interface FailedPaymentProps {
 
 export function FailedPayment({ title, payment, onRetry }: FailedPaymentProps): ReactElement {
   const { t } = useTranslation("billing");
-  const { t: tCommon } = useTranslation();
+  const { t: commonT } = useTranslation();
   const reason = payment.failureReason ?? "processor_error";
   const isCardUnusable = reason === "card_expired" || reason === "card_blocked";
 
@@ -40,7 +40,7 @@ export function FailedPayment({ title, payment, onRetry }: FailedPaymentProps): 
       {!isCardUnusable && (
         <Button
           variant="secondary"
-          label={tCommon("actions.retry")}
+          label={commonT("actions.retry")}
           onPress={() => {
             onRetry({ shouldChangeCard: false });
           }}

@@ -5,7 +5,6 @@ import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useErrorMessage } from "@/shared/api/errors";
 import { useShareFile } from "@/shared/api/file-transfer";
 import type { PaymentDetail } from "@/shared/api/generated";
 import { Banner, Button, goBack, ResultView, Screen, useToast } from "@/shared/components";
@@ -18,7 +17,6 @@ export function Receipt({ payment }: { payment: PaymentDetail }): ReactElement {
   const { t } = useTranslation(["billing", "common"]);
   const shareFile = useShareFile();
   const toast = useToast();
-  const getErrorMessage = useErrorMessage();
   const isRefunded = payment.status === "refunded";
 
   async function shareReceipt(): Promise<void> {
@@ -27,7 +25,7 @@ export function Receipt({ payment }: { payment: PaymentDetail }): ReactElement {
       fileName: `milepost-${payment.confirmationNumber}.pdf`,
       mimeType: "application/pdf",
     });
-    if (error) toast.showError(getErrorMessage(error));
+    if (error) toast.showRequestError(error);
   }
 
   return (

@@ -3,7 +3,7 @@ import { openAuthSessionAsync } from "expo-web-browser";
 import { useTranslation } from "react-i18next";
 
 import { showSystemScreen } from "@/shared/lib/system-screens";
-import { getErrorCode, useErrorMessage } from "@/shared/api/errors";
+import { getErrorCode } from "@/shared/api/errors";
 import {
   type PaymentMethodRead,
   useCreateCardSessionMutation,
@@ -17,7 +17,6 @@ import { formatCardName } from "./card-text";
 export function useAddCard(): () => Promise<PaymentMethodRead | undefined> {
   const { t } = useTranslation("billing");
   const toast = useToast();
-  const getErrorMessage = useErrorMessage();
   const [createCardSession] = useCreateCardSessionMutation();
   const [createPaymentMethod] = useCreatePaymentMethodMutation();
 
@@ -36,7 +35,7 @@ export function useAddCard(): () => Promise<PaymentMethodRead | undefined> {
       toast.showSuccess(t("methods.added", { card: formatCardName(card, t) }));
       return card;
     } catch (error) {
-      if (getErrorCode(error) !== "card_not_entered") toast.showError(getErrorMessage(error));
+      if (getErrorCode(error) !== "card_not_entered") toast.showRequestError(error);
       return undefined;
     }
   };

@@ -5,7 +5,6 @@ import { useForm, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { useErrorMessage } from "@/shared/api/errors";
 import type { AutopayDetail, AutopayUpdate } from "@/shared/api/generated";
 import { useConfirm, useToast } from "@/shared/components";
 
@@ -52,7 +51,6 @@ export function useAutopayForm(autopay: AutopayDetail): AutopayForm {
   const { t } = useTranslation("billing");
   const confirm = useConfirm();
   const toast = useToast();
-  const getErrorMessage = useErrorMessage();
   const [updateAutopay] = useUpdateAutopayMutation();
   const cardChoice = useCardChoice(autopay.methodId);
   const [isSwitchOn, setIsSwitchOn] = useState(autopay.enabled);
@@ -72,7 +70,7 @@ export function useAutopayForm(autopay: AutopayDetail): AutopayForm {
     const { error } = await updateAutopay({
       autopayUpdate: { accountId: autopay.accountId, ...update },
     });
-    if (error) toast.showError(getErrorMessage(error));
+    if (error) toast.showRequestError(error);
     else toast.showSuccess(t(update.enabled ? "autopay.saved" : "autopay.turnedOff"));
   }
 

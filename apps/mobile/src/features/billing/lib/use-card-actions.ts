@@ -3,7 +3,6 @@ import Star from "lucide-react-native/icons/star";
 import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
 
-import { useErrorMessage } from "@/shared/api/errors";
 import {
   type PaymentMethodRead,
   useDeletePaymentMethodMutation,
@@ -18,12 +17,11 @@ export function useCardActions(): (card: PaymentMethodRead) => SheetAction[] {
   const { t } = useTranslation("billing");
   const confirm = useConfirm();
   const toast = useToast();
-  const getErrorMessage = useErrorMessage();
   const [setDefaultPaymentMethod] = useSetDefaultPaymentMethodMutation();
   const [deletePaymentMethod] = useDeletePaymentMethodMutation();
 
   function showResult({ error }: { error?: unknown }, successMessage: string): void {
-    if (error) toast.showError(getErrorMessage(error));
+    if (error) toast.showRequestError(error);
     else toast.showSuccess(successMessage);
   }
 

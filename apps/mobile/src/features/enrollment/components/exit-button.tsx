@@ -5,7 +5,6 @@ import X from "lucide-react-native/icons/x";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useErrorMessage } from "@/shared/api/errors";
 import { ActionSheet, IconButton, useConfirm, useToast } from "@/shared/components";
 
 import { useDiscardEnrollmentMutation } from "../lib/enrollment-api";
@@ -20,7 +19,6 @@ export function ExitButton({ hasDraft }: { hasDraft: boolean }): ReactElement {
   const [discardEnrollment] = useDiscardEnrollmentMutation();
   const confirm = useConfirm();
   const toast = useToast();
-  const getErrorMessage = useErrorMessage();
 
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await confirm({
@@ -31,7 +29,7 @@ export function ExitButton({ hasDraft }: { hasDraft: boolean }): ReactElement {
     });
     if (!isConfirmed) return;
     const { error } = await discardEnrollment();
-    if (error) toast.showError(getErrorMessage(error));
+    if (error) toast.showRequestError(error);
     else openHome();
   }
 

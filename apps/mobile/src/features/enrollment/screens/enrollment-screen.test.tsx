@@ -3,6 +3,7 @@ import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import type { DraftRead } from "@/shared/api/generated";
 
 import { buildCenter } from "../../../../test/centers-factories";
+import { press } from "../../../../test/press";
 import { renderApp } from "../../../../test/render-app";
 import { buildNetworkFailure, buildPage, buildRefusal, mockApi } from "../../../../test/server";
 import { buildSlot } from "../../../../test/visit-factories";
@@ -31,10 +32,6 @@ function mockEnrollment(overrides: Partial<DraftRead>) {
     ...overrides,
   };
   mockApi("GET /enrollment", { draft, details: DETAILS, isIdentityLocked: false });
-}
-
-async function press(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole("button", { name, disabled: false }));
 }
 
 beforeEach(() => {

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import { useErrorMessage } from "@/shared/api/errors";
 import {
   api,
   type CategoryPreference,
@@ -37,7 +36,6 @@ export function useChannelToggle({ phone, consentedChannels }: PreferencesRead):
   const { t } = useTranslation("inbox");
   const confirm = useConfirm();
   const toast = useToast();
-  const getErrorMessage = useErrorMessage();
   const [updatePreferences] = useUpdatePreferencesMutation();
   const [requestPushPermission] = useRequestPushPermissionMutation();
 
@@ -62,6 +60,6 @@ export function useChannelToggle({ phone, consentedChannels }: PreferencesRead):
     const { error } = await updatePreferences({
       preferencesUpdate: { items: [{ category, channels: nextChannels }] },
     });
-    if (error) toast.showError(getErrorMessage(error));
+    if (error) toast.showRequestError(error);
   };
 }

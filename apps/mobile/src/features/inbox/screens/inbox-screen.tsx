@@ -4,7 +4,6 @@ import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useErrorMessage } from "@/shared/api/errors";
 import type { InboxItem } from "@/shared/api/generated";
 import { buildPagingProps, getKeysetItems } from "@/shared/api/keyset";
 import {
@@ -36,13 +35,12 @@ function openPreferences(): void {
 function UnreadHeader(): ReactElement | null {
   const { t } = useTranslation("inbox");
   const toast = useToast();
-  const getErrorMessage = useErrorMessage();
   const count = useUnreadCount();
   const [markAllRead] = useMarkAllNotificationsReadMutation();
 
   async function handleMarkAllRead(): Promise<void> {
     const { error } = await markAllRead();
-    if (error) toast.showError(getErrorMessage(error));
+    if (error) toast.showRequestError(error);
   }
 
   if (count === 0) return null;

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { getErrorCode, useErrorMessage } from "@/shared/api/errors";
+import { getErrorCode } from "@/shared/api/errors";
 import type { AccountRead, AppointmentRead } from "@/shared/api/generated";
 import { useConfirm, useToast } from "@/shared/components";
 import { callPhone, formatPhone } from "@/shared/lib/phone";
@@ -20,7 +20,6 @@ export function useCancelVisit(
   const { formatVisitTime } = useVisitText();
   const confirm = useConfirm();
   const toast = useToast();
-  const getErrorMessage = useErrorMessage();
   const [cancelAppointment] = useCancelAppointmentMutation();
   const { center } = visit;
 
@@ -55,7 +54,7 @@ export function useCancelVisit(
 
     const { error } = await cancelAppointment({ appointmentId: visit.id });
     if (getErrorCode(error) === "too_late_to_change") return offerCall();
-    if (error) toast.showError(getErrorMessage(error));
+    if (error) toast.showRequestError(error);
     else toast.showSuccess(t("cancel.done"));
   }
 

@@ -5,6 +5,7 @@ import { type PropsWithChildren, type ReactElement, useEffect } from "react";
 import { useWindowDimensions, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 
+import { useErrorMessage } from "@/shared/api/errors";
 import { shadows, spacing } from "@/shared/theme";
 
 import { Icon } from "../content/icon";
@@ -28,8 +29,16 @@ function ToastAnimation({ children }: PropsWithChildren): ReactElement {
 
 const useGluestackToast = createToastHook(ToastAnimation, View);
 
-export function useToast(): Record<"showSuccess" | "showError", (message: string) => void> {
+interface ToastActions {
+  showSuccess: (message: string) => void;
+  showError: (message: string) => void;
+  /** Shows the server's refusal, or the cause of a request that got no answer. */
+  showRequestError: (error: unknown) => void;
+}
+
+export function useToast(): ToastActions {
   const toast = useGluestackToast();
+  const getErrorMessage = useErrorMessage();
 
   function showToast({ kind, message }: ToastProps): void {
     kinds[kind].playHaptic();
@@ -48,6 +57,9 @@ export function useToast(): Record<"showSuccess" | "showError", (message: string
     },
     showError: (message) => {
       showToast({ kind: "danger", message });
+    },
+    showRequestError: (error) => {
+      showToast({ kind: "danger", message: getErrorMessage(error) });
     },
   };
 }
