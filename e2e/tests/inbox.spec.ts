@@ -23,7 +23,7 @@ test(
       app.openSignedIn(client, "/preferences"),
     ]);
     let expectedCount = DEFAULT_CHANNEL_COUNT;
-    for (const category of ["Billing", "Appointments", "Account"]) {
+    for (const category of ["Billing", "Visits", "Account"]) {
       for (const channel of ["Push", "Email"]) {
         await page.getByRole("switch", { name: `${category}: ${channel}` }).click();
         expectedCount -= 1;

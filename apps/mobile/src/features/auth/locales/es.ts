@@ -2,7 +2,7 @@ import type { en } from "./en";
 
 export const es: typeof en = {
   welcome: {
-    tagline: "Pague, reserve citas y mantenga su programa al día, todo desde su teléfono.",
+    tagline: "Pague, programe citas y mantenga su programa al día, todo desde su teléfono.",
     becomeClient: "Hacerse cliente",
     signIn: "Iniciar sesión",
     findCenter: "Buscar un centro de servicio",

@@ -11,7 +11,7 @@ export const es: typeof en = {
     nearDevice: "Los más cercanos a su ubicación",
     nearPlace: "Los más cercanos a {{place}}",
     permissionDenied:
-      "Milepost no tiene acceso a su ubicación. Escriba un código postal o permita el acceso en los ajustes del teléfono.",
+      "Milepost no tiene acceso a su ubicación. Escriba un código postal o permita el acceso en la configuración del teléfono.",
     positionUnavailable: "No pudimos encontrar su ubicación. Escriba un código postal.",
     unknownZipCode: "No reconocemos ese código postal. Revíselo o pruebe uno cercano.",
     zipCodesUnavailable: "No pudimos buscar ese código postal. Escríbalo de nuevo.",
@@ -48,7 +48,7 @@ export const es: typeof en = {
   },
   empty: {
     title: "No hay centros para mostrar",
-    message: "Llámenos y le buscaremos un lugar para su visita.",
+    message: "Llámenos y le buscaremos un lugar para su cita.",
   },
   credits: {
     title: "Datos del mapa y códigos postales",

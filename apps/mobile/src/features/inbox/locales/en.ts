@@ -43,7 +43,7 @@ export const en = {
     },
     categories: {
       billing: { title: "Billing", description: "Receipts, due dates and autopay" },
-      appointments: { title: "Appointments", description: "Bookings, changes and service dates" },
+      appointments: { title: "Visits", description: "Bookings, changes and service dates" },
       account: { title: "Account", description: "Documents, replies and service alerts" },
     },
     channels: { push: "Push", email: "Email", sms: "Text", voice: "Phone call" },

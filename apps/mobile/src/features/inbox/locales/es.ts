@@ -3,13 +3,13 @@ import type { en } from "./en";
 export const es: typeof en = {
   title: "Buzón",
   unreadLabel: "Buzón, {{unreadCount}} sin leer",
-  unreadCount_one: "{{count}} nuevo",
-  unreadCount_other: "{{count}} nuevos",
+  unreadCount_one: "{{count}} sin leer",
+  unreadCount_other: "{{count}} sin leer",
   markAllRead: "Marcar todo leído",
   today: "Hoy, {{time}}",
   empty: {
     title: "Está al día",
-    message: "Aquí verá recibos, recordatorios de visitas y alertas.",
+    message: "Aquí verá recibos, recordatorios de citas y alertas.",
     action: "Elegir cómo le avisamos",
   },
   kinds: {
@@ -30,7 +30,7 @@ export const es: typeof en = {
     denied: {
       title: "Este teléfono no muestra notificaciones",
       message: "Todo sigue llegando a su buzón.",
-      action: "Abrir ajustes del teléfono",
+      action: "Abrir Configuración",
     },
     channels: { default: "Novedades de la cuenta", emergency: "Alertas de emergencia" },
   },
@@ -45,7 +45,7 @@ export const es: typeof en = {
     },
     categories: {
       billing: { title: "Pagos", description: "Recibos, vencimientos y pago automático" },
-      appointments: { title: "Citas", description: "Reservas, cambios y fechas de servicio" },
+      appointments: { title: "Citas", description: "Confirmaciones, cambios y fechas de servicio" },
       account: { title: "Cuenta", description: "Documentos, respuestas y avisos de servicio" },
     },
     channels: { push: "Notificación", email: "Correo", sms: "Mensaje de texto", voice: "Llamada" },

@@ -14,7 +14,7 @@ export const es: typeof en = {
   },
   noAccount: {
     title: "No hay una cuenta para esta nota",
-    message: "Las notas pertenecen a una cuenta, y esta no está vinculada a su usuario.",
+    message: "Las notas pertenecen a una cuenta, y esta no está vinculada a su acceso.",
     action: "Ir a Inicio",
   },
   composer: {
