@@ -78,6 +78,14 @@ export const removeUpload =
     await adapters.uploadFiles.remove(userId, fileName);
   };
 
+export const removeAccountUploads =
+  (accountId: string): AppThunk =>
+  async (dispatch, getState) => {
+    for (const upload of selectPendingUploads(getState())) {
+      if (upload.target.accountId === accountId) await dispatch(removeUpload(upload));
+    }
+  };
+
 const refuseUpload = (id: string, refusal: PendingUpload["refusal"]): AppThunk<void> =>
   updatePendingUploads((uploads) =>
     uploads.map((upload) => (upload.id === id ? { ...upload, refusal } : upload)),

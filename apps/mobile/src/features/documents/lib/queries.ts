@@ -50,5 +50,5 @@ export const addDocumentToCache =
         if (documents.every(({ id }) => id !== document.id)) pages[0]?.items.unshift(document);
       }),
     );
-    dispatch(invalidateTags(["documents", "home"]));
+    dispatch(invalidateTags(["documents", "enrollment", "home"]));
   };

@@ -5,9 +5,12 @@ import X from "lucide-react-native/icons/x";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { api } from "@/shared/api/generated";
 import { ActionSheet, IconButton, useConfirm, useToast } from "@/shared/components";
+import { useAppDispatch } from "@/shared/store/hooks";
 
 import { useDiscardEnrollmentMutation } from "../lib/enrollment-api";
+import { clearEnrollmentInput } from "../lib/local-input";
 
 function openHome(): void {
   router.dismissTo("/home");
@@ -17,6 +20,8 @@ export function ExitButton({ hasDraft }: { hasDraft: boolean }): ReactElement {
   const { t } = useTranslation("enrollment");
   const [isOpen, setIsOpen] = useState(false);
   const [discardEnrollment] = useDiscardEnrollmentMutation();
+  const accountId = api.endpoints.getEnrollment.useQueryState().data?.draft?.accountId;
+  const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const toast = useToast();
 
@@ -27,10 +32,12 @@ export function ExitButton({ hasDraft }: { hasDraft: boolean }): ReactElement {
       confirmLabel: t("exit.confirm"),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
+    if (!isConfirmed || !accountId) return;
     const { error } = await discardEnrollment();
-    if (error) toast.showRequestError(error);
-    else openHome();
+    if (error) return toast.showRequestError(error);
+    toast.showSuccess(t("exit.discarded"));
+    openHome();
+    await dispatch(clearEnrollmentInput(accountId, "discarded"));
   }
 
   return (

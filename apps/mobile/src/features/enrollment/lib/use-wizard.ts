@@ -10,6 +10,7 @@ import {
 import { goBack } from "@/shared/components";
 import { useOutbox } from "@/shared/store/use-outbox";
 
+import { PROGRESS_REPLACE_KEY } from "./local-input";
 import { getAdjacentStep } from "./steps";
 
 type Choices = Partial<Pick<EnrollmentProgress, "slotId" | "reminders">> & {
@@ -46,7 +47,7 @@ export function useWizard(draft: DraftRead): Wizard {
   function saveProgress(changes: Partial<EnrollmentProgress>): void {
     const enrollmentProgress = { ...progress, ...changes };
     setLatestProgress(enrollmentProgress);
-    outbox.enqueue({ enrollmentProgress }, { replaceKey: "enrollment" });
+    outbox.enqueue({ enrollmentProgress }, { replaceKey: PROGRESS_REPLACE_KEY });
   }
 
   function completeStep({ center, ...choices }: Choices = {}): void {

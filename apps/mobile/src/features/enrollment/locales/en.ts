@@ -11,6 +11,7 @@ export const en = {
     confirmTitle: "Discard this enrollment?",
     confirmMessage: "The forms and documents you added will be deleted.",
     confirm: "Discard",
+    discarded: "Enrollment discarded",
   },
   program: {
     title: "Which program are you in?",

@@ -1,7 +1,7 @@
 import type { en } from "./en";
 
 export const es: typeof en = {
-  title: "Hacerme cliente",
+  title: "Hacerse cliente",
   stepCount: "Paso {{step}} de {{stepCount}}",
   later: "Hacerlo después",
   backToReview: "Guardar y revisar",
@@ -13,6 +13,7 @@ export const es: typeof en = {
     confirmTitle: "¿Descartar esta inscripción?",
     confirmMessage: "Se eliminarán los formularios y documentos que agregó.",
     confirm: "Descartar",
+    discarded: "Inscripción descartada",
   },
   program: {
     title: "¿En qué programa está?",
@@ -26,7 +27,7 @@ export const es: typeof en = {
     firstFee: {
       interlock: "{{amount}} por instalar",
       mobile: "{{amount}} al recoger",
-      checkin: "{{amount}} por el ingreso",
+      checkin: "{{amount}} por la admisión",
     },
     haveAccount: "Ya tengo una cuenta",
   },
@@ -65,7 +66,7 @@ export const es: typeof en = {
       training: "Capacitación",
     },
     formsDone: "Todos firmados",
-    documentsDone: "Todos subidos",
+    documentsDone: "Todos enviados",
     trainingHint: "Recomendada, no obligatoria",
     missing: "Falta: {{items}}",
     missingCenter: "Elija un centro",
@@ -75,12 +76,12 @@ export const es: typeof en = {
     monthlyFee: "Cada mes",
     incomplete: "Agregue lo que falta para enviar.",
     offline: "No tiene conexión. Su avance está guardado; envíelo al reconectarse.",
-    submit: "Enviar y reservar mi cita",
+    submit: "Enviar y programar mi cita",
   },
   confirmation: {
     title: "Su inscripción está lista",
     message: "Su número de cuenta es {{number}}.",
-    bringTitle: "Qué traer",
+    bringTitle: "Qué llevar",
     bring: {
       id: "Su licencia o identificación estatal",
       paperwork: "Sus papeles del tribunal o del DMV",

@@ -1,12 +1,14 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import type { DraftRead } from "@/shared/api/generated";
+import { draftSaved } from "@/shared/store/drafts-slice";
 
 import { buildCenter } from "../../../../test/centers-factories";
+import { buildAccount } from "../../../../test/factories";
 import { press } from "../../../../test/press";
 import { renderApp } from "../../../../test/render-app";
 import { buildNetworkFailure, buildPage, buildRefusal, mockApi } from "../../../../test/server";
-import { buildSlot } from "../../../../test/visit-factories";
+import { buildSlot, buildVisit } from "../../../../test/visit-factories";
 import { EnrollmentScreen } from "./enrollment-screen";
 
 const DETAILS = {
@@ -118,4 +120,42 @@ test("a slot lost at submission returns to the slot step with the reason", async
 
   expect(await screen.findByText("That time was just taken.")).toBeVisible();
   expect(screen.getByText("Step 4 of 9")).toBeVisible();
+});
+
+describe("with a form draft, typed details and a refused step on the phone", () => {
+  async function renderReviewWithLocalInput() {
+    mockEnrollment({ step: "training" });
+    mockApi("PUT /enrollment/progress", buildRefusal(422, "invalid_input", "Check it."));
+    const { store } = await renderApp(<EnrollmentScreen />);
+    act(() => {
+      store.dispatch(draftSaved({ key: "form:draft-1:form-1", value: { employer: "Sample" } }));
+      store.dispatch(draftSaved({ key: "enrollment-details", value: {} }));
+    });
+    await press("Continue");
+    await waitFor(() => expect(store.getState().outbox[0]?.refusal).toBeDefined());
+    return store;
+  }
+
+  test("discarding leaves nothing unsent", async () => {
+    mockApi("DELETE /enrollment");
+    const store = await renderReviewWithLocalInput();
+
+    await press("Leave enrollment");
+    await press("Discard this enrollment");
+    await press("Discard");
+
+    await screen.findByText("Enrollment discarded");
+    expect([store.getState().drafts, store.getState().outbox]).toEqual([{}, []]);
+  });
+
+  test("submitting leaves nothing unsent", async () => {
+    const account = buildAccount({ id: "draft-1" });
+    mockApi("POST /enrollment", { account, appointment: buildVisit() });
+    const store = await renderReviewWithLocalInput();
+
+    await press(/^Submit/);
+
+    await screen.findByText("You're enrolled");
+    expect([store.getState().drafts, store.getState().outbox]).toEqual([{}, []]);
+  });
 });

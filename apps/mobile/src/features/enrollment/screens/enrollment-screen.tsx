@@ -1,17 +1,20 @@
 import { Redirect } from "expo-router";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { type EnrollmentResult, useGetEnrollmentQuery } from "@/shared/api/generated";
 import { useAccounts, useSelectedAccountId } from "@/shared/api/use-accounts";
 import { QueryState, Screen } from "@/shared/components";
+import { useAppDispatch } from "@/shared/store/hooks";
 
 import { Confirmation } from "../components/confirmation";
 import { WizardSteps } from "../components/wizard-steps";
+import { clearEnrollmentInput } from "../lib/local-input";
 import { ProgramStep } from "../steps/program-step";
 
 export function EnrollmentScreen(): ReactElement {
   const { t } = useTranslation("enrollment");
+  const dispatch = useAppDispatch();
   const query = useGetEnrollmentQuery();
   const { accounts } = useAccounts();
   const [, selectAccount] = useSelectedAccountId();
@@ -20,6 +23,11 @@ export function EnrollmentScreen(): ReactElement {
   const enrollment = query.data;
   const draft = enrollment?.draft;
   if (draft && draft.accountId !== shownDraftId) setShownDraftId(draft.accountId);
+  const submittedId = result?.account.id ?? accounts.find(({ id }) => id === shownDraftId)?.id;
+
+  useEffect(() => {
+    if (submittedId) void dispatch(clearEnrollmentInput(submittedId, "submitted"));
+  }, [dispatch, submittedId]);
 
   if (result) return <Confirmation result={result} />;
   if (enrollment && draft) {
@@ -36,7 +44,7 @@ export function EnrollmentScreen(): ReactElement {
     );
   }
   // The submission went through, but its response was lost.
-  if (accounts.some(({ id }) => id === shownDraftId)) return <Redirect href="/home" />;
+  if (submittedId) return <Redirect href="/home" />;
   if (enrollment) return <ProgramStep />;
   return (
     <Screen title={t("title")}>

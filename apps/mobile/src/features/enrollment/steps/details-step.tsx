@@ -22,6 +22,7 @@ import {
   toDetailsValues,
   typedDetailsSchema,
 } from "../lib/details-schema";
+import { DETAILS_DRAFT_KEY } from "../lib/local-input";
 import type { Wizard } from "../lib/use-wizard";
 
 interface DetailsStepProps {
@@ -50,7 +51,7 @@ function DetailsForm({
   const [saveDetails] = useSavePersonalDetailsMutation();
   const [requestCode] = useRequestCodeMutation();
   const [phoneToProve, setPhoneToProve] = useState<string>();
-  const { draft, saveDraft, clearDraft } = useDraft("enrollment-details", typedDetailsSchema);
+  const { draft, saveDraft, clearDraft } = useDraft(DETAILS_DRAFT_KEY, typedDetailsSchema);
 
   function completeStep(): void {
     clearDraft();

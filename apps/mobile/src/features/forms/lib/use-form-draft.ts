@@ -2,6 +2,9 @@ import { useEffect, useEffectEvent, useRef } from "react";
 import { z } from "zod";
 
 import { api } from "@/shared/api/generated";
+import { draftCleared } from "@/shared/store/drafts-slice";
+import { itemRemoved } from "@/shared/store/outbox-slice";
+import type { AppThunk } from "@/shared/store/types";
 import { useDraft } from "@/shared/store/use-draft";
 import { useOutbox } from "@/shared/store/use-outbox";
 
@@ -17,11 +20,29 @@ interface FormDraft {
   discardDraft: () => void;
 }
 
+function buildDraftKey(accountId: string, formId: string): string {
+  return `form:${accountId}:${formId}`;
+}
+
+/** Removes the account's drafts from the phone. With `isSyncKept`, a queued one is still sent. */
+export const clearFormDrafts =
+  (accountId: string, { isSyncKept }: { isSyncKept: boolean }): AppThunk<void> =>
+  (dispatch, getState) => {
+    const { drafts, outbox } = getState();
+    const keyPrefix = buildDraftKey(accountId, "");
+    for (const key of Object.keys(drafts)) {
+      if (key.startsWith(keyPrefix)) dispatch(draftCleared(key));
+    }
+    for (const { id, refusal, replaceKey } of outbox) {
+      if (replaceKey?.startsWith(keyPrefix) && (refusal || !isSyncKept)) dispatch(itemRemoved(id));
+    }
+  };
+
 export function useLocalDraft(
   accountId: string,
   formId: string,
 ): ReturnType<typeof useDraft<Answers>> {
-  return useDraft(`form:${accountId}:${formId}`, answersSchema);
+  return useDraft(buildDraftKey(accountId, formId), answersSchema);
 }
 
 /** Saves each change on the device at once, and queues it for the server when typing pauses. */
@@ -30,7 +51,7 @@ export function useFormDraft(accountId: string, formId: string): FormDraft {
   const outbox = useOutbox(api.endpoints.saveFormDraft);
   const latestDraftRef = useRef(draft);
   const isSyncDueRef = useRef(false);
-  const replaceKey = `form:${accountId}:${formId}`;
+  const replaceKey = buildDraftKey(accountId, formId);
 
   const syncDraft = useEffectEvent(() => {
     if (!isSyncDueRef.current) return;
