@@ -1,5 +1,5 @@
 import { isFuture } from "date-fns/isFuture";
-import { type Href, router } from "expo-router";
+import { router } from "expo-router";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Megaphone from "lucide-react-native/icons/megaphone";
 import Siren from "lucide-react-native/icons/siren";
@@ -29,15 +29,6 @@ export function hasEnded({ expiresAt }: InboxItem): boolean {
 export function getAppearance(item: InboxItem): Appearance {
   const appearance = APPEARANCES[item.category ?? item.kind];
   return hasEnded(item) ? { ...appearance, tone: "neutral" } : appearance;
-}
-
-/** Rejects URLs, "//host" included, which the router would open outside the app. */
-function isAppRoute(link: string | null): link is Extract<Href, string> {
-  return link !== null && /^\/[a-z]/.test(link);
-}
-
-export function openLink(link: string | null): void {
-  router.navigate(isAppRoute(link) ? link : "/inbox");
 }
 
 export function openItemDetail({ id }: InboxItem): void {

@@ -28,9 +28,9 @@ async function renderHost(permission: PushPermission) {
     inbox: { unreadCount: 0, alerts: [] },
   });
   const registrations = mockApi("PUT /push-device");
-  await renderApp(<PushHost />, { adapters });
+  const { store } = await renderApp(<PushHost />, { adapters });
   await waitFor(() => expect(homeRequests).toHaveLength(1));
-  return { gateway: adapters.pushGateway, registrations };
+  return { gateway: adapters.pushGateway, registrations, store };
 }
 
 test("a launch with permission registers the device", async () => {
@@ -80,4 +80,21 @@ test.each([
   gateway.openMessage(link);
 
   expect(screen).toHavePathname(expectedPathname);
+});
+
+test("tapping a push marks its inbox item as read", async () => {
+  const requests = mockApi("POST /notifications/item-1/read", {});
+  const { gateway } = await renderHost("denied");
+
+  gateway.openMessage("/profile?notificationId=item-1");
+
+  await waitFor(() => expect(requests).toHaveLength(1));
+});
+
+test("tapping a push selects the account that it is about", async () => {
+  const { gateway, store } = await renderHost("denied");
+
+  gateway.openMessage("/documents?accountId=account-2");
+
+  expect(store.getState().selectedAccountId).toBe("account-2");
 });

@@ -3,8 +3,8 @@ import { useEffect } from "react";
 import { useAdapters } from "@/shared/adapters/adapters";
 import { useAppDispatch } from "@/shared/store/hooks";
 
-import { openLink } from "./inbox-items";
 import { invalidateClientData } from "./invalidate-client-data";
+import { openLink } from "./open-link";
 import { usePushRegistrationQuery } from "./push-api";
 
 /** Keeps this phone registered, and handles its pushes. It never asks for permission. */
@@ -17,5 +17,8 @@ export function usePushNotifications(): void {
     () => pushGateway.onMessage(() => void dispatch(invalidateClientData())),
     [dispatch, pushGateway],
   );
-  useEffect(() => pushGateway.onOpen(({ link }) => openLink(link)), [pushGateway]);
+  useEffect(
+    () => pushGateway.onOpen(({ link }) => dispatch(openLink(link))),
+    [dispatch, pushGateway],
+  );
 }

@@ -25,8 +25,9 @@ import {
   useMarkNotificationReadMutation,
   useUnreadCount,
 } from "../lib/inbox-api";
-import { openItemDetail, openLink } from "../lib/inbox-items";
+import { openItemDetail } from "../lib/inbox-items";
 import { invalidateClientData } from "../lib/invalidate-client-data";
+import { openLink } from "../lib/open-link";
 
 function openPreferences(): void {
   router.push("/preferences");
@@ -64,7 +65,7 @@ export function InboxScreen(): ReactElement {
       void markRead({ notificationId: item.id });
       dispatch(invalidateClientData());
     }
-    openLink(item.link);
+    dispatch(openLink(item.link));
   }
 
   return (
