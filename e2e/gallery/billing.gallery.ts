@@ -20,7 +20,10 @@ test("history and balance", async ({ app, capture, network, page, server, t }) =
 
   await page.getByRole("button", { name: t("billing:history.allAccounts") }).click();
   await capture("payments-filter");
-  await page.getByRole("radio", { name: t("common:programTypes.interlock") }).click();
+  await page
+    .getByRole("radiogroup", { name: t("billing:history.filter") })
+    .getByRole("radio", { name: t("common:programTypes.interlock") })
+    .click();
   await page.getByRole("button", { name: t("billing:statuses.refunded") }).click();
   await expect(page.getByText(t("billing:receipt.refunded"))).toBeVisible();
   await capture("receipt-refunded");

@@ -19,6 +19,7 @@ export function buildBillingSummary(overrides: Partial<BillingSummary> = {}): Bi
 export function buildHomeAccount(overrides: Partial<HomeAccount> = {}): HomeAccount {
   return {
     ...buildAccount(),
+    nextDueDate: null,
     billing: buildBillingSummary(),
     visits: { openVisits: [], bookableKinds: ["calibration", "removal"], offer: null },
     paperwork: { rejectedDocuments: [], unfinishedVideoCount: 0 },

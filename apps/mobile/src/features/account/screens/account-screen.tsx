@@ -11,7 +11,7 @@ import { useTranslation } from "react-i18next";
 
 import { InboxBell } from "@/features/inbox";
 import { useGetMeQuery, useGetProfileQuery } from "@/shared/api/generated";
-import { useAccounts } from "@/shared/api/use-accounts";
+import { useSelectedAccount } from "@/shared/api/use-accounts";
 import { ListRow, OfflineLine, Screen, Section } from "@/shared/components";
 
 import { AccountList } from "../components/account-list";
@@ -21,7 +21,7 @@ export function AccountScreen(): ReactElement {
   const { t } = useTranslation(["account", "common", "privacy"]);
   const userQuery = useGetMeQuery();
   const profileQuery = useGetProfileQuery();
-  const { accounts, query: accountsQuery } = useAccounts();
+  const { account, query: accountsQuery } = useSelectedAccount();
 
   return (
     <Screen
@@ -36,7 +36,7 @@ export function AccountScreen(): ReactElement {
       <ProfileCard user={userQuery.data} legalName={profileQuery.data?.legalName} />
       <AccountList />
       <Section title={t("menu.program")}>
-        {accounts.length > 0 && (
+        {account && (
           <>
             <ListRow
               icon={FileBadge}
@@ -53,7 +53,9 @@ export function AccountScreen(): ReactElement {
             <ListRow
               icon={CirclePlay}
               title={t("menu.training")}
-              onPress={() => router.push("/training")}
+              onPress={() =>
+                router.push({ pathname: "/training", params: { accountId: account.id } })
+              }
             />
           </>
         )}

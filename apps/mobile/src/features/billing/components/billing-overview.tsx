@@ -76,22 +76,24 @@ function AccountRows({ account, cards }: AccountRowsProps): ReactElement {
           router.push({ pathname: "/balance", params });
         }}
       />
-      <ListRow
-        icon={Repeat}
-        title={t("autopay.title")}
-        subtitle={schedule ?? t("autopay.hint")}
-        trailing={
-          autopay && (
-            <Badge
-              tone={autopay.enabled ? "success" : "neutral"}
-              label={t(autopay.enabled ? "autopay.on" : "autopay.off")}
-            />
-          )
-        }
-        onPress={() => {
-          router.push({ pathname: "/autopay", params });
-        }}
-      />
+      {account.status !== "closed" && (
+        <ListRow
+          icon={Repeat}
+          title={t("autopay.title")}
+          subtitle={schedule ?? t("autopay.hint")}
+          trailing={
+            autopay && (
+              <Badge
+                tone={autopay.enabled ? "success" : "neutral"}
+                label={t(autopay.enabled ? "autopay.on" : "autopay.off")}
+              />
+            )
+          }
+          onPress={() => {
+            router.push({ pathname: "/autopay", params });
+          }}
+        />
+      )}
     </>
   );
 }

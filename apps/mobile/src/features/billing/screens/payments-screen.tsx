@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { InboxBell } from "@/features/inbox";
+import { AccountChips } from "@/shared/accounts/account-chips";
 import { api, type PaymentRead } from "@/shared/api/generated";
 import { useSelectedAccount } from "@/shared/api/use-accounts";
 import { EmptyState, OfflineLine, Section, SelectSheet } from "@/shared/components";
@@ -56,7 +57,8 @@ export function PaymentsScreen(): ReactElement {
         listHeader={
           <>
             <OfflineLine updatedAt={query.fulfilledTimeStamp} />
-            <BillingOverview account={filterAccount ?? selectedAccount} />
+            <AccountChips />
+            <BillingOverview account={selectedAccount} />
             <Section
               title={t("history.title")}
               action={hasSeveralAccounts ? filterAction : undefined}

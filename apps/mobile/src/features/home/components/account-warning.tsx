@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import Archive from "lucide-react-native/icons/archive";
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import CirclePause from "lucide-react-native/icons/circle-pause";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,7 +11,7 @@ import { Banner, HelpLine } from "@/shared/components";
 
 import { buildBookingHref } from "../lib/schedule";
 
-/** The one state of the account that could strand the driver, if there is one. */
+/** Explains a status other than active, or else warns of a lockout that is near. */
 export function AccountWarning({ account }: { account: HomeAccount }): ReactElement {
   const { t } = useTranslation("home");
 
@@ -22,6 +23,19 @@ export function AccountWarning({ account }: { account: HomeAccount }): ReactElem
           icon={CirclePause}
           title={t("suspended.title")}
           message={t("suspended.message")}
+        />
+        <HelpLine />
+      </>
+    );
+  }
+  if (account.status === "pending_install") {
+    return (
+      <>
+        <Banner
+          tone="primary"
+          icon={CalendarClock}
+          title={t("pending.title")}
+          message={t("pending.message")}
         />
         <HelpLine />
       </>

@@ -10,7 +10,7 @@ import { formatMoney } from "@/shared/lib/money";
 import { useCurrentMinute } from "@/shared/lib/use-current-minute";
 import { useFormatters } from "@/shared/lib/use-formatters";
 
-import { countDaysUntil } from "../lib/schedule";
+import { isBalanceOverdue } from "../lib/schedule";
 
 function DueDateBadge({ account }: { account: HomeAccount }): ReactElement | null {
   const { t } = useTranslation("home");
@@ -20,7 +20,7 @@ function DueDateBadge({ account }: { account: HomeAccount }): ReactElement | nul
 
   const date = formatDate(account.nextDueDate, "short");
   if (account.balanceCents <= 0) return <Badge label={t("balance.nextOn", { date })} />;
-  if (countDaysUntil(account.nextDueDate, account, now) < 0) {
+  if (isBalanceOverdue(account, now)) {
     return <Badge tone="warning" label={t("balance.overdue", { date })} />;
   }
   return <Badge label={t("balance.dueOn", { date })} />;

@@ -16,6 +16,8 @@ import { useIsOnline } from "@/shared/lib/use-is-online";
 export function QuickActions({ account }: { account: HomeAccount }): ReactElement {
   const { t } = useTranslation("home");
   const isOffline = !useIsOnline();
+  const hasDevice =
+    account.programType !== "checkin" && ["active", "suspended"].includes(account.status);
   const params = { accountId: account.id };
 
   return (
@@ -28,7 +30,7 @@ export function QuickActions({ account }: { account: HomeAccount }): ReactElemen
           isDisabled={isOffline}
           onPress={() => router.push({ pathname: "/pay", params })}
         />
-        {account.programType !== "checkin" && (
+        {hasDevice && (
           <QuickAction
             icon={KeyRound}
             label={t("actions.unlockCode")}

@@ -21,13 +21,17 @@ export function UpNextSection({
   account,
   allAccounts,
   onSelectAccount,
-}: UpNextSectionProps): ReactElement {
+}: UpNextSectionProps): ReactElement | null {
   const { t } = useTranslation("home");
   const now = useCurrentMinute();
   const rows = useUpNextRows(account);
   const otherAccounts = allAccounts.filter(
     (other) => other.id !== account.id && needsAttention(other, now),
   );
+
+  const isEmpty = rows.length + otherAccounts.length === 0;
+  // "You're all set" would contradict the suspension banner.
+  if (isEmpty && account.status === "suspended") return null;
 
   return (
     <Section title={t("upNext.title")}>
@@ -44,7 +48,7 @@ export function UpNextSection({
           onPress={() => onSelectAccount(id)}
         />
       ))}
-      {rows.length + otherAccounts.length === 0 && (
+      {isEmpty && (
         <ListRow
           icon={Check}
           tone="success"

@@ -8,6 +8,11 @@ export function countDaysUntil(date: PlainDate, account: HomeAccount, now: Insta
   return countDaysBetween(getDateInZone(now, account.timeZone), date);
 }
 
+export function isBalanceOverdue(account: HomeAccount, now: Instant): boolean {
+  const { balanceCents, nextDueDate } = account;
+  return balanceCents > 0 && nextDueDate !== null && countDaysUntil(nextDueDate, account, now) < 0;
+}
+
 /** Opens booking with the earliest slot at the client's usual center already chosen. */
 export function buildBookingHref({ id, visits }: HomeAccount): Href {
   const { offer, bookableKinds } = visits;

@@ -52,3 +52,15 @@ test("a cached code that has expired is left out", () => {
 
   expect(listTypes({ billing: buildBillingSummary({ unlockCode }) })).toEqual([]);
 });
+
+test("a past-due balance is listed", () => {
+  expect(listTypes({ balanceCents: 9500, nextDueDate: "2020-01-01" })).toEqual(["overdueBalance"]);
+});
+
+test("a past-due balance with a payment in progress does not ask to pay again", () => {
+  const billing = buildBillingSummary({ pendingPayment: buildPayment({ status: "pending" }) });
+
+  const types = listTypes({ balanceCents: 9500, nextDueDate: "2020-01-01", billing });
+
+  expect(types).toEqual(["pendingPayment"]);
+});

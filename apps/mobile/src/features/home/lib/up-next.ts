@@ -8,8 +8,10 @@ import type {
   UnlockCodeRead,
 } from "@/shared/api/generated";
 
+import { isBalanceOverdue } from "./schedule";
+
 export type UpNextItem =
-  | { type: "urgentBooking" | "booking" | "issuingCode" | "training" }
+  | { type: "urgentBooking" | "booking" | "overdueBalance" | "issuingCode" | "training" }
   | { type: "failedPayment" | "pendingPayment"; payment: PaymentRead }
   | { type: "rejectedDocument"; document: RejectedDocument }
   | { type: "unlockCode"; unlockCode: UnlockCodeRead & { code: string } }
@@ -29,6 +31,9 @@ export function listUpNextItems(account: HomeAccount, now: number): UpNextItem[]
 
   if (needsBooking(account) && isUrgent) items.push({ type: "urgentBooking" });
   if (failedPayment) items.push({ type: "failedPayment", payment: failedPayment });
+  if (isBalanceOverdue(account, now) && !failedPayment && !pendingPayment) {
+    items.push({ type: "overdueBalance" });
+  }
   for (const document of paperwork.rejectedDocuments) {
     items.push({ type: "rejectedDocument", document });
   }
@@ -47,6 +52,7 @@ export function needsAttention(account: HomeAccount, now: number): boolean {
   return (
     getLockoutRisk(account, account.visits.openVisits, now) !== undefined ||
     account.billing.failedPayment !== null ||
+    isBalanceOverdue(account, now) ||
     account.paperwork.rejectedDocuments.length > 0
   );
 }

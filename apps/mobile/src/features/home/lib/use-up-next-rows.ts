@@ -66,6 +66,14 @@ export function useUpNextRows(account: HomeAccount): UpNextRow[] {
           subtitle: t("upNext.failedPaymentHint"),
           href: { pathname: "/pay", params },
         };
+      case "overdueBalance":
+        return {
+          icon: CreditCard,
+          tone: "warning",
+          title: t("upNext.overdueBalance"),
+          subtitle: t("upNext.overdueBalanceHint", { amount: formatMoney(account.balanceCents) }),
+          href: { pathname: "/pay", params },
+        };
       case "pendingPayment":
         return {
           icon: Clock,
@@ -113,7 +121,7 @@ export function useUpNextRows(account: HomeAccount): UpNextRow[] {
           icon: CirclePlay,
           title: t("upNext.training"),
           subtitle: t("upNext.videoCount", { count: account.paperwork.unfinishedVideoCount }),
-          href: "/training",
+          href: { pathname: "/training", params },
         };
     }
   }

@@ -28,6 +28,10 @@ export const en = {
     offline: "Paying, uploading and booking need a connection.",
   },
   stale: "Can't reach Milepost · last updated {{time}}",
+  pending: {
+    title: "Awaiting your first visit",
+    message: "Your account and its monthly fee start once that visit is complete.",
+  },
   suspended: {
     title: "Your account is suspended",
     message: "Call us and we'll explain what to do next.",
@@ -47,7 +51,7 @@ export const en = {
     title: "Up next",
     emptyTitle: "You're all set",
     emptyMessage: "Nothing needs you right now.",
-    bookVisit: "Book your next visit",
+    bookVisit: "Book your first visit",
     serviceIn_one: "Service due in {{count}} day",
     serviceIn_other: "Service due in {{count}} days",
     serviceNow: "Book your service visit",
@@ -55,6 +59,8 @@ export const en = {
     chooseTime: "Choose a center and a time",
     failedPayment: "Your {{amount}} payment didn't go through",
     failedPaymentHint: "You were not charged. Try again.",
+    overdueBalance: "Pay your past-due balance",
+    overdueBalanceHint: "You owe {{amount}}",
     pendingPayment: "Your {{amount}} payment is processing",
     pendingPaymentHint: "No need to pay again",
     rejectedDocument: "Replace: {{title}}",

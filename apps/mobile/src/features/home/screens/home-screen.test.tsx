@@ -13,8 +13,12 @@ async function renderHome(...accounts: Parameters<typeof buildHomeAccount>[0][])
   await renderApp(<HomeScreen />);
 }
 
-test("a check-in account has no unlock code action", async () => {
-  await renderHome({ programType: "checkin" });
+test.each([
+  { programType: "checkin" },
+  { status: "pending_install" },
+  { status: "closed" },
+] as const)("an account with %j has no unlock code action", async (overrides) => {
+  await renderHome(overrides);
 
   await screen.findByRole("button", { name: "Pay" });
 
@@ -42,8 +46,17 @@ test("progress counts the first day of the term as day 1", async () => {
   expect(await screen.findByText("Day 1 of 365")).toBeVisible();
 });
 
-test("a suspended account shows the help number", async () => {
-  await renderHome({ status: "suspended" });
+test.each(["pending_install", "suspended"] as const)(
+  "a %s account shows the help number",
+  async (status) => {
+    await renderHome({ status });
+
+    expect(await screen.findByRole("button", { name: /\(800\) 555-0100/ })).toBeVisible();
+  },
+);
+
+test("a lockout date that has passed shows the help number", async () => {
+  await renderHome({ lockoutOn: "2020-01-01" });
 
   expect(await screen.findByRole("button", { name: /\(800\) 555-0100/ })).toBeVisible();
 });

@@ -51,7 +51,7 @@ export function AccountVisits({ account, overview }: AccountVisitsProps): ReactE
         <EmptyState
           icon={CalendarDays}
           title={t("list.noVisitTitle")}
-          message={t("list.nothingToBook")}
+          message={t(account.status === "suspended" ? "list.suspended" : "list.nothingToBook")}
         >
           <HelpLine />
         </EmptyState>

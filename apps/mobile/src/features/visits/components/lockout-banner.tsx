@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { AccountRead, AppointmentRead } from "@/shared/api/generated";
-import { Banner } from "@/shared/components";
+import { Banner, HelpLine } from "@/shared/components";
 import { useCurrentMinute } from "@/shared/lib/use-current-minute";
 import { useFormatters } from "@/shared/lib/use-formatters";
 
@@ -31,14 +31,17 @@ export function LockoutBanner({
   const overdueMessageKey = hasLateVisit ? "lockout.keepVisit" : "lockout.bookNow";
   const urgentTitle = t(daysLeft === 0 ? "lockout.today" : "lockout.passed");
   return (
-    <Banner
-      icon={TriangleAlert}
-      tone={daysLeft > 1 ? "warning" : "danger"}
-      title={daysLeft > 0 ? t("lockout.inDays", { count: daysLeft }) : urgentTitle}
-      message={t(daysLeft >= 0 ? messageKey : overdueMessageKey, {
-        date: formatDate(lockoutOn, "short"),
-      })}
-      onPress={onPress}
-    />
+    <>
+      <Banner
+        icon={TriangleAlert}
+        tone={daysLeft > 1 ? "warning" : "danger"}
+        title={daysLeft > 0 ? t("lockout.inDays", { count: daysLeft }) : urgentTitle}
+        message={t(daysLeft >= 0 ? messageKey : overdueMessageKey, {
+          date: formatDate(lockoutOn, "short"),
+        })}
+        onPress={onPress}
+      />
+      {daysLeft <= 0 && <HelpLine />}
+    </>
   );
 }

@@ -88,6 +88,7 @@ export const en = {
     noCalibrationTitle: "No calibration booked",
     offer: "First opening at {{center}}: {{time}}",
     nothingToBook: "This account has no visit to book. If you need one, call us.",
+    suspended: "While your account is suspended, call us to book a visit.",
     noAccountTitle: "No visits yet",
     noAccountMessage: "Enroll or link your account to book a visit.",
     noAccountAction: "Get started",

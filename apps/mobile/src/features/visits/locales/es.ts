@@ -92,6 +92,7 @@ export const es: typeof en = {
     noCalibrationTitle: "Calibración sin programar",
     offer: "Primer horario en {{center}}: {{time}}",
     nothingToBook: "Esta cuenta no tiene citas por programar. Si necesita una, llámenos.",
+    suspended: "Mientras su cuenta esté suspendida, llámenos para programar una cita.",
     noAccountTitle: "Aún no tiene citas",
     noAccountMessage: "Inscríbase o vincule su cuenta para programar una cita.",
     noAccountAction: "Comenzar",
