@@ -106,6 +106,45 @@ test("a new install resumes at the saved step", async ({ app, server, wizard }) 
   await wizard.waitForStep(6);
 });
 
+test("an app that is ended while the picker is open resumes at Documents", async ({
+  app,
+  page,
+  server,
+  t,
+  wizard,
+}) => {
+  await app.openSignedIn(await server.createScenario("no-accounts"), "/");
+  await wizard.completeThroughReminders("checkin");
+  await wizard.skipTo(7);
+  await page.getByRole("button", { name: /^Court order/ }).click();
+  const fileChooser = page.waitForEvent("filechooser");
+  await page.getByRole("button", { name: t("documents:source.camera") }).click();
+  await fileChooser;
+
+  await page.goto("/");
+
+  await wizard.waitForStep(7);
+});
+
+test.describe("on a phone in Honolulu", () => {
+  test.use({ timezoneId: "Pacific/Honolulu" });
+
+  test("a birth date of 1990-01-01 stays 1990-01-01", async ({ app, page, server, wizard }) => {
+    const client = await server.createScenario("no-accounts");
+    await app.openSignedIn(client, "/");
+    await wizard.completeThroughReminders("checkin");
+
+    await wizard.skipTo(7);
+    await wizard.skipTo(8);
+    await wizard.continueTo(9);
+
+    await expect(page.getByText("Jan 1, 1990")).toBeVisible();
+    expect(await server.callApi(client, "/enrollment")).toMatchObject({
+      details: { dob: "1990-01-01" },
+    });
+  });
+});
+
 test("a client links an existing account from step 1", async ({ app, page, server, wizard }) => {
   const { accountNumber, licenceLast4 } = await server.createScenario<{
     accountNumber: string;

@@ -77,3 +77,16 @@ test("five days from lockout, a client books in 3 taps", async ({ app, page, ser
   await expect(page.getByRole("button", { name: /^Calibration/ })).toBeVisible();
   await expect(warning).toBeHidden();
 });
+
+test("a calibration that staff complete advances the dates", async ({ app, page, server }) => {
+  const client = await server.createScenario<{ appointmentId: string }>("visits", {
+    daysUntilLockout: 5,
+    hoursUntilVisit: 3,
+  });
+
+  await server.createScenario("complete-visit", { appointmentId: client.appointmentId });
+
+  await app.openSignedIn(client);
+  await expect(page.getByText("Service due in 30 days")).toBeVisible();
+  await expect(page.getByText(/Lockout in/)).toBeHidden();
+});

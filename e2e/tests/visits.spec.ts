@@ -95,3 +95,23 @@ test("a client books at another center", async ({ app, page, server }) => {
 
   await expect(page.getByText("You're booked")).toBeVisible();
 });
+
+test.describe("on a phone set to UTC", () => {
+  test.use({ timezoneId: "UTC" });
+
+  test("a Los Angeles slot at 19:30 is on the center's day", async ({ app, page, server }) => {
+    type Ids = { centerId: string; slotDate: string };
+    const client = await server.createScenario<Ids>("evening-slot");
+    const expectedDay = new Intl.DateTimeFormat("en-US", {
+      weekday: "long",
+      month: "long",
+      day: "numeric",
+      timeZone: "UTC",
+    }).format(Date.parse(client.slotDate));
+
+    await app.openSignedIn(client, `/book-visit?centerId=${client.centerId}`);
+
+    await expect(page.getByRole("radio", { name: expectedDay, exact: true })).toBeChecked();
+    await expect(getTime(page, "7:30")).toHaveAccessibleName(/PM$/);
+  });
+});

@@ -47,7 +47,7 @@ async def create_notification(session: AsyncSession, user: User, **overrides: An
         "user_id": user.id,
         "category": Category.billing,
         "title": "Payment received",
-        "body": "We received your payment of $120.00. Thank you.",
+        "body": "We received your payment. Thank you.",
         "link": "/payments",
     }
     return await save_row(session, Notification(**defaults | overrides))
@@ -68,8 +68,8 @@ async def create_inbox_history(session: AsyncSession, user: User) -> None:
         session,
         user,
         category=Category.appointments,
-        title="Time to book your next visit",
-        body="Choose a time that works for you.",
+        title="Visit complete",
+        body="Your visit is complete. Thank you.",
         link="/visits",
         created_at=now - timedelta(hours=2),
     )

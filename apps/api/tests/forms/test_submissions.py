@@ -4,7 +4,7 @@ from dev.factories.accounts import create_account
 from dev.factories.forms import create_form, create_submission
 from dev.factories.users import create_profile, create_user
 from milepost.forms.errors import FormChangedError
-from milepost.forms.service import delete_submissions, list_missing_forms
+from milepost.forms.service import list_missing_forms
 
 FIELDS = [
     {"key": "name", "type": "text", "label": "Name", "label_es": "Nombre", "prefill": "legal_name"},
@@ -155,11 +155,3 @@ async def test_later_owner_sees_no_earlier_answers(session, account, form, sign_
     response = await (await sign_in(later_owner)).get("/forms", params={"accountId": account.id})
 
     assert "signature" not in response.json()["items"][0]["answers"]
-
-
-async def test_deleting_submissions_makes_the_form_missing_again(session, user, account, form):
-    await create_submission(session, account, form)
-
-    await delete_submissions(session, user_id=user.id)
-
-    assert await list_missing_forms(session, account) == [form]

@@ -95,6 +95,15 @@ async def test_reversed_period_is_refused(client, account):
     assert (await client.get("/program-record", params=params)).json()["code"] == "period_order"
 
 
+@pytest.mark.parametrize("language", ["en", "es"])
+async def test_record_of_500_rows_lists_each_one(session, user, account, read_record, language):
+    await create_long_history(session, account, await create_card(session, user), 500)
+
+    text = await read_record(account, startsOn="2000-01-01", language=language)
+
+    assert text.count("$50.00") == 500
+
+
 async def test_oversized_record_is_refused(client, session, user, account):
     await create_long_history(session, account, await create_card(session, user), MAX_ROW_COUNT + 1)
     params = {"accountId": account.id, "startsOn": "2000-01-01"}

@@ -2,14 +2,13 @@ from collections.abc import Mapping
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_
-from sqlmodel import col, delete, select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from milepost.accounts.models import Account, AccountStatus
 from milepost.core.clock import get_current_time
 from milepost.core.errors import NotFoundError
 from milepost.core.i18n import Language
-from milepost.core.ownership import is_owned_by
 from milepost.forms.answers import Answers, normalize_answers
 from milepost.forms.definitions import FieldType, parse_fields
 from milepost.forms.errors import AlreadySubmittedError, FormChangedError
@@ -141,13 +140,3 @@ async def submit_form(
     submission.language = language
     session.add(submission)
     return submission
-
-
-async def delete_submissions(
-    session: AsyncSession, *, user_id: UUID, account_id: UUID | None = None
-) -> None:
-    """Delete the user's drafts and submissions, or those on `account_id`."""
-    statement = delete(FormSubmission).where(is_owned_by(FormSubmission, user_id))
-    if account_id is not None:
-        statement = statement.where(col(FormSubmission.account_id) == account_id)
-    await session.exec(statement)
