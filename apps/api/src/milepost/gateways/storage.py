@@ -1,5 +1,6 @@
 """File storage in a local directory or an S3-compatible bucket."""
 
+import asyncio
 from collections.abc import AsyncIterator, Iterator
 from contextlib import contextmanager, suppress
 from datetime import timedelta
@@ -15,7 +16,9 @@ if TYPE_CHECKING:
 
 STREAM_CHUNK_BYTES = 256 * 1024
 # The smallest part that S3 accepts. One part at a time bounds the memory of an upload.
-UPLOAD_PART_BYTES = 5 * 1024 * 1024
+S3_PART_BYTES = 5 * 1024 * 1024
+# Each write holds several copies of a part. Other uploads wait in their temporary files.
+MAX_PARALLEL_WRITES = 2
 # The default of three minutes outlasts the request of the client who is waiting.
 RETRY_TIMEOUT = timedelta(seconds=10)
 
@@ -55,23 +58,27 @@ class ObjectFileStore:
     """Stores under `file:///directory` or `s3://bucket/prefix` (configured by `AWS_*`)."""
 
     def __init__(self, url: str) -> None:
+        self._write_limiter = asyncio.Semaphore(MAX_PARALLEL_WRITES)
         self._store: LocalStore | S3Store
         if url.startswith("file://"):
             self._store = LocalStore.from_url(url, mkdir=True)
+            self._part_bytes = STREAM_CHUNK_BYTES
         elif url.startswith("s3://"):
             self._store = S3Store.from_url(
                 url, retry_config={"max_retries": 3, "retry_timeout": RETRY_TIMEOUT}
             )
+            self._part_bytes = S3_PART_BYTES
         else:
             raise ValueError("url must start with file:// or s3://")
 
     async def put(self, key: str, content: bytes | IO[bytes]) -> None:
         if not isinstance(content, bytes):
             content.seek(0)
-        with _translate_store_errors():
-            await self._store.put_async(
-                key, content, chunk_size=UPLOAD_PART_BYTES, max_concurrency=1
-            )
+        async with self._write_limiter:
+            with _translate_store_errors():
+                await self._store.put_async(
+                    key, content, chunk_size=self._part_bytes, max_concurrency=1
+                )
 
     async def stream(
         self, key: str, byte_range: tuple[int, int] | None = None
