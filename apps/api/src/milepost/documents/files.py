@@ -24,7 +24,7 @@ register_heif_opener()
 MAX_FILE_BYTES = 10 * 1024 * 1024
 MAX_MEGAPIXELS = 52
 PREVIEW_SIZE = (2000, 2000)
-HASH_CHUNK_BYTES = 64 * 1024
+READ_CHUNK_BYTES = 64 * 1024
 PDF_HEADER_WINDOW_BYTES = 1024
 
 JPEG_END_MARKER = b"\xff\xd9"
@@ -65,7 +65,7 @@ async def render_preview(image_content: bytes) -> bytes:
 def _inspect_file(content: IO[bytes]) -> InspectedFile:
     content.seek(0)
     digest = sha256()
-    while chunk := content.read(HASH_CHUNK_BYTES):
+    while chunk := content.read(READ_CHUNK_BYTES):
         digest.update(chunk)
     size_bytes = content.tell()
     if size_bytes > MAX_FILE_BYTES:
@@ -104,7 +104,13 @@ def _detect_image_mime(content: IO[bytes]) -> str | None:
 
 def _is_truncated_jpeg(content: IO[bytes]) -> bool:
     """`Image.open` leaves `content` past the headers, whose thumbnail has its own end marker."""
-    return JPEG_END_MARKER not in content.read()
+    # In chunks, since malloc keeps a whole file's buffer resident in each thread that read one.
+    last_byte = b""
+    while chunk := content.read(READ_CHUNK_BYTES):
+        if JPEG_END_MARKER in last_byte + chunk:
+            return False
+        last_byte = chunk[-1:]
+    return True
 
 
 def _is_truncated_heic(content: IO[bytes]) -> bool:
