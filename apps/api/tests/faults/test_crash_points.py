@@ -81,6 +81,16 @@ async def test_worker_killed_before_sending_text_loses_no_message(deployment, cl
     assert await list_violations(deployment, [client]) == []
 
 
+async def test_worker_exits_cleanly_on_sigterm(deployment, client):
+    async with hold_call(deployment, CHARGE_PATH, client.create_payment):
+        for worker in deployment.workers:
+            worker.popen.terminate()
+
+    exit_codes = [await asyncio.to_thread(worker.popen.wait, 60) for worker in deployment.workers]
+
+    assert exit_codes == [0, 0]
+
+
 async def test_api_killed_before_commit_creates_each_resource_once(deployment, client, slot):
     deployment.stand_ins.webhooks.faults = WebhookFaults(delivery_count=3)
 
