@@ -3,6 +3,7 @@
 import asyncio
 from collections import Counter
 from dataclasses import dataclass, field
+from datetime import date
 from functools import cache
 from itertools import count
 from uuid import UUID, uuid4
@@ -11,6 +12,7 @@ import httpx
 
 from dev.factories.accounts import create_account
 from dev.factories.billing import create_card, create_charge
+from dev.factories.centers import create_center
 from dev.factories.documents import build_sample_image
 from dev.factories.users import create_user
 from dev.stand_ins.cards import CardBehavior
@@ -100,6 +102,11 @@ class Client:
     def list_acknowledged_ids(self, path):
         response = self.results.get(path)
         return [UUID(response.json()["id"])] if response and response.is_success else []
+
+
+async def create_unscheduled_center(session):
+    """Create a center that the hourly schedule job skips, since it closes hand-made slots."""
+    return await create_center(session, schedule_synced_on=date.max)
 
 
 async def create_client(session, http, card_behavior=CardBehavior.SUCCEED):

@@ -1,8 +1,8 @@
 import pytest
 
-from dev.factories.centers import create_center, create_slot
+from dev.factories.centers import create_slot
 from dev.stand_ins.webhooks import WebhookFaults
-from tests.faults.clients import create_client
+from tests.faults.clients import create_client, create_unscheduled_center
 from tests.faults.deployment import start_deployment, start_processes
 
 
@@ -29,4 +29,4 @@ async def client(deployment):
 @pytest.fixture
 async def slot(deployment):
     async with deployment.begin() as session:
-        return await create_slot(session, await create_center(session), capacity=2)
+        return await create_slot(session, await create_unscheduled_center(session), capacity=2)

@@ -14,10 +14,10 @@ from typing import Annotated
 import typer
 from sqlalchemy.exc import OperationalError
 
-from dev.factories.centers import create_center, create_slot
+from dev.factories.centers import create_slot
 from dev.stand_ins.cards import CardBehavior
 from dev.stand_ins.webhooks import WebhookFaults
-from tests.faults.clients import REMINDER_LEAD_HOURS, create_client
+from tests.faults.clients import REMINDER_LEAD_HOURS, create_client, create_unscheduled_center
 from tests.faults.deployment import start_deployment
 from tests.faults.invariants import TABLE_BY_PATH, list_due_visits, list_violations
 from tests.faults.processes import wait_until
@@ -109,7 +109,7 @@ async def run_faults(deployment, seed, client_count):
             await create_client(session, deployment.http, generator.choice(list(CardBehavior)))
             for _ in range(client_count)
         ]
-        center = await create_center(session)
+        center = await create_unscheduled_center(session)
     traffic = asyncio.create_task(send_traffic(deployment, clients, center, generator))
     fault_counts = await inject_faults(deployment, random.Random(seed), traffic)
     await traffic
