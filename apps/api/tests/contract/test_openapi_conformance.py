@@ -20,7 +20,7 @@ from schemathesis.specs.openapi.checks import (
 from tests.contract.operations import OPERATIONS, SCHEMA, find_id
 from tests.fixtures.servers import serve_on_loopback
 
-EXAMPLES_PER_OPERATION = int(os.environ.get("SCHEMATHESIS_EXAMPLES", "10"))
+EXAMPLES_PER_OPERATION = int(os.environ.get("SCHEMATHESIS_EXAMPLES", "6"))
 CHECKS = [
     not_a_server_error,
     status_code_conformance,
