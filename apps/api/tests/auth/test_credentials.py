@@ -69,11 +69,11 @@ async def test_phone_change_needs_fresh_sign_in(stale_client, receive_code):
     assert (await put_phone(stale_client, receive_code)).status_code == 403
 
 
-async def test_first_phone_needs_no_fresh_sign_in(session, sign_in, receive_code, time_machine):
+async def test_first_phone_needs_fresh_sign_in(session, sign_in, receive_code, time_machine):
     client = await sign_in(await create_user(session, phone=None))
     time_machine.move_to(get_current_time() + timedelta(days=2))
 
-    assert (await put_phone(client, receive_code)).status_code == 204
+    assert (await put_phone(client, receive_code)).status_code == 403
 
 
 async def test_phone_of_another_user_is_refused(client, session, receive_code):

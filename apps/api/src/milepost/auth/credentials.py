@@ -77,10 +77,7 @@ async def replace_password(
 async def change_contact(
     session: AsyncSession, runtime: Runtime, signed_in_user: SignedInUser, proof: ContactProof
 ) -> None:
-    # Enrollment adds the first phone number, and can be resumed days after the sign-in.
-    is_first_phone = proof.phone is not None and signed_in_user.phone is None
-    if not is_first_phone:
-        require_fresh_sign_in(signed_in_user)
+    require_fresh_sign_in(signed_in_user)
     await consume_code(session, runtime, proof)
     user = await session.get_one(User, signed_in_user.id)
     await replace_contact(session, user, proof)

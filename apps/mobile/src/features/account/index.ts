@@ -1,3 +1,4 @@
+export { ReauthenticationGate, type SendSensitive } from "./components/reauthentication-gate";
 export { AccountScreen } from "./screens/account-screen";
 export { AddressScreen } from "./screens/address-screen";
 export { ChangeEmailScreen, ChangePhoneScreen } from "./screens/change-contact-screens";

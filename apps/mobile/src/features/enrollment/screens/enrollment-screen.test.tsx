@@ -159,3 +159,24 @@ describe("with a form draft, typed details and a refused step on the phone", () 
     expect([store.getState().drafts, store.getState().outbox]).toEqual([{}, []]);
   });
 });
+
+test("proving a phone long after sign-in asks for the password, then moves on", async () => {
+  mockEnrollment({ step: "details" });
+  mockApi("GET /me", { id: "user-1", email: "jordan@example.com", phone: null, hasPassword: true });
+  mockApi("GET /centers", buildPage([]));
+  mockApi("PUT /enrollment/details");
+  mockApi("POST /auth/code/request");
+  const proofs = mockApi("POST /auth/reauthenticate");
+  mockApi("PUT /me/contact", () =>
+    proofs.length > 0 ? {} : buildRefusal(403, "reauthentication_required", "Confirm it is you."),
+  );
+  await renderApp(<EnrollmentScreen />);
+  await userEvent.paste(await screen.findByLabelText("Mobile number"), "2145550110");
+  await press("Continue");
+  await userEvent.paste(await screen.findByLabelText("6-digit code"), "123456");
+
+  await userEvent.paste(await screen.findByLabelText("Current password"), "quiet harbor lantern");
+  await press("Continue");
+
+  expect(await screen.findByText("Step 3 of 9")).toBeVisible();
+});

@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { CodeForm, PhoneField } from "@/features/auth";
+import { ReauthenticationGate, type SendSensitive } from "@/features/account";
 import { AddressFields } from "@/features/address";
 import {
   type EnrollmentRead,
@@ -90,9 +91,17 @@ function DetailsForm({
 
   if (phoneToProve) {
     return (
-      <StepScreen step="details" wizard={wizard} onBack={() => setPhoneToProve(undefined)}>
-        <PhoneProof phone={phoneToProve} onProved={completeStep} />
-      </StepScreen>
+      <ReauthenticationGate>
+        {(sendSensitive) => (
+          <StepScreen step="details" wizard={wizard} onBack={() => setPhoneToProve(undefined)}>
+            <PhoneProof
+              phone={phoneToProve}
+              sendSensitive={sendSensitive}
+              onProved={completeStep}
+            />
+          </StepScreen>
+        )}
+      </ReauthenticationGate>
     );
   }
 
@@ -157,12 +166,18 @@ function DetailsForm({
   );
 }
 
-function PhoneProof({ phone, onProved }: { phone: string; onProved: () => void }): ReactElement {
+interface PhoneProofProps {
+  phone: string;
+  sendSensitive: SendSensitive;
+  onProved: () => void;
+}
+
+function PhoneProof({ phone, sendSensitive, onProved }: PhoneProofProps): ReactElement {
   const [requestCode] = useRequestCodeMutation();
   const [changeContact] = useChangeContactMutation();
 
   async function submitCode(code: string): Promise<{ error?: unknown }> {
-    const result = await changeContact({ contactProof: { phone, code } });
+    const result = await sendSensitive(() => changeContact({ contactProof: { phone, code } }));
     if (!result.error) onProved();
     return result;
   }
