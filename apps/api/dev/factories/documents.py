@@ -3,6 +3,7 @@ from typing import Any
 from uuid import uuid4
 
 from PIL import Image, ImageDraw
+from pillow_heif import register_heif_opener
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.factories.users import save_row
@@ -10,6 +11,8 @@ from milepost.accounts.models import Account, ProgramType
 from milepost.core.references import build_reference
 from milepost.documents.models import Document, DocumentType
 from milepost.gateways.storage import FileStore
+
+register_heif_opener()
 
 
 def build_sample_image(caption: str = "Sample", image_format: str = "JPEG") -> bytes:
