@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import AsyncIterator, Mapping, Sequence
 from contextlib import asynccontextmanager
 from typing import Any
@@ -34,6 +35,11 @@ class Database:
         self.autocommit_engine = create_engine(
             database_url, pool_size, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True
         )
+        # A pool lets new arrivals overtake its waiters, so that some time out under load.
+        # Requests wait in these first-in, first-out queues instead.
+        self.read_limiter = asyncio.Semaphore(pool_size)
+        self.write_limiter = asyncio.Semaphore(pool_size)
+        self._fetch_limiter = asyncio.Semaphore(pool_size)
 
     def connect(self) -> AsyncSession:
         """Return a session in which each statement commits by itself."""
@@ -51,7 +57,8 @@ class Database:
             with self.autocommit_engine.sync_engine.connect() as connection:
                 return connection.execute(statement, parameters).all()
 
-        return await greenlet_spawn(execute_statement)
+        async with self._fetch_limiter:
+            return await greenlet_spawn(execute_statement)
 
     @asynccontextmanager
     async def begin(self) -> AsyncIterator[AsyncSession]:

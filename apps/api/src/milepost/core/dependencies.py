@@ -16,12 +16,14 @@ async def get_runtime(request: Request) -> Runtime:
 
 
 async def open_read_session(request: Request) -> AsyncIterator[AsyncSession]:
-    async with (await get_runtime(request)).database.connect() as session:
+    database = (await get_runtime(request)).database
+    async with database.read_limiter, database.connect() as session:
         yield session
 
 
 async def open_write_session(request: Request) -> AsyncIterator[AsyncSession]:
-    async with (await get_runtime(request)).database.begin() as session:
+    database = (await get_runtime(request)).database
+    async with database.write_limiter, database.begin() as session:
         yield session
 
 
