@@ -7,7 +7,7 @@ from fastapi.responses import StreamingResponse
 from milepost.accounts.models import Account
 from milepost.accounts.service import AccountFilterQuery, AccountIdQuery
 from milepost.auth.dependencies import CurrentUser
-from milepost.core.dependencies import AppRuntime, ReadSession, RequestLanguage, WriteSession
+from milepost.core.dependencies import AppRuntime, ReadSession, RequestLanguage
 from milepost.core.idempotency import IdempotencyKey
 from milepost.core.ownership import get_owned
 from milepost.core.pagination import Page, PageQuery, build_page
@@ -33,13 +33,10 @@ async def upload_document(
     upload: Annotated[DocumentUpload, Form(media_type="multipart/form-data")],
     key: IdempotencyKey,
     user: CurrentUser,
-    session: WriteSession,
     runtime: AppRuntime,
     language: RequestLanguage,
 ) -> DocumentRead:
-    document = await uploads.upload_document(
-        session, runtime, user_id=user.id, key=key, upload=upload
-    )
+    document = await uploads.upload_document(runtime, user_id=user.id, key=key, upload=upload)
     return build_document_read(document, language)
 
 

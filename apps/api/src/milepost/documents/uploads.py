@@ -30,11 +30,12 @@ ORPHAN_CHECK_DELAY = timedelta(days=1)
 
 
 async def upload_document(
-    session: AsyncSession, runtime: Runtime, *, user_id: UUID, key: str, upload: DocumentUpload
+    runtime: Runtime, *, user_id: UUID, key: str, upload: DocumentUpload
 ) -> Document:
+    """Open its own transaction, so that an upload waiting for the store delays no other write."""
     await count_attempt(runtime, UPLOAD_LIMIT, user_id)
     file = await inspect_file(upload.file.file)
-    async with STORAGE_LIMITER:
+    async with STORAGE_LIMITER, runtime.database.begin() as session:
         return await store_document(
             session, runtime, user_id=user_id, key=key, upload=upload, file=file
         )
