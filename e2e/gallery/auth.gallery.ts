@@ -81,7 +81,7 @@ test("expired session and unknown link", async ({ app, auth, capture, network, s
   await auth.waitForText("common:notFound.title");
   await capture("not-found");
 
-  await network.failRequests("GET /accounts", { status: 401, code: "expired", message: "" });
+  await network.failRequests("GET /home", { status: 401, code: "expired", message: "" });
   await auth.press("common:notFound.action");
   await auth.waitForText("auth:welcome.sessionExpired");
   await capture("welcome-session-expired");

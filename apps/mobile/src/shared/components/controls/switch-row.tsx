@@ -28,6 +28,7 @@ export function SwitchRow({
     <View className={ROW_CLASS_NAME}>
       <RowContent {...contentProps} />
       <Switch
+        accessible
         aria-label={accessibilityLabel ?? contentProps.title}
         value={value}
         isDisabled={isDisabled}
