@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { Switch } from "react-native";
 
 import type { PreferencesRead } from "@/shared/api/generated";
 
@@ -13,6 +14,13 @@ async function renderPreferences(overrides: Partial<PreferencesRead> = {}) {
   const { adapters } = await renderApp(<PreferencesScreen />);
   await screen.findByText("Always on");
   return { adapters, requests };
+}
+
+/** Reads React Native's `Switch`, since its host component names these props by platform. */
+function getSwitchProps(channel: string) {
+  return screen
+    .UNSAFE_getAllByType(Switch)
+    .find(({ props }) => props["aria-label"] === `Billing: ${channel}`)?.props;
 }
 
 function setSwitch(channel: string, value: boolean) {
@@ -68,13 +76,13 @@ test("a failed save is shown and the switch goes back", async () => {
   setSwitch("Email", false);
 
   expect(await screen.findByText(/can't reach Milepost/)).toBeOnTheScreen();
-  expect(screen.getByLabelText("Billing: Email")).toHaveProp("value", true);
+  expect(getSwitchProps("Email").value).toBe(true);
 });
 
 test("text is unavailable without a phone number", async () => {
   await renderPreferences({ phone: null });
 
-  expect(screen.getByLabelText("Billing: Text")).toHaveProp("disabled", true);
+  expect(getSwitchProps("Text").disabled).toBe(true);
   expect(screen.getByText("Add a phone number to get texts and calls.")).toBeOnTheScreen();
 });
 
@@ -84,5 +92,5 @@ test("switches are disabled offline, with the reason", async () => {
   act(() => adapters.network.setOnline(false));
 
   expect(await screen.findByText("Offline · connect to make changes")).toBeOnTheScreen();
-  expect(screen.getByLabelText("Billing: Push")).toHaveProp("disabled", true);
+  expect(getSwitchProps("Push").disabled).toBe(true);
 });
