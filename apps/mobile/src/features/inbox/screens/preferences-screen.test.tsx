@@ -76,13 +76,13 @@ test("a failed save is shown and the switch goes back", async () => {
   setSwitch("Email", false);
 
   expect(await screen.findByText(/can't reach Milepost/)).toBeOnTheScreen();
-  expect(getSwitchProps("Email").value).toBe(true);
+  expect(getSwitchProps("Email")?.value).toBe(true);
 });
 
 test("text is unavailable without a phone number", async () => {
   await renderPreferences({ phone: null });
 
-  expect(getSwitchProps("Text").disabled).toBe(true);
+  expect(getSwitchProps("Text")?.disabled).toBe(true);
   expect(screen.getByText("Add a phone number to get texts and calls.")).toBeOnTheScreen();
 });
 
@@ -92,5 +92,5 @@ test("switches are disabled offline, with the reason", async () => {
   act(() => adapters.network.setOnline(false));
 
   expect(await screen.findByText("Offline · connect to make changes")).toBeOnTheScreen();
-  expect(getSwitchProps("Push").disabled).toBe(true);
+  expect(getSwitchProps("Push")?.disabled).toBe(true);
 });
