@@ -1,9 +1,11 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 
 import { APP_URL, DEV_SERVER_URLS } from "./server-urls";
 import type { Translate } from "./translate";
 
 type AgeSignal = "adult" | "minor" | "unknown";
+
+const CACHE_POLL_INTERVAL_MS = 1000;
 
 /** Launches the dev entry, which reads its `dev.*` settings from localStorage. */
 export class App {
@@ -30,6 +32,20 @@ export class App {
     await page.getByLabel(t("auth:fields.email"), { exact: true }).fill(email);
     await page.getByLabel(t("auth:fields.password"), { exact: true }).fill(password);
     await page.getByRole("button", { name: t("auth:signIn.submit"), exact: true }).click();
+  }
+
+  /** The app saves its cache shortly after each response; a relaunch before that finds less. */
+  async waitForSavedCache(): Promise<void> {
+    let previousCache: string | undefined;
+    const isCacheUnchanged = async () => {
+      const cache = await this.page.evaluate(
+        () => Object.entries<string>(localStorage).find(([key]) => key.includes("queryCache"))?.[1],
+      );
+      const isUnchanged = cache !== undefined && cache === previousCache;
+      previousCache = cache;
+      return isUnchanged;
+    };
+    await expect.poll(isCacheUnchanged, { intervals: [CACHE_POLL_INTERVAL_MS] }).toBe(true);
   }
 
   private async launch(path: string, settings: Record<string, string>): Promise<void> {

@@ -160,7 +160,7 @@ test("a launch with the server unreachable draws Home from the encrypted cache",
   const client = await server.createScenario("billing");
   await app.openSignedIn(client, "/");
   await expect(page.getByRole("button", { name: /Balance due, \$120\.00/ })).toBeVisible();
-  await expect.poll(readStorage).toContain("queryCache");
+  await app.waitForSavedCache();
   await network.failRequests("GET /home");
 
   await page.goto("/");

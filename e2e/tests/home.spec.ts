@@ -6,6 +6,7 @@ const BALANCE = /Balance due, \$120\.00/;
 test("a launch draws Home from one request", async ({ app, page, server }) => {
   await app.openSignedIn(await server.createScenario("billing", { hasSecondAccount: true }));
   await expect(page.getByRole("button", { name: BALANCE })).toBeVisible();
+  await app.waitForSavedCache();
   const requests: string[] = [];
   page.on("request", (request) => {
     if (request.url().startsWith(API_URL) && request.method() === "GET")
@@ -46,7 +47,7 @@ test("with the server unreachable, a launch shows the cache", async ({
 }) => {
   await app.openSignedIn(await server.createScenario("billing"));
   await expect(page.getByRole("button", { name: BALANCE })).toBeVisible();
-  await page.waitForLoadState("networkidle");
+  await app.waitForSavedCache();
   await network.failRequests("GET /home");
 
   await page.goto("/");
@@ -58,7 +59,7 @@ test("with the server unreachable, a launch shows the cache", async ({
 test("a launch draws Home before the server answers", async ({ app, network, page, server }) => {
   await app.openSignedIn(await server.createScenario("billing"));
   await expect(page.getByRole("button", { name: BALANCE })).toBeVisible();
-  await page.waitForLoadState("networkidle");
+  await app.waitForSavedCache();
   await network.holdRequests("GET /home");
 
   await page.goto("/");
