@@ -1,6 +1,5 @@
 """Keyset pages, which stand in for the library's lists: those use COUNT(*) and OFFSET."""
 
-from base64 import urlsafe_b64encode
 from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Any
@@ -11,7 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from starlette.requests import Request
 
 from milepost.core.models import Record
-from milepost.core.pagination import CURSOR_ADAPTER, parse_page_request
+from milepost.core.pagination import encode_cursor, parse_page_request
 
 PAGE_SIZE = 25
 
@@ -49,8 +48,7 @@ class Listing:
             return RowPage(rows)
         last_row = rows[size - 1]
         record = last_row if isinstance(last_row, self.model) else last_row[0]
-        next_key = CURSOR_ADAPTER.dump_json((getattr(record, self.time_field), record.id))
-        return RowPage(rows[:size], urlsafe_b64encode(next_key).decode())
+        return RowPage(rows[:size], encode_cursor(getattr(record, self.time_field), record.id))
 
 
 def get_cursor(request: Request) -> str | None:

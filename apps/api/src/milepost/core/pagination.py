@@ -44,6 +44,10 @@ class PageRequest:
     before: tuple[datetime, UUID] | None = None
 
 
+def encode_cursor(sort_time: datetime, row_id: UUID) -> str:
+    return urlsafe_b64encode(CURSOR_ADAPTER.dump_json((sort_time, row_id))).decode()
+
+
 async def parse_page_request(
     cursor: Annotated[str | None, Query(max_length=200)] = None,
     limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
@@ -80,5 +84,4 @@ def build_page(
     if len(rows) <= page.limit:
         return Page(items=items)
     last_row = rows[page.limit - 1]
-    cursor = CURSOR_ADAPTER.dump_json((getattr(last_row, sort_field), last_row.id))
-    return Page(items=items, next_cursor=urlsafe_b64encode(cursor).decode())
+    return Page(items=items, next_cursor=encode_cursor(getattr(last_row, sort_field), last_row.id))
