@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { CodeForm } from "@/features/auth";
-import { useErrorMessage } from "@/shared/api/errors";
 import {
   type Contact,
   type ReauthenticateApiArg,
@@ -119,7 +118,6 @@ function CodeProofForm({
 }): ReactElement {
   const { t } = useTranslation("account");
   const toast = useToast();
-  const getErrorMessage = useErrorMessage();
   const [requestCode] = useRequestCodeMutation();
   const [recipient, setRecipient] = useState<{ contact: Contact; destination: string } | null>(
     null,
@@ -127,7 +125,7 @@ function CodeProofForm({
 
   async function sendCode(contact: Contact, destination: string): Promise<void> {
     const { error } = await requestCode({ contact });
-    if (error) toast.showError(getErrorMessage(error));
+    if (error) toast.showRequestError(error);
     else setRecipient({ contact, destination });
   }
 

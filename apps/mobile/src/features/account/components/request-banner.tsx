@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useErrorMessage } from "@/shared/api/errors";
 import {
   type IdentityField,
   useCancelChangeRequestMutation,
@@ -16,7 +15,6 @@ export function RequestBanner({ field }: { field: IdentityField }): ReactElement
   const { t } = useTranslation("account");
   const confirm = useConfirm();
   const toast = useToast();
-  const getErrorMessage = useErrorMessage();
   const describeRequest = useDescribeRequest();
   const [cancelChangeRequest] = useCancelChangeRequestMutation();
   const request = useGetProfileQuery().data?.changeRequests.find(
@@ -32,7 +30,7 @@ export function RequestBanner({ field }: { field: IdentityField }): ReactElement
     });
     if (!isConfirmed) return;
     const { error } = await cancelChangeRequest({ requestId });
-    if (error) toast.showError(getErrorMessage(error));
+    if (error) toast.showRequestError(error);
     else toast.showSuccess(t("request.canceled"));
   }
 

@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { useErrorMessage } from "@/shared/api/errors";
 import { useShareFile } from "@/shared/api/file-transfer";
 import type { DocumentRead } from "@/shared/api/generated";
 import {
@@ -32,7 +31,6 @@ export function DocumentSheet({ document, onClose, onUpload }: DocumentSheetProp
   const { t } = useTranslation("documents");
   const { formatInstant } = useFormatters();
   const describeFile = useFileDescription();
-  const getErrorMessage = useErrorMessage();
   const shareFile = useShareFile();
   const toast = useToast();
   const isOnline = useIsOnline();
@@ -44,7 +42,7 @@ export function DocumentSheet({ document, onClose, onUpload }: DocumentSheetProp
       fileName: buildFileName(document.reference, document.mime),
       mimeType: document.mime,
     });
-    if (error) toast.showError(getErrorMessage(error));
+    if (error) toast.showRequestError(error);
   }
 
   return (

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useErrorMessage } from "@/shared/api/errors";
 import {
   useGetDeletionSummaryQuery,
   useRequestDeletionMutation,
@@ -60,7 +59,6 @@ function RequestButton(): ReactElement {
   const { formatDate } = useFormatters();
   const confirm = useConfirm();
   const toast = useToast();
-  const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
   const dispatch = useAppDispatch();
   const [requestDeletion] = useRequestDeletionMutation();
@@ -75,7 +73,7 @@ function RequestButton(): ReactElement {
     if (!isConfirmed) return;
 
     const { data, error } = await requestDeletion();
-    if (!data) return toast.showError(getErrorMessage(error));
+    if (!data) return toast.showRequestError(error);
     toast.showSuccess(t("deletion.requested", { date: formatDate(data.erasesOn, "long") }));
     await dispatch(signOut());
   }
@@ -93,13 +91,12 @@ function RequestButton(): ReactElement {
 function WithdrawButton(): ReactElement {
   const { t } = useTranslation(["privacy", "auth"]);
   const toast = useToast();
-  const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
   const [withdrawDeletion] = useWithdrawDeletionMutation();
 
   async function withdraw(): Promise<void> {
     const { error } = await withdrawDeletion();
-    if (error) toast.showError(getErrorMessage(error));
+    if (error) toast.showRequestError(error);
     else toast.showSuccess(t("auth:deletion.withdrawn"));
   }
 

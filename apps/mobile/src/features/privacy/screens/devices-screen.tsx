@@ -2,7 +2,6 @@ import Smartphone from "lucide-react-native/icons/smartphone";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useErrorMessage } from "@/shared/api/errors";
 import {
   type SignedInDevice,
   useListSignedInDevicesQuery,
@@ -32,7 +31,6 @@ export function DevicesScreen(): ReactElement {
   const isOnline = useIsOnline();
   const confirm = useConfirm();
   const toast = useToast();
-  const getErrorMessage = useErrorMessage();
   const query = useListSignedInDevicesQuery();
   const [signOutDevice] = useSignOutDeviceMutation();
   const [signOutOtherDevices] = useSignOutOtherDevicesMutation();
@@ -47,7 +45,7 @@ export function DevicesScreen(): ReactElement {
     });
     if (!isConfirmed) return;
     const { error } = await sendRequest();
-    if (error) toast.showError(getErrorMessage(error));
+    if (error) toast.showRequestError(error);
     else toast.showSuccess(t("devices.signedOut"));
   }
 

@@ -7,7 +7,6 @@ import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useErrorMessage } from "@/shared/api/errors";
 import { useShareFile } from "@/shared/api/file-transfer";
 import { Badge, ListRow, Screen, Section, useToast } from "@/shared/components";
 import { useIsOnline } from "@/shared/lib/use-is-online";
@@ -18,7 +17,6 @@ export function PrivacyScreen(): ReactElement {
   const { t } = useTranslation("privacy");
   const isOnline = useIsOnline();
   const toast = useToast();
-  const getErrorMessage = useErrorMessage();
   const shareFile = useShareFile();
 
   async function downloadData(): Promise<void> {
@@ -27,7 +25,7 @@ export function PrivacyScreen(): ReactElement {
       fileName: "milepost-data.zip",
       mimeType: "application/zip",
     });
-    if (error) toast.showError(getErrorMessage(error));
+    if (error) toast.showRequestError(error);
   }
 
   return (
