@@ -23,7 +23,7 @@ class CardForm(BaseModel):
     security_code: str = ""
 
 
-def _parse_expiry(text: str) -> tuple[int, int] | None:
+def parse_expiry(text: str) -> tuple[int, int] | None:
     """Return `(year, month)`, or None if `text` is malformed or in the past."""
     match = EXPIRY_PATTERN.fullmatch(text)
     if match is None:
@@ -33,7 +33,7 @@ def _parse_expiry(text: str) -> tuple[int, int] | None:
     return expiry if expiry >= (today.year, today.month) else None
 
 
-def _render_form(request: Request, form: CardForm, errors: dict[str, str]) -> Response:
+def render_form(request: Request, form: CardForm, errors: dict[str, str]) -> Response:
     context = {
         "form": form,
         "errors": errors,
@@ -44,15 +44,15 @@ def _render_form(request: Request, form: CardForm, errors: dict[str, str]) -> Re
     return templates.TemplateResponse(request, "card.html", context, status_code)
 
 
-def _render_expired(request: Request) -> Response:
+def render_expired(request: Request) -> Response:
     return templates.TemplateResponse(request, "expired.html", {}, status.HTTP_404_NOT_FOUND)
 
 
 @router.get("/{reference}")
 async def show_card_page(reference: UUID, request: Request, state: State) -> Response:
     if reference not in state.processor.card_sessions:
-        return _render_expired(request)
-    return _render_form(request, CardForm(), {})
+        return render_expired(request)
+    return render_form(request, CardForm(), {})
 
 
 @router.post("/{reference}")
@@ -60,9 +60,9 @@ async def submit_card_page(
     reference: UUID, form: Annotated[CardForm, Form()], request: Request, state: State
 ) -> Response:
     if reference not in state.processor.card_sessions:
-        return _render_expired(request)
+        return render_expired(request)
     sample_card = find_sample_card(form.number)
-    expiry = _parse_expiry(form.expiry)
+    expiry = parse_expiry(form.expiry)
     errors = {}
     if sample_card is None:
         errors["number"] = "Use one of the test cards below."
@@ -71,7 +71,7 @@ async def submit_card_page(
     if not re.fullmatch(r"[0-9]{3,4}", form.security_code.strip()):
         errors["security_code"] = "Enter 3 or 4 digits."
     if errors or sample_card is None or expiry is None:
-        return _render_form(request, form, errors)
+        return render_form(request, form, errors)
     card = sample_card.tokenize(exp_year=expiry[0], exp_month=expiry[1])
     state.processor.complete_card_session(reference, card)
     return RedirectResponse(state.processor.return_urls[reference], status.HTTP_303_SEE_OTHER)

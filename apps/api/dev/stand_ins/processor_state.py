@@ -28,7 +28,7 @@ class ProcessorTotals(GatewayModel):
     pending_cents: int
 
 
-def _build_charge(
+def build_charge(
     reference: UUID,
     amount_cents: int,
     status: ChargeStatus,
@@ -63,40 +63,40 @@ class ProcessorState:
         reference, amount_cents = request.reference, request.amount_cents
         match behavior:
             case CardBehavior.SUCCEED:
-                return self._publish(_build_charge(reference, amount_cents, "succeeded"))
+                return self._publish(build_charge(reference, amount_cents, "succeeded"))
             case CardBehavior.SOFT_DECLINE:
                 return self._publish(
-                    _build_charge(reference, amount_cents, "failed", "insufficient_funds")
+                    build_charge(reference, amount_cents, "failed", "insufficient_funds")
                 )
             case CardBehavior.HARD_DECLINE:
                 return self._publish(
-                    _build_charge(reference, amount_cents, "failed", "card_blocked")
+                    build_charge(reference, amount_cents, "failed", "card_blocked")
                 )
             case CardBehavior.CONFIRM_LATE:
                 if self.late_confirmation_seconds is not None:
                     asyncio.get_running_loop().call_later(
                         self.late_confirmation_seconds, self.confirm_charge, reference
                     )
-                return self._publish(_build_charge(reference, amount_cents, "pending"))
+                return self._publish(build_charge(reference, amount_cents, "pending"))
             case CardBehavior.NO_WEBHOOK:
-                self.charges[reference] = _build_charge(reference, amount_cents, "succeeded")
-                return _build_charge(reference, amount_cents, "pending")
+                self.charges[reference] = build_charge(reference, amount_cents, "succeeded")
+                return build_charge(reference, amount_cents, "pending")
 
     def confirm_charge(self, reference: UUID) -> Charge:
         charge = self.charges[reference]
         if charge.status != "pending":
             return charge
-        return self._publish(_build_charge(reference, charge.amount_cents, "succeeded"))
+        return self._publish(build_charge(reference, charge.amount_cents, "succeeded"))
 
     def refund_charge(self, reference: UUID) -> Charge:
         charge = self.charges[reference]
         if charge.status != "succeeded":
             return charge
-        return self._publish(_build_charge(reference, charge.amount_cents, "refunded"))
+        return self._publish(build_charge(reference, charge.amount_cents, "refunded"))
 
     def restore_charge(self, reference: UUID, amount_cents: int) -> None:
         """Record a succeeded charge from the seed data or from before a restart."""
-        self.charges.setdefault(reference, _build_charge(reference, amount_cents, "succeeded"))
+        self.charges.setdefault(reference, build_charge(reference, amount_cents, "succeeded"))
 
     def compute_totals(self) -> ProcessorTotals:
         def sum_cents(status: ChargeStatus) -> int:

@@ -96,7 +96,7 @@ async def update_autopay(
     if not (is_new_schedule or is_new_card or autopay.limit_cents != limit_cents):
         return
 
-    earliest_run_on = await _find_earliest_run_date(session, account, today)
+    earliest_run_on = await find_earliest_run_date(session, account, today)
     autopay.enabled = True
     autopay.method_id = method.id
     autopay.day_of_month = request.day_of_month
@@ -109,7 +109,7 @@ async def update_autopay(
             # The copy of the authorization is the notice of a run this soon.
             autopay.notice_on = None
     session.add(autopay)
-    await _record_authorization(session, account, autopay, method, language)
+    await record_authorization(session, account, autopay, method, language)
     await warn_if_card_expires(session, autopay, method)
 
 
@@ -123,12 +123,12 @@ async def warn_if_card_expires(
 
 
 async def record_success(session: AsyncSession, payment: Payment) -> None:
-    if autopay := await _find_autopay_of_payment(session, payment):
+    if autopay := await find_autopay_of_payment(session, payment):
         autopay.failure_count = 0
 
 
 async def record_failure(session: AsyncSession, account: Account, payment: Payment) -> None:
-    autopay = await _find_autopay_of_payment(session, payment)
+    autopay = await find_autopay_of_payment(session, payment)
     if autopay is None:
         return
     autopay.failure_count += 1
@@ -138,13 +138,13 @@ async def record_failure(session: AsyncSession, account: Account, payment: Payme
         await notify_user(session, user_id=autopay.user_id, notice=notice, is_mandatory=True)
 
 
-async def _find_autopay_of_payment(session: AsyncSession, payment: Payment) -> Autopay | None:
+async def find_autopay_of_payment(session: AsyncSession, payment: Payment) -> Autopay | None:
     """Return None if autopay was turned off or moved to another card since `payment` began."""
     autopay = await session.get(Autopay, payment.account_id)
     return autopay if autopay is not None and autopay.method_id == payment.method_id else None
 
 
-async def _find_earliest_run_date(session: AsyncSession, account: Account, today: date) -> date:
+async def find_earliest_run_date(session: AsyncSession, account: Account, today: date) -> date:
     """Return tomorrow or, if this month has had its run, the first day of the next."""
     last_month = await session.scalar(
         select(func.max(Payment.autopay_month)).where(Payment.account_id == account.id)
@@ -153,7 +153,7 @@ async def _find_earliest_run_date(session: AsyncSession, account: Account, today
     return max(tomorrow, last_month + relativedelta(months=1)) if last_month else tomorrow
 
 
-async def _record_authorization(
+async def record_authorization(
     session: AsyncSession,
     account: Account,
     autopay: Autopay,

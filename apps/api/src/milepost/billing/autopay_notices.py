@@ -29,7 +29,7 @@ AUTHORIZATION_TEXT = Text(
 ).format(minimum=format_money(MIN_PAYMENT_CENTS))
 
 
-def _build_notice(
+def build_notice(
     account_id: UUID,
     title: Text,
     body: Text,
@@ -47,7 +47,7 @@ def _build_notice(
     )
 
 
-def _describe_next_run(autopay: AutopayRead, card: Text) -> Text:
+def describe_next_run(autopay: AutopayRead, card: Text) -> Text:
     if autopay.next_run_on is None:
         raise ValueError("autopay.next_run_on must be set")
     if autopay.next_amount_cents:
@@ -75,7 +75,7 @@ def build_authorization_notice(
     account: Account, authorization: AutopayAuthorization, autopay: AutopayRead
 ) -> Notice:
     card = describe_card(authorization.card_brand, authorization.card_last4)
-    next_run = _describe_next_run(autopay, card)
+    next_run = describe_next_run(autopay, card)
     body = Text(
         en="{next_run}\n\nYour authorization of {time}:\n{agreement}\n\nAccount: {account}\n"
         "Card: {card}\nDay of the month: {day}\nAmount: {minimum} to {limit}",
@@ -92,11 +92,11 @@ def build_authorization_notice(
         limit=format_money(authorization.limit_cents),
     )
     title = Text(en="Your autopay authorization", es="Su autorización de pago automático")
-    return _build_notice(account.id, title, body, preview=next_run)
+    return build_notice(account.id, title, body, preview=next_run)
 
 
 def build_upcoming_notice(account: Account, method: PaymentMethod, autopay: AutopayRead) -> Notice:
-    next_run = _describe_next_run(autopay, describe_card(method.brand, method.last4))
+    next_run = describe_next_run(autopay, describe_card(method.brand, method.last4))
     body = Text(
         en="{next_run} This is for account {account}. You can change or turn off autopay in the"
         " app before then.",
@@ -104,7 +104,7 @@ def build_upcoming_notice(account: Account, method: PaymentMethod, autopay: Auto
         " automático en la app antes de esa fecha.",
     ).format(next_run=next_run, account=account.account_number)
     title = Text(en="Autopay is coming up", es="Se acerca su pago automático")
-    return _build_notice(account.id, title, body, preview=next_run)
+    return build_notice(account.id, title, body, preview=next_run)
 
 
 def build_expiry_notice(autopay: Autopay, method: PaymentMethod) -> Notice:
@@ -115,7 +115,7 @@ def build_expiry_notice(autopay: Autopay, method: PaymentMethod) -> Notice:
     ).format(card=describe_card(method.brand, method.last4), date=format_date(method.last_valid_on))
     title = Text(en="Your autopay card expires soon", es="Su tarjeta vence pronto")
     deduplication_key = f"card-expiry:{method.id}:{autopay.account_id}"
-    return _build_notice(autopay.account_id, title, body, deduplication_key=deduplication_key)
+    return build_notice(autopay.account_id, title, body, deduplication_key=deduplication_key)
 
 
 def build_stopped_notice(account: Account) -> Notice:
@@ -125,7 +125,7 @@ def build_stopped_notice(account: Account) -> Notice:
         " automáticos.",
     ).format(account=account.account_number)
     title = Text(en="Autopay is off", es="Pago automático desactivado")
-    return _build_notice(account.id, title, body)
+    return build_notice(account.id, title, body)
 
 
 def build_disabled_notice(account: Account, failure_count: int) -> Notice:
@@ -136,4 +136,4 @@ def build_disabled_notice(account: Account, failure_count: int) -> Notice:
         " se completaron. Pague su saldo en la app y vuelva a activarlo con una tarjeta válida.",
     ).format(account=account.account_number, count=failure_count)
     title = Text(en="Autopay was turned off", es="Se desactivó el pago automático")
-    return _build_notice(account.id, title, body)
+    return build_notice(account.id, title, body)

@@ -58,8 +58,8 @@ async def post_entries(
     if not entries:
         return []
     account_by_id = {account.id: account for account in accounts}
-    posted_keys = await _find_posted_keys(session, entries)
-    latest_times = await _find_latest_times(session, list(account_by_id))
+    posted_keys = await find_posted_keys(session, entries)
+    latest_times = await find_latest_times(session, list(account_by_id))
     posted_entries = []
     for entry in entries:
         if entry.amount_cents == 0 or (entry.account_id, entry.source_key) in posted_keys:
@@ -70,12 +70,12 @@ async def post_entries(
         if latest_time := latest_times.get(entry.account_id):
             entry.created_at = max(entry.created_at, latest_time + timedelta(microseconds=1))
         latest_times[entry.account_id] = entry.created_at
-        _apply_entry(account_by_id[entry.account_id], entry)
+        apply_entry(account_by_id[entry.account_id], entry)
         posted_entries.append(entry)
     session.add_all(posted_entries)
     await session.flush()
     for account_id in {entry.account_id for entry in posted_entries if entry.amount_cents < 0}:
-        await _advance_due_date(session, account_by_id[account_id])
+        await advance_due_date(session, account_by_id[account_id])
     return posted_entries
 
 
@@ -116,7 +116,7 @@ async def list_open_charges(
     return open_charges[::-1]
 
 
-def _apply_entry(account: Account, entry: LedgerEntry) -> None:
+def apply_entry(account: Account, entry: LedgerEntry) -> None:
     if account.balance_cents <= 0:
         account.next_due_date = entry.posted_on + PAYMENT_TERM
     account.balance_cents += entry.amount_cents
@@ -124,7 +124,7 @@ def _apply_entry(account: Account, entry: LedgerEntry) -> None:
     reset_due_date_if_paid(account)
 
 
-async def _advance_due_date(session: AsyncSession, account: Account) -> None:
+async def advance_due_date(session: AsyncSession, account: Account) -> None:
     """After a partial payment, move the due date to that of the oldest charge still open."""
     if account.balance_cents <= 0:
         return
@@ -134,7 +134,7 @@ async def _advance_due_date(session: AsyncSession, account: Account) -> None:
         account.next_due_date = max(due_date, account.next_due_date or due_date)
 
 
-async def _find_posted_keys(
+async def find_posted_keys(
     session: AsyncSession, entries: Sequence[LedgerEntry]
 ) -> set[tuple[UUID, str | None]]:
     source_keys = {entry.source_key for entry in entries if entry.source_key is not None}
@@ -149,7 +149,7 @@ async def _find_posted_keys(
     return {(account_id, source_key) for account_id, source_key in rows}
 
 
-async def _find_latest_times(
+async def find_latest_times(
     session: AsyncSession, account_ids: Sequence[UUID]
 ) -> dict[UUID, datetime]:
     latest_time = select(func.max(LedgerEntry.created_at)).where(

@@ -28,7 +28,7 @@ EXPLANATION_BY_FAILURE = {
 }
 
 
-def _build_payment_notice(payment: Payment, title: Text, body: Text, **values: object) -> Notice:
+def build_payment_notice(payment: Payment, title: Text, body: Text, **values: object) -> Notice:
     return Notice(
         category=Category.billing,
         title=title,
@@ -47,7 +47,7 @@ def build_receipt_notice(account: Account, payment: Payment) -> Notice:
         fields = list_receipt_fields(account, payment, language)
         return "\n".join(f"{label}: {value}" for label, value in fields)
 
-    return _build_payment_notice(
+    return build_payment_notice(
         payment,
         PAYMENT_RECEIVED,
         Text(
@@ -63,7 +63,7 @@ def build_failure_notice(payment: Payment) -> Notice:
         title = Text(en="Autopay did not go through", es="El pago automático no se completó")
     else:
         title = Text(en="Payment did not go through", es="El pago no se completó")
-    return _build_payment_notice(
+    return build_payment_notice(
         payment,
         title,
         Text(
@@ -87,7 +87,7 @@ def build_refund_notice(payment: Payment) -> Notice:
             en="The amount was added back to your balance.",
             es="El monto se sumó de nuevo a su saldo.",
         )
-    return _build_payment_notice(
+    return build_payment_notice(
         payment,
         PAYMENT_REFUNDED,
         Text(
@@ -99,7 +99,7 @@ def build_refund_notice(payment: Payment) -> Notice:
 
 
 def build_code_failure_notice(payment: Payment) -> Notice:
-    return _build_payment_notice(
+    return build_payment_notice(
         payment,
         Text(en="We could not complete your order", es="No pudimos completar su pedido"),
         Text(

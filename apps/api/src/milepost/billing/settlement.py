@@ -78,7 +78,7 @@ async def mark_failed(
 ) -> None:
     if payment.status is not PaymentStatus.pending:
         return
-    _end_pending(payment, PaymentStatus.failed)
+    end_pending(payment, PaymentStatus.failed)
     payment.failure_reason = reason
     if reason in HARD_DECLINES:
         await session.exec(
@@ -102,7 +102,7 @@ async def mark_refunded(session: AsyncSession, account: Account, payment: Paymen
     if payment.kind is PaymentKind.unlock_code:
         await unlock_codes.void_code(session, payment.id)
     else:
-        await _post_payment_entry(session, account, payment, EntryKind.refund)
+        await post_payment_entry(session, account, payment, EntryKind.refund)
     if payment.amount_cents > 0:
         await notify_payer(session, account, payment, payment_notices.build_refund_notice(payment))
 
@@ -131,24 +131,24 @@ async def notify_payer(
         await notify_account_holder(session, account, notice)
 
 
-def _end_pending(payment: Payment, status: PaymentStatus) -> None:
+def end_pending(payment: Payment, status: PaymentStatus) -> None:
     payment.status = status
     payment.card_token = None
     payment.next_check_at = None
 
 
 async def _record_success(session: AsyncSession, account: Account, payment: Payment) -> None:
-    _end_pending(payment, PaymentStatus.succeeded)
+    end_pending(payment, PaymentStatus.succeeded)
     payment.failure_reason = None
     # A payment taken by staff is not stored yet, and its entry or code refers to it.
     session.add(payment)
     await session.flush()
     if payment.kind is not PaymentKind.unlock_code:
-        await _post_payment_entry(session, account, payment, EntryKind.payment)
+        await post_payment_entry(session, account, payment, EntryKind.payment)
         payment.balance_after_cents = account.balance_cents
 
 
-async def _post_payment_entry(
+async def post_payment_entry(
     session: AsyncSession, account: Account, payment: Payment, kind: EntryKind
 ) -> None:
     is_refund = kind is EntryKind.refund

@@ -35,7 +35,7 @@ async def post_charge(
     request_id: UUID,
 ) -> None:
     validate_amount(amount_cents, min_cents=1, max_cents=MAX_STAFF_AMOUNT_CENTS)
-    await _post_entry(session, account_id, EntryKind.charge, amount_cents, description, request_id)
+    await post_entry(session, account_id, EntryKind.charge, amount_cents, description, request_id)
 
 
 async def post_adjustment(
@@ -48,7 +48,7 @@ async def post_adjustment(
 ) -> None:
     """A negative `amount_cents` is a credit."""
     validate_amount(abs(amount_cents), min_cents=1, max_cents=MAX_STAFF_AMOUNT_CENTS)
-    await _post_entry(
+    await post_entry(
         session, account_id, EntryKind.adjustment, amount_cents, description, request_id
     )
 
@@ -110,7 +110,7 @@ async def retry_stuck_payment(session: AsyncSession, payment_id: UUID) -> None:
         await settlement.request_refund(session, payment_id)
 
 
-async def _post_entry(
+async def post_entry(
     session: AsyncSession,
     account_id: UUID,
     kind: EntryKind,

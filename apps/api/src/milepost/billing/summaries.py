@@ -34,7 +34,7 @@ LATEST_ENTRY_COUNT = 3
 RecordT = TypeVar("RecordT", bound=Record)
 
 
-def _alias_latest(
+def alias_latest(
     model: type[RecordT], *conditions: ColumnElement[bool], row_count: int = 1
 ) -> type[RecordT]:
     """Alias `model` to a lateral subquery of its newest rows that meet `conditions`."""
@@ -43,23 +43,23 @@ def _alias_latest(
 
 
 @cache
-def _build_statement() -> Select[*tuple[Any, ...]]:
+def build_statement() -> Select[*tuple[Any, ...]]:
     user_id: BindParameter[UUID] = bindparam("user_id")
     is_account_payment = col(Payment.account_id) == Account.id
     is_own_payment = is_account_payment & is_owned_by(Payment, user_id)
-    pending_payment = _alias_latest(
+    pending_payment = alias_latest(
         Payment, is_own_payment, col(Payment.status) == PaymentStatus.pending
     )
-    latest_payment = _alias_latest(
+    latest_payment = alias_latest(
         Payment, is_own_payment, col(Payment.kind) != PaymentKind.unlock_code
     )
-    unlock_code = _alias_latest(
+    unlock_code = alias_latest(
         UnlockCode,
         col(UnlockCode.account_id) == Account.id,
         is_owned_by(UnlockCode, user_id),
         or_(is_valid_code(), col(UnlockCode.status) == UnlockCodeStatus.issuing),
     )
-    entry = _alias_latest(
+    entry = alias_latest(
         LedgerEntry, col(LedgerEntry.account_id) == Account.id, row_count=LATEST_ENTRY_COUNT
     )
     total_paid = (
@@ -87,7 +87,7 @@ async def list_billing_summaries(
 ) -> list[tuple[Account, BillingSummary]]:
     """Return each of the user's accounts, oldest first, with its summary."""
     results: dict[UUID, tuple[Account, BillingSummary]] = {}
-    rows = await session.exec(_build_statement(), params={"user_id": user_id})  # type: ignore[call-overload]
+    rows = await session.exec(build_statement(), params={"user_id": user_id})  # type: ignore[call-overload]
     for account, autopay, fee, pending, latest, unlock_code, entry, total_paid_cents in rows:
         if account.id not in results:
             has_failed = latest and latest.status is PaymentStatus.failed

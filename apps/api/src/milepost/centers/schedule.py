@@ -46,13 +46,13 @@ async def sync_schedule(session: AsyncSession, *, center_id: UUID) -> None:
     center = await lock_center(session, center_id)
     templates = await list_templates(session, center_id)
     now = get_current_time()
-    open_days = await _list_open_days(session, center)
+    open_days = await list_open_days(session, center)
     plan = [
         planned_slot
         for planned_slot in plan_slots(templates, open_days, center.time_zone)
         if planned_slot.starts_at >= now
     ]
-    session.add_all(_apply_plan(center_id, plan, await lock_slots(session, center_id, now)))
+    session.add_all(apply_plan(center_id, plan, await lock_slots(session, center_id, now)))
     center.hours = [hours.model_dump(mode="json") for hours in summarize_hours(templates)]
     center.schedule_synced_on = now.date()
     await session.flush()
@@ -68,7 +68,7 @@ async def list_templates(session: AsyncSession, center_id: UUID) -> Sequence[Ope
     return templates
 
 
-async def _list_open_days(session: AsyncSession, center: ServiceCenter) -> list[date]:
+async def list_open_days(session: AsyncSession, center: ServiceCenter) -> list[date]:
     today = get_local_date(center.time_zone)
     statement = select(col(ClosedDate.closed_on)).where(
         ClosedDate.center_id == center.id, ClosedDate.closed_on >= today
@@ -78,7 +78,7 @@ async def _list_open_days(session: AsyncSession, center: ServiceCenter) -> list[
     return [day for day in days if day not in closed_dates]
 
 
-def _apply_plan(center_id: UUID, plan: list[PlannedSlot], slots: Sequence[Slot]) -> list[Slot]:
+def apply_plan(center_id: UUID, plan: list[PlannedSlot], slots: Sequence[Slot]) -> list[Slot]:
     """Update `slots` to match `plan`, and return the slots that are missing."""
     planned_durations = {planned.starts_at: planned.duration_min for planned in plan}
     for slot in slots:
@@ -89,7 +89,7 @@ def _apply_plan(center_id: UUID, plan: list[PlannedSlot], slots: Sequence[Slot])
     slots_by_start = {slot.starts_at: slot for slot in slots}
     closed_booked_slots = [slot for slot in slots if slot.is_closed and slot.booked > 0]
     new_slots = []
-    for planned_slot in (_deduct_bookings(planned, closed_booked_slots) for planned in plan):
+    for planned_slot in (deduct_bookings(planned, closed_booked_slots) for planned in plan):
         existing_slot = slots_by_start.get(planned_slot.starts_at)
         if existing_slot is None:
             new_slots.append(Slot(center_id=center_id, **vars(planned_slot)))
@@ -99,15 +99,15 @@ def _apply_plan(center_id: UUID, plan: list[PlannedSlot], slots: Sequence[Slot])
     return new_slots
 
 
-def _get_end(slot: Slot | PlannedSlot) -> datetime:
+def get_end(slot: Slot | PlannedSlot) -> datetime:
     return slot.starts_at + timedelta(minutes=slot.duration_min)
 
 
-def _deduct_bookings(planned_slot: PlannedSlot, booked_slots: list[Slot]) -> PlannedSlot:
+def deduct_bookings(planned_slot: PlannedSlot, booked_slots: list[Slot]) -> PlannedSlot:
     """A visit booked under an earlier template still occupies the center during its time."""
     booking_count = sum(
         slot.booked
         for slot in booked_slots
-        if slot.starts_at < _get_end(planned_slot) and planned_slot.starts_at < _get_end(slot)
+        if slot.starts_at < get_end(planned_slot) and planned_slot.starts_at < get_end(slot)
     )
     return replace(planned_slot, capacity=max(0, planned_slot.capacity - booking_count))

@@ -30,7 +30,7 @@ def filter_calendar_slots() -> list[ColumnElement[bool]]:
     ]
 
 
-def _select_centers() -> Select[*tuple[Any, ...]]:
+def select_centers() -> Select[*tuple[Any, ...]]:
     now = get_current_time()
     availability = (
         select(
@@ -60,7 +60,7 @@ def _select_centers() -> Select[*tuple[Any, ...]]:
 
 
 async def list_centers(session: AsyncSession, *, page: PageRequest) -> Page[CenterRead]:
-    statement = _select_centers().where(col(ServiceCenter.is_active))
+    statement = select_centers().where(col(ServiceCenter.is_active))
     connection = await session.connection()
     rows = (await connection.execute(limit_to_page(statement, ServiceCenter, page))).all()
     return build_page(rows, page, CenterRead.model_validate)
@@ -69,7 +69,7 @@ async def list_centers(session: AsyncSession, *, page: PageRequest) -> Page[Cent
 async def get_center(session: AsyncSession, *, center_id: UUID) -> CenterRead:
     """An inactive center is returned too, since a client may still have a visit there."""
     connection = await session.connection()
-    result = await connection.execute(_select_centers().where(col(ServiceCenter.id) == center_id))
+    result = await connection.execute(select_centers().where(col(ServiceCenter.id) == center_id))
     row = result.one_or_none()
     if row is None:
         raise NotFoundError

@@ -32,11 +32,11 @@ async def reserve_slot(
     result = await session.exec(statement.values(booked=Slot.booked + 1).returning(Slot))
     slot: Slot | None = result.scalar_one_or_none()
     if slot is None:
-        raise await _build_refusal(session, slot_id, is_notice_waived)
+        raise await build_refusal(session, slot_id, is_notice_waived)
     return slot
 
 
-async def _build_refusal(session: AsyncSession, slot_id: UUID, is_notice_waived: bool) -> AppError:
+async def build_refusal(session: AsyncSession, slot_id: UUID, is_notice_waived: bool) -> AppError:
     statement = select(Slot.starts_at, Slot.is_closed, ServiceCenter.is_active).join(ServiceCenter)
     row = (await session.exec(statement.where(Slot.id == slot_id))).one_or_none()
     if row is None:

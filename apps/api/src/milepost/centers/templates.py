@@ -23,7 +23,7 @@ def get_day_start(day: date, time_zone: str) -> datetime:
     return datetime.combine(day, time.min, ZoneInfo(time_zone)).astimezone(UTC)
 
 
-def _plan_period(template: OpeningTemplate, day: date, zone: ZoneInfo) -> Iterator[PlannedSlot]:
+def plan_period(template: OpeningTemplate, day: date, zone: ZoneInfo) -> Iterator[PlannedSlot]:
     duration = timedelta(minutes=template.slot_duration_min)
     local_start = datetime.combine(day, template.opens_at, zone)
     while local_start + duration <= datetime.combine(day, template.closes_at, zone):
@@ -42,7 +42,7 @@ def plan_slots(
         for day in days
         for template in templates
         if template.weekday == day.isoweekday()
-        for planned_slot in _plan_period(template, day, ZoneInfo(time_zone))
+        for planned_slot in plan_period(template, day, ZoneInfo(time_zone))
     ]
 
 

@@ -34,7 +34,7 @@ class Job:
 JOB_HANDLERS: dict[Job, Handler] = {}
 
 # Its connector is never opened: each job is inserted on the caller's connection.
-_deferring_app = App(connector=PsycopgConnector())
+deferring_app = App(connector=PsycopgConnector())
 
 
 def handle_job(job: Job) -> Callable[[HandlerT], HandlerT]:
@@ -65,7 +65,7 @@ async def defer_jobs(
     if not argument_sets:
         return
     pooled_connection = await (await session.connection()).get_raw_connection()
-    deferrer = _deferring_app.configure_task(
+    deferrer = deferring_app.configure_task(
         job.name,
         priority=int(job.priority),
         schedule_at=run_at,

@@ -33,7 +33,7 @@ Alignment = Literal["LEFT", "RIGHT"]
 
 
 @cache
-def _extract_fonts() -> TemporaryDirectory[str]:
+def extract_fonts() -> TemporaryDirectory[str]:
     """Write the text fonts to disk for the life of the process, since fpdf2 takes only paths."""
     directory = TemporaryDirectory(prefix="milepost-fonts-")
     for code in FONT_CODES_BY_STYLE.values():
@@ -49,7 +49,7 @@ class BrandedPdf(FPDF):
         self._header_text = title
         self._footer_text = footer_text
         for style, code in FONT_CODES_BY_STYLE.items():
-            self.add_font(TEXT_FONT, style, Path(_extract_fonts().name, f"{code}.ttf"))
+            self.add_font(TEXT_FONT, style, Path(extract_fonts().name, f"{code}.ttf"))
         self.set_title(title)
         self.set_author(BRAND_NAME)
         self.set_lang(language)

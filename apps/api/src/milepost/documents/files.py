@@ -71,7 +71,7 @@ def _inspect_file(content: IO[bytes]) -> InspectedFile:
     if size_bytes > MAX_FILE_BYTES:
         raise BodyTooLargeError
     try:
-        mime = _detect_image_mime(content) or _detect_pdf_mime(content)
+        mime = detect_image_mime(content) or detect_pdf_mime(content)
     except AppError:
         raise
     except Image.DecompressionBombError as error:
@@ -84,7 +84,7 @@ def _inspect_file(content: IO[bytes]) -> InspectedFile:
     return InspectedFile(content, mime, size_bytes, digest.hexdigest())
 
 
-def _detect_image_mime(content: IO[bytes]) -> str | None:
+def detect_image_mime(content: IO[bytes]) -> str | None:
     content.seek(0)
     try:
         image = Image.open(content, formats=IMAGE_FORMATS)
@@ -94,15 +94,15 @@ def _detect_image_mime(content: IO[bytes]) -> str | None:
         raise TooManyPixelsError(megapixels=MAX_MEGAPIXELS)
     mime = MIME_BY_IMAGE_FORMAT[str(image.format)]
     # `verify` checks only a PNG's data, and decoding the others can take hundreds of megabytes.
-    if mime == "image/jpeg" and _is_truncated_jpeg(content):
+    if mime == "image/jpeg" and is_truncated_jpeg(content):
         raise UnreadableFileError
-    if mime == "image/heic" and _is_truncated_heic(content):
+    if mime == "image/heic" and is_truncated_heic(content):
         raise UnreadableFileError
     image.verify()
     return mime
 
 
-def _is_truncated_jpeg(content: IO[bytes]) -> bool:
+def is_truncated_jpeg(content: IO[bytes]) -> bool:
     """`Image.open` leaves `content` past the headers, whose thumbnail has its own end marker."""
     # In chunks, since malloc keeps a whole file's buffer resident in each thread that read one.
     last_byte = b""
@@ -113,7 +113,7 @@ def _is_truncated_jpeg(content: IO[bytes]) -> bool:
     return True
 
 
-def _is_truncated_heic(content: IO[bytes]) -> bool:
+def is_truncated_heic(content: IO[bytes]) -> bool:
     """Compare the declared end of the `mdat` box, which holds the picture, with the file's."""
     size_bytes = content.seek(0, SEEK_END)
     box_end, box_type = 0, b""
@@ -127,7 +127,7 @@ def _is_truncated_heic(content: IO[bytes]) -> bool:
     return box_end > size_bytes
 
 
-def _detect_pdf_mime(content: IO[bytes]) -> str | None:
+def detect_pdf_mime(content: IO[bytes]) -> str | None:
     content.seek(0)
     if b"%PDF-" not in content.read(PDF_HEADER_WINDOW_BYTES):
         return None

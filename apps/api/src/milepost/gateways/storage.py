@@ -41,15 +41,15 @@ class FileStore(Protocol):
 
 
 @contextmanager
-def _translate_store_errors() -> Iterator[None]:
+def translate_store_errors() -> Iterator[None]:
     try:
         yield
     except BaseError as error:
         raise GatewayUnavailableError(f"file store failed with {type(error).__name__}") from error
 
 
-async def _iterate_chunks(chunks: "BytesStream") -> AsyncIterator[bytes]:
-    with _translate_store_errors():
+async def iterate_chunks(chunks: "BytesStream") -> AsyncIterator[bytes]:
+    with translate_store_errors():
         async for chunk in chunks:
             yield bytes(chunk)
 
@@ -75,7 +75,7 @@ class ObjectFileStore:
         if not isinstance(content, bytes):
             content.seek(0)
         async with self._write_limiter:
-            with _translate_store_errors():
+            with translate_store_errors():
                 await self._store.put_async(
                     key, content, chunk_size=self._part_bytes, max_concurrency=1
                 )
@@ -84,15 +84,15 @@ class ObjectFileStore:
         self, key: str, byte_range: tuple[int, int] | None = None
     ) -> AsyncIterator[bytes]:
         options: GetOptions = {"range": byte_range} if byte_range else {}
-        with _translate_store_errors():
+        with translate_store_errors():
             result = await self._store.get_async(key, options=options)
-        return _iterate_chunks(result.stream(min_chunk_size=STREAM_CHUNK_BYTES))
+        return iterate_chunks(result.stream(min_chunk_size=STREAM_CHUNK_BYTES))
 
     async def read(self, key: str) -> bytes:
-        with _translate_store_errors():
+        with translate_store_errors():
             result = await self._store.get_async(key)
             return bytes(await result.bytes_async())
 
     async def delete(self, key: str) -> None:
-        with _translate_store_errors(), suppress(FileNotFoundError):
+        with translate_store_errors(), suppress(FileNotFoundError):
             await self._store.delete_async(key)
