@@ -111,6 +111,14 @@ export default defineConfig(
         "error",
         { name: "__DEV__", message: "Pass the difference in through Adapters." },
       ],
+      "no-restricted-properties": [
+        "error",
+        {
+          object: "router",
+          property: "push",
+          message: "A double tap would open the screen twice. Use router.navigate.",
+        },
+      ],
       "i18next/no-literal-string": [
         "error",
         {

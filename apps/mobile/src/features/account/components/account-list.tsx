@@ -43,9 +43,13 @@ export function AccountList(): ReactElement {
         />
       ))}
       {query.data && accounts.length === 0 && (
-        <ListRow icon={Plus} title={t("menu.enroll")} onPress={() => router.push("/enroll")} />
+        <ListRow icon={Plus} title={t("menu.enroll")} onPress={() => router.navigate("/enroll")} />
       )}
-      <ListRow icon={Link} title={t("menu.link")} onPress={() => router.push("/link-account")} />
+      <ListRow
+        icon={Link}
+        title={t("menu.link")}
+        onPress={() => router.navigate("/link-account")}
+      />
     </Section>
   );
 }

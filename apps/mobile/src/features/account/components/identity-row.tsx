@@ -35,7 +35,7 @@ export function IdentityRow({ field, profile }: IdentityRowProps): ReactElement 
       icon={FIELDS[field].icon}
       title={t(`profile.${field}`)}
       subtitle={value ?? t("profile.notSet")}
-      onPress={() => router.push(FIELDS[field].href)}
+      onPress={() => router.navigate(FIELDS[field].href)}
     >
       {request && (
         <View className="mt-1.5 items-start gap-1">

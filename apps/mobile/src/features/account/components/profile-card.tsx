@@ -24,7 +24,7 @@ export function ProfileCard({ user, legalName }: ProfileCardProps): ReactElement
   return (
     <Touchable
       className="flex-row items-center gap-3.5 rounded-lg border border-divider bg-surface p-4"
-      onPress={() => router.push("/profile")}
+      onPress={() => router.navigate("/profile")}
     >
       <View
         aria-hidden

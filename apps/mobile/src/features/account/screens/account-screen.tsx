@@ -42,40 +42,44 @@ export function AccountScreen(): ReactElement {
               icon={FileBadge}
               title={t("menu.record")}
               subtitle={t("menu.recordHint")}
-              onPress={() => router.push("/program-record")}
+              onPress={() => router.navigate("/program-record")}
             />
             <ListRow
               icon={MessageSquareText}
               title={t("menu.notes")}
               subtitle={t("menu.notesHint")}
-              onPress={() => router.push("/notes")}
+              onPress={() => router.navigate("/notes")}
             />
             <ListRow
               icon={CirclePlay}
               title={t("menu.training")}
               onPress={() =>
-                router.push({ pathname: "/training", params: { accountId: account.id } })
+                router.navigate({ pathname: "/training", params: { accountId: account.id } })
               }
             />
           </>
         )}
-        <ListRow icon={MapPin} title={t("menu.centers")} onPress={() => router.push("/centers")} />
+        <ListRow
+          icon={MapPin}
+          title={t("menu.centers")}
+          onPress={() => router.navigate("/centers")}
+        />
       </Section>
       <Section title={t("menu.app")}>
         <ListRow
           icon={BellRing}
           title={t("menu.preferences")}
-          onPress={() => router.push("/preferences")}
+          onPress={() => router.navigate("/preferences")}
         />
         <ListRow
           icon={ShieldCheck}
           title={t("privacy:title")}
-          onPress={() => router.push("/privacy")}
+          onPress={() => router.navigate("/privacy")}
         />
         <ListRow
           icon={Settings}
           title={t("settings.title")}
-          onPress={() => router.push("/settings")}
+          onPress={() => router.navigate("/settings")}
         />
       </Section>
     </Screen>

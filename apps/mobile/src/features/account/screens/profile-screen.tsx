@@ -82,19 +82,19 @@ function ProfileSections({
           icon={Mail}
           title={t("profile.email")}
           subtitle={user.email ?? notSet}
-          onPress={() => router.push("/profile/email")}
+          onPress={() => router.navigate("/profile/email")}
         />
         <ListRow
           icon={Phone}
           title={t("profile.phone")}
           subtitle={user.phone ? formatPhone(user.phone) : notSet}
-          onPress={() => router.push("/profile/phone")}
+          onPress={() => router.navigate("/profile/phone")}
         />
         <ListRow
           icon={House}
           title={t("profile.address")}
           subtitle={formatAddress(profile) ?? notSet}
-          onPress={() => router.push("/profile/address")}
+          onPress={() => router.navigate("/profile/address")}
         />
       </Section>
       <Section title={t("profile.security")}>
@@ -102,7 +102,7 @@ function ProfileSections({
           icon={KeyRound}
           title={t("profile.password")}
           subtitle={user.email ? passwordStatus : t("profile.passwordNeedsEmail")}
-          onPress={() => router.push(user.email ? "/profile/password" : "/profile/email")}
+          onPress={() => router.navigate(user.email ? "/profile/password" : "/profile/email")}
         />
       </Section>
     </>

@@ -59,7 +59,7 @@ export function SettingsScreen(): ReactElement {
         <ListRow
           icon={FileText}
           title={t("privacy:notice.title")}
-          onPress={() => router.push("/privacy-notice")}
+          onPress={() => router.navigate("/privacy-notice")}
         />
       </Section>
       <Section title={t("common:tabs.account")}>
@@ -68,7 +68,7 @@ export function SettingsScreen(): ReactElement {
           icon={Trash}
           title={t("privacy:deletion.title")}
           isDestructive
-          onPress={() => router.push("/delete-account")}
+          onPress={() => router.navigate("/delete-account")}
         />
       </Section>
       <DataCredits />

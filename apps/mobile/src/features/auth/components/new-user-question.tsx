@@ -20,7 +20,7 @@ export function NewUserQuestion({ destination, onCreate }: NewUserQuestionProps)
 
   function openSignIn(): void {
     router.dismissTo("/welcome");
-    router.push("/sign-in");
+    router.navigate("/sign-in");
   }
 
   return (

@@ -35,7 +35,8 @@ export function RequestCodeForm({
     defaultValues: { [channel]: initialValue },
     onSubmit: async (contact) => {
       const result = await requestCode({ contact });
-      if (!result.error) router.push({ pathname: "/verify-code", params: { ...contact, purpose } });
+      if (!result.error)
+        router.navigate({ pathname: "/verify-code", params: { ...contact, purpose } });
       return result;
     },
   });

@@ -26,7 +26,7 @@ export function SignInScreen(): ReactElement {
   const { form, submit } = requestForm;
 
   function openPasswordReset(): void {
-    router.push({ pathname: "/reset-password", params: { email: form.getValues("email") } });
+    router.navigate({ pathname: "/reset-password", params: { email: form.getValues("email") } });
   }
 
   return (
@@ -40,7 +40,7 @@ export function SignInScreen(): ReactElement {
           variant="text"
           icon={MessageSquareText}
           label={t("signIn.useTextCode")}
-          onPress={() => router.push("/text-sign-in")}
+          onPress={() => router.navigate("/text-sign-in")}
         />
       }
     >

@@ -62,18 +62,18 @@ export function WelcomeScreen(): ReactElement {
         </View>
         {hasSessionExpired && <Banner tone="warning" message={t("welcome.sessionExpired")} />}
         <View className="gap-2.5">
-          <Button label={t("welcome.becomeClient")} onPress={() => router.push("/sign-up")} />
+          <Button label={t("welcome.becomeClient")} onPress={() => router.navigate("/sign-up")} />
           <Button
             variant="secondary"
             label={t("welcome.signIn")}
-            onPress={() => router.push("/sign-in")}
+            onPress={() => router.navigate("/sign-in")}
           />
           <View>
             <Button
               variant="text"
               icon={MapPin}
               label={t("welcome.findCenter")}
-              onPress={() => router.push("/centers")}
+              onPress={() => router.navigate("/centers")}
             />
             <HelpLine />
           </View>

@@ -20,7 +20,7 @@ import { useAccountLabel } from "../lib/use-account-label";
 import { CardFace } from "./card-face";
 
 function openPaymentMethods(): void {
-  router.push("/payment-methods");
+  router.navigate("/payment-methods");
 }
 
 /** The default card, and the rows that lead to the balance, Autopay and the saved cards. */
@@ -73,7 +73,7 @@ function AccountRows({ account, cards }: AccountRowsProps): ReactElement {
         subtitle={accountLabel ?? t("balance.hint")}
         value={formatMoney(Math.abs(account.balanceCents))}
         onPress={() => {
-          router.push({ pathname: "/balance", params });
+          router.navigate({ pathname: "/balance", params });
         }}
       />
       {account.status !== "closed" && (
@@ -90,7 +90,7 @@ function AccountRows({ account, cards }: AccountRowsProps): ReactElement {
             )
           }
           onPress={() => {
-            router.push({ pathname: "/autopay", params });
+            router.navigate({ pathname: "/autopay", params });
           }}
         />
       )}

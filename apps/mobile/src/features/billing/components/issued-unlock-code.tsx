@@ -65,7 +65,7 @@ export function IssuedUnlockCode({
           title={t("unlock.bookTitle")}
           subtitle={t("unlock.bookHint")}
           onPress={() => {
-            router.push({ pathname: "/book-visit", params: { accountId } });
+            router.navigate({ pathname: "/book-visit", params: { accountId } });
           }}
         />
         <ListRow

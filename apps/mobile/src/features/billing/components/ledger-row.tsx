@@ -43,7 +43,7 @@ export function LedgerRow({ entry, isRunningTotalShown = false }: LedgerRowProps
       onPress={
         paymentId
           ? () => {
-              router.push({ pathname: "/receipts/[paymentId]", params: { paymentId } });
+              router.navigate({ pathname: "/receipts/[paymentId]", params: { paymentId } });
             }
           : undefined
       }

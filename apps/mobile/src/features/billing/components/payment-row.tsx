@@ -53,7 +53,7 @@ export function PaymentRow({ payment, isAccountShown }: PaymentRowProps): ReactE
       }
       onPress={() => {
         dispatch(cachePayment({ ...payment, unlockCode: null }));
-        router.push({ pathname: "/receipts/[paymentId]", params: { paymentId: payment.id } });
+        router.navigate({ pathname: "/receipts/[paymentId]", params: { paymentId: payment.id } });
       }}
     />
   );

@@ -57,7 +57,10 @@ export function Receipt({ payment }: { payment: PaymentDetail }): ReactElement {
             icon={KeyRound}
             title={t("receipt.viewCode")}
             onPress={() => {
-              router.push({ pathname: "/unlock-code", params: { accountId: payment.accountId } });
+              router.navigate({
+                pathname: "/unlock-code",
+                params: { accountId: payment.accountId },
+              });
             }}
           />
         )}

@@ -36,7 +36,7 @@ export function useCardActions(): (card: PaymentMethodRead) => SheetAction[] {
       message: t("methods.blockedMessage"),
       confirmLabel: t("methods.openAutopay"),
     });
-    if (isConfirmed) router.push({ pathname: "/autopay", params: { accountId } });
+    if (isConfirmed) router.navigate({ pathname: "/autopay", params: { accountId } });
   }
 
   async function deleteCard(card: PaymentMethodRead): Promise<void> {

@@ -62,7 +62,7 @@ function Ledger({ accountId }: { accountId: string }): ReactElement {
           <Button
             label={t("balance.pay")}
             onPress={() => {
-              router.push({ pathname: "/pay", params: { accountId } });
+              router.navigate({ pathname: "/pay", params: { accountId } });
             }}
           />
         )

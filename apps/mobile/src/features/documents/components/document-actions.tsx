@@ -52,7 +52,7 @@ export function DocumentActions({
               size="sm"
               icon={icon}
               label={t(`links.${name}`)}
-              onPress={() => router.push({ pathname, params: { accountId } })}
+              onPress={() => router.navigate({ pathname, params: { accountId } })}
             />
           </View>
         ))}

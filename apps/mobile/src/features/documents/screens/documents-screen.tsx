@@ -44,7 +44,7 @@ export function DocumentsScreen(): ReactElement {
             icon={Folder}
             title={t("noAccount.title")}
             message={t("noAccount.message")}
-            action={{ label: t("noAccount.action"), onPress: () => router.push("/enroll") }}
+            action={{ label: t("noAccount.action"), onPress: () => router.navigate("/enroll") }}
           />
         )}
       </QueryState>

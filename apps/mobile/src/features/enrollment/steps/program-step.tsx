@@ -51,7 +51,7 @@ export function ProgramStep({ wizard }: { wizard?: Wizard }): ReactElement {
           <Button
             variant="text"
             label={t("program.haveAccount")}
-            onPress={() => router.push("/link-account")}
+            onPress={() => router.navigate("/link-account")}
           />
         </>
       }

@@ -36,7 +36,7 @@ function FormRow({ accountId, form }: { accountId: string; form: FormRead }): Re
   const { draft } = useLocalDraft(accountId, form.id);
   const { title, seriesId, submittedAt } = form;
   const openForm = () =>
-    router.push({ pathname: "/forms/[seriesId]", params: { seriesId, accountId } });
+    router.navigate({ pathname: "/forms/[seriesId]", params: { seriesId, accountId } });
 
   if (submittedAt) {
     return (

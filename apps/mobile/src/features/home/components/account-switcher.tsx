@@ -75,12 +75,12 @@ export function AccountSwitcher({ home, account, onSelect }: AccountSwitcherProp
           <ListRow
             icon={Link}
             title={t("switcher.link")}
-            onPress={closeAndRun(() => router.push("/link-account"))}
+            onPress={closeAndRun(() => router.navigate("/link-account"))}
           />
           <ListRow
             icon={Plus}
             title={t(home.isEnrolling ? "switcher.resume" : "switcher.enroll")}
-            onPress={closeAndRun(() => router.push("/enroll"))}
+            onPress={closeAndRun(() => router.navigate("/enroll"))}
           />
         </View>
       </Sheet>

@@ -43,7 +43,7 @@ export function BalanceSummary({ account }: { account: HomeAccount }): ReactElem
       <Touchable
         className="items-center"
         aria-label={t("balance.label", { title, amount: formatMoney(cents) })}
-        onPress={() => router.push({ pathname: "/balance", params })}
+        onPress={() => router.navigate({ pathname: "/balance", params })}
       >
         <Text variant="bodyMedium" tone="secondary">
           {title}
@@ -57,7 +57,7 @@ export function BalanceSummary({ account }: { account: HomeAccount }): ReactElem
         {account.status !== "closed" && (
           <Touchable
             className="min-h-11 justify-center"
-            onPress={() => router.push({ pathname: "/autopay", params })}
+            onPress={() => router.navigate({ pathname: "/autopay", params })}
           >
             <Badge
               icon={Repeat}

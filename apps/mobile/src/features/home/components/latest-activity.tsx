@@ -12,7 +12,7 @@ export function LatestActivity({ account }: { account: HomeAccount }): ReactElem
   if (latestEntries.length === 0) return null;
 
   const openBalance = () =>
-    router.push({ pathname: "/balance", params: { accountId: account.id } });
+    router.navigate({ pathname: "/balance", params: { accountId: account.id } });
   return (
     <Section
       title={t("activity.title")}

@@ -12,12 +12,12 @@ export function NoAccount({ isEnrolling }: { isEnrolling: boolean }): ReactEleme
       <EmptyState icon={Signpost} title={t("noAccount.title")} message={t("noAccount.message")} />
       <Button
         label={t(isEnrolling ? "switcher.resume" : "noAccount.enroll")}
-        onPress={() => router.push("/enroll")}
+        onPress={() => router.navigate("/enroll")}
       />
       <Button
         variant="secondary"
         label={t("noAccount.link")}
-        onPress={() => router.push("/link-account")}
+        onPress={() => router.navigate("/link-account")}
       />
     </>
   );

@@ -28,14 +28,14 @@ export function QuickActions({ account }: { account: HomeAccount }): ReactElemen
           icon={CreditCard}
           label={t("actions.pay")}
           isDisabled={isOffline}
-          onPress={() => router.push({ pathname: "/pay", params })}
+          onPress={() => router.navigate({ pathname: "/pay", params })}
         />
         {hasDevice && (
           <QuickAction
             icon={KeyRound}
             label={t("actions.unlockCode")}
             isDisabled={isOffline && !isCodeValid(account.billing.unlockCode)}
-            onPress={() => router.push({ pathname: "/unlock-code", params })}
+            onPress={() => router.navigate({ pathname: "/unlock-code", params })}
           />
         )}
         <QuickAction
@@ -47,12 +47,12 @@ export function QuickActions({ account }: { account: HomeAccount }): ReactElemen
         <QuickAction
           icon={NotebookPen}
           label={t("actions.note")}
-          onPress={() => router.push({ pathname: "/notes", params })}
+          onPress={() => router.navigate({ pathname: "/notes", params })}
         />
         <QuickAction
           icon={MapPin}
           label={t("actions.centers")}
-          onPress={() => router.push("/centers")}
+          onPress={() => router.navigate("/centers")}
         />
       </View>
       {isOffline && (

@@ -30,7 +30,7 @@ import { invalidateClientData } from "../lib/invalidate-client-data";
 import { openLink } from "../lib/open-link";
 
 function openPreferences(): void {
-  router.push("/preferences");
+  router.navigate("/preferences");
 }
 
 function UnreadHeader(): ReactElement | null {

@@ -27,7 +27,7 @@ export function PreferencesScreen(): ReactElement {
                 message={t(`preferences.${preferences.phone ? "missingEmail" : "missingPhone"}`)}
                 action={{
                   label: t("preferences.openProfile"),
-                  onPress: () => router.push("/profile"),
+                  onPress: () => router.navigate("/profile"),
                 }}
               />
             )}

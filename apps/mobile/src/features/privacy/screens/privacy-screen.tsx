@@ -42,7 +42,7 @@ export function PrivacyScreen(): ReactElement {
           icon={Smartphone}
           title={t("devices.title")}
           subtitle={t("devices.subtitle")}
-          onPress={() => router.push("/devices")}
+          onPress={() => router.navigate("/devices")}
         />
       </Section>
       <Section title={t("yourData")}>
@@ -56,13 +56,13 @@ export function PrivacyScreen(): ReactElement {
         <ListRow
           icon={FileText}
           title={t("notice.title")}
-          onPress={() => router.push("/privacy-notice")}
+          onPress={() => router.navigate("/privacy-notice")}
         />
         <ListRow
           icon={Trash}
           title={t("deletion.title")}
           isDestructive
-          onPress={() => router.push("/delete-account")}
+          onPress={() => router.navigate("/delete-account")}
         />
       </Section>
     </Screen>

@@ -48,7 +48,10 @@ export function ProgramRecordScreen(): ReactElement {
             icon={FileBadge}
             title={t("record.emptyTitle")}
             message={t("record.emptyMessage")}
-            action={{ label: t("account:menu.link"), onPress: () => router.push("/link-account") }}
+            action={{
+              label: t("account:menu.link"),
+              onPress: () => router.navigate("/link-account"),
+            }}
           />
         )}
       </QueryState>

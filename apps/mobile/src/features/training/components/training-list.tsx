@@ -70,7 +70,7 @@ function VideoRow({ video, index }: { video: TrainingVideoRead; index: number })
       leading={thumbnail}
       title={video.title}
       onPress={() =>
-        router.push({ pathname: "/training/[videoId]", params: { videoId: video.id } })
+        router.navigate({ pathname: "/training/[videoId]", params: { videoId: video.id } })
       }
     >
       <WatchProgress video={video} />

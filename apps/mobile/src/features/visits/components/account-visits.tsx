@@ -24,7 +24,7 @@ import { LockoutBanner } from "./lockout-banner";
 import { OpenVisit } from "./open-visit";
 
 function openBooking(accountId: string, kind: VisitKind, slotId?: string): void {
-  router.push({ pathname: "/book-visit", params: { accountId, kind, slotId } });
+  router.navigate({ pathname: "/book-visit", params: { accountId, kind, slotId } });
 }
 
 interface AccountVisitsProps {

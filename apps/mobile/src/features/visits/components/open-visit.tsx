@@ -63,7 +63,7 @@ export function RescheduleAction({ visit }: { visit: AppointmentRead }): ReactEl
         icon={CalendarClock}
         label={t("visit.reschedule")}
         onPress={() => {
-          router.push({ pathname: "/book-visit", params: { accountId, appointmentId: id } });
+          router.navigate({ pathname: "/book-visit", params: { accountId, appointmentId: id } });
         }}
       />
     );

@@ -89,7 +89,7 @@ function NoAccountState(): ReactElement {
       action={{
         label: t("list.noAccountAction"),
         onPress: () => {
-          router.push("/enroll");
+          router.navigate("/enroll");
         },
       }}
     />
