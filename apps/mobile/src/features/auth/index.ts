@@ -1,7 +1,7 @@
 export { CodeForm } from "./components/code-form";
 export { EmailField, PhoneField } from "./components/contact-fields";
-export { NewPasswordField } from "./components/new-password-field";
-export { buildEmailSchema, buildNewPasswordSchema, buildPhoneSchema } from "./lib/schemas";
+export { NewPasswordForm } from "./components/new-password-form";
+export { buildEmailSchema, buildPhoneSchema } from "./lib/schemas";
 export { useLanguageSync } from "./lib/use-language-sync";
 export { useSignOut } from "./lib/use-sign-out";
 export { useWithdrawDeletionOffer } from "./lib/use-withdraw-deletion-offer";

@@ -1,5 +1,6 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import { getErrorCode } from "@/shared/api/errors";
 import { type CodeSignIn, useRequestCodeMutation } from "@/shared/api/generated";
@@ -7,8 +8,8 @@ import { Screen, useToast } from "@/shared/components";
 import { formatPhone } from "@/shared/lib/phone";
 
 import { CodeForm } from "../components/code-form";
-import { CreatePasswordForm } from "../components/create-password-form";
 import { DobForm } from "../components/dob-form";
+import { NewPasswordForm } from "../components/new-password-form";
 import { NewUserQuestion } from "../components/new-user-question";
 import { useSignIn } from "../lib/use-sign-in";
 
@@ -25,6 +26,7 @@ const STEPS_BY_ERROR_CODE: Partial<Record<string, Step>> = {
  * stays valid, and the next step sends it again with the client's answer.
  */
 export function VerifyCodeScreen(): ReactElement {
+  const { t } = useTranslation("auth");
   const { phone, email, purpose } = useLocalSearchParams<{
     phone?: string;
     email?: string;
@@ -62,8 +64,10 @@ export function VerifyCodeScreen(): ReactElement {
       return <NewUserQuestion destination={destination} onCreate={createUser} />;
     case "password":
       return (
-        <CreatePasswordForm
-          destination={destination}
+        <NewPasswordForm
+          title={t("createPassword.title")}
+          description={t("createPassword.description", { destination })}
+          submitLabel={t("createPassword.submit")}
           onSubmit={({ newPassword }) => submitProof({ newPassword, createUser: true })}
         />
       );

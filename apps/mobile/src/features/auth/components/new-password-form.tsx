@@ -7,30 +7,24 @@ import { FormScreen, type SubmitResult, useRequestForm } from "@/shared/forms";
 import { buildNewPasswordSchema } from "../lib/schemas";
 import { NewPasswordField } from "./new-password-field";
 
-interface CreatePasswordFormProps {
-  destination: string;
+interface NewPasswordFormProps {
+  title: string;
+  description: string;
+  submitLabel: string;
   onSubmit: (values: { newPassword: string }) => SubmitResult;
 }
 
-export function CreatePasswordForm({
-  destination,
-  onSubmit,
-}: CreatePasswordFormProps): ReactElement {
-  const { t } = useTranslation("auth");
-  const { t: commonT } = useTranslation();
+/** A screen whose only field is a new password. */
+export function NewPasswordForm({ onSubmit, ...screenProps }: NewPasswordFormProps): ReactElement {
+  const { t } = useTranslation();
   const requestForm = useRequestForm({
-    schema: z.object({ newPassword: buildNewPasswordSchema(commonT) }),
+    schema: z.object({ newPassword: buildNewPasswordSchema(t) }),
     defaultValues: { newPassword: "" },
     onSubmit,
   });
 
   return (
-    <FormScreen
-      title={t("createPassword.title")}
-      description={t("createPassword.description", { destination })}
-      submitLabel={t("createPassword.submit")}
-      requestForm={requestForm}
-    >
+    <FormScreen {...screenProps} requestForm={requestForm}>
       <NewPasswordField
         control={requestForm.form.control}
         name="newPassword"
