@@ -46,6 +46,28 @@ async def test_each_lead_is_sent_once_over_each_channel(
     assert {message.channel for message in list_reminders()} == {"email", "sms", "voice"}
 
 
+@pytest.mark.parametrize(
+    ("preferred_channels", "expected_channels"), [(["push"], {"email", "push"}), ([], {"email"})]
+)
+async def test_reminder_is_also_pushed_unless_visit_pushes_are_off(
+    client,
+    account,
+    session,
+    run_worker_before,
+    list_reminders,
+    preferred_channels,
+    expected_channels,
+):
+    await client.put("/push-device", json={"token": "token-1", "platform": "ios"})
+    preference = {"category": "appointments", "channels": preferred_channels}
+    await client.put("/preferences", json={"items": [preference]})
+    visit = await create_appointment(session, account)
+
+    await run_worker_before(visit, hours=24)
+
+    assert {message.channel for message in list_reminders()} == expected_channels
+
+
 async def test_text_names_the_time_but_not_the_service(
     book_visit, client, user, account, slot, run_worker_before, stand_ins
 ):

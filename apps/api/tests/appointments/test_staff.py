@@ -7,10 +7,12 @@ import pytest
 from dev.factories.accounts import create_account
 from dev.factories.appointments import create_appointment
 from dev.factories.centers import create_center, create_slot
+from dev.factories.users import save_row
 from milepost.accounts.service import lock_account
 from milepost.appointments import staff
 from milepost.appointments.errors import VisitNotOpenError, VisitNotStartedError
 from milepost.appointments.models import AppointmentStatus, VisitKind
+from milepost.notifications.models import Category, Preference
 
 
 @pytest.fixture
@@ -48,6 +50,19 @@ async def test_staff_move_inside_24_hours(account, session, run_as_staff, list_s
 
 async def test_staff_cancel_inside_24_hours(account, session, run_as_staff, list_subjects):
     visit = await create_appointment(session, account, starts_in=timedelta(hours=3))
+
+    await run_as_staff(staff.cancel_visit, visit.id)
+
+    assert await list_subjects() == ["Visit canceled"]
+
+
+async def test_staff_cancellation_ignores_the_preferences(
+    user, account, session, run_as_staff, list_subjects
+):
+    await save_row(
+        session, Preference(user_id=user.id, category=Category.appointments, channels=[])
+    )
+    visit = await create_appointment(session, account)
 
     await run_as_staff(staff.cancel_visit, visit.id)
 

@@ -43,10 +43,14 @@ async def generate_account_number(session: AsyncSession) -> str:
             return account_number
 
 
-async def notify_account_holder(session: AsyncSession, account: Account, notice: Notice) -> None:
+async def notify_account_holder(
+    session: AsyncSession, account: Account, notice: Notice, *, is_mandatory: bool = False
+) -> None:
     """Notify the owner or, if the account is not linked, the contact on file."""
     if account.user_id is not None:
-        await notify_user(session, user_id=account.user_id, notice=notice)
+        await notify_user(
+            session, user_id=account.user_id, notice=notice, is_mandatory=is_mandatory
+        )
     else:
         await notify_contact(
             session, email=account.contact_email, phone=account.contact_phone, notice=notice

@@ -13,7 +13,7 @@ from milepost.core.jobs import handle_job
 from milepost.core.runtime import Runtime
 from milepost.gateways.messages import MAX_BATCH_SIZE, GatewayMessage
 from milepost.notifications.models import PushDevice
-from milepost.notifications.service import DEFAULT_PREVIEW
+from milepost.notifications.wording import build_preview
 from milepost.users.models import User
 
 PUSH_TITLE_BY_KIND = {
@@ -49,7 +49,7 @@ async def build_push_messages(
     if end_id is not None:
         statement = statement.where(PushDevice.id < end_id)
     title = PUSH_TITLE_BY_KIND[alert.kind]
-    body = DEFAULT_PREVIEW.format(title=alert.title_text)
+    body = build_preview(alert.title_text)
     alert_id = str(alert.id)
     is_emergency = alert.kind is AlertKind.emergency_alert
     return [

@@ -15,6 +15,7 @@ from milepost.core.clock import get_current_time
 from milepost.notifications.consent import PHONE_CHANNELS, grant_consent
 from milepost.notifications.models import Channel
 from milepost.notifications.service import (
+    get_preferred_channels,
     list_addresses,
     notify_contact,
     notify_user,
@@ -120,6 +121,8 @@ async def send_reminder(
     )
     channels = [Channel(channel) for channel in visit.reminder_channels]
     if account.user_id is not None:
+        if Channel.push in await get_preferred_channels(session, account.user_id, notice.category):
+            channels.append(Channel.push)
         await notify_user(session, user_id=account.user_id, notice=notice, channels=channels)
     elif Channel.email in channels:
         await notify_contact(session, email=account.contact_email, phone=None, notice=notice)

@@ -16,7 +16,7 @@ from milepost.appointments.models import IS_VISIT_OPEN, Appointment, LockoutNoti
 from milepost.appointments.schemas import ServicePolicyInput
 from milepost.core.clock import get_current_time
 
-NOTICE_LEAD_DAYS = (1, 3, 7)
+NOTICE_LEAD_DAYS = (0, 1, 3, 7)
 # In the account's zone, since a notice can be a phone call.
 FIRST_NOTICE_HOUR = 9
 LAST_NOTICE_HOUR = 19
@@ -84,10 +84,12 @@ async def send_lockout_notice_batch(session: AsyncSession, batch_size: int) -> i
     )
     statement = select(Account, cast(lockout_on, Date).label("deadline"), lead_days).where(
         # This range selects by the index; `days_left` then applies the account's zone.
-        lockout_on.between(now.date(), now.date() + timedelta(days=max(NOTICE_LEAD_DAYS) + 1)),
-        days_left.between(1, max(NOTICE_LEAD_DAYS)),
+        lockout_on.between(
+            now.date() - timedelta(days=1), now.date() + timedelta(days=max(NOTICE_LEAD_DAYS) + 1)
+        ),
+        days_left.between(0, max(NOTICE_LEAD_DAYS)),
         extract("hour", local_time).between(FIRST_NOTICE_HOUR, LAST_NOTICE_HOUR),
-        Account.status == AccountStatus.active,
+        col(Account.status).in_([AccountStatus.active, AccountStatus.suspended]),
         ~has_visit_in_time,
         ~is_notified,
     )
@@ -96,5 +98,5 @@ async def send_lockout_notice_batch(session: AsyncSession, batch_size: int) -> i
     for account, deadline, lead in rows:
         session.add(LockoutNotice(account_id=account.id, lockout_on=deadline, lead_days=lead))
         notice = messages.build_lockout_notice(account, deadline)
-        await notify_account_holder(session, account, notice)
+        await notify_account_holder(session, account, notice, is_mandatory=True)
     return len(rows)

@@ -39,14 +39,14 @@ async def move_visit(session: AsyncSession, visit_id: UUID, *, slot_id: UUID) ->
     transitions.require_open(visit)
     if visit.slot_id != slot_id:
         await transitions.move_visit(session, visit, slot_id=slot_id, is_staff=True)
-        await transitions.notify_about_visit(session, account, visit, messages.MOVED)
+        await transitions.notify_about_visit(session, account, visit, messages.MOVED_BY_STAFF)
     return visit
 
 
 async def cancel_visit(session: AsyncSession, visit_id: UUID) -> Appointment:
     account, visit = await transitions.lock_visit(session, visit_id)
     await transitions.resolve_visit(session, visit, AppointmentStatus.cancelled)
-    await transitions.notify_about_visit(session, account, visit, messages.CANCELLED)
+    await transitions.notify_about_visit(session, account, visit, messages.CANCELLED_BY_STAFF)
     return visit
 
 

@@ -143,4 +143,4 @@ async def notify_about_visit(
     key = reminders.build_confirmation_key(visit) if visit.status in OPEN_STATUSES else None
     center = await get_slot_center(session, visit.slot_id)
     notice = messages.build_visit_notice(message, account, visit, center, deduplication_key=key)
-    await notify_account_holder(session, account, notice)
+    await notify_account_holder(session, account, notice, is_mandatory=message.is_mandatory)

@@ -8,7 +8,7 @@ from sqlmodel import col, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 from starlette.datastructures import URL
 
-from milepost.core.i18n import Language, Text
+from milepost.core.i18n import Language
 from milepost.core.jobs import Job, defer_jobs
 from milepost.core.ownership import select_owned
 from milepost.notifications.consent import PHONE_CHANNELS, list_consented_channels
@@ -22,23 +22,11 @@ from milepost.notifications.models import (
     Preference,
     PushDevice,
 )
+from milepost.notifications.wording import render_body, render_title
 from milepost.users.models import User
 
 DELIVER_MESSAGE = Job("notifications.deliver_message")
 DEFAULT_CHANNELS = (Channel.push, Channel.email)
-
-DEFAULT_PREVIEW = Text(
-    en="{title}. Open the app for details.", es="{title}. Abra la app para ver los detalles."
-)
-BODY_TEMPLATE_BY_CHANNEL = {
-    Channel.push: Text(en="{preview}", es="{preview}"),
-    Channel.email: Text(en="{body}\n\nMilepost", es="{body}\n\nMilepost"),
-    Channel.sms: Text(
-        en="Milepost: {preview} Reply STOP to opt out.",
-        es="Milepost: {preview} Responda ALTO para no recibir más.",
-    ),
-    Channel.voice: Text(en="This is Milepost. {preview}", es="Le llama Milepost. {preview}"),
-}
 
 
 async def notify_user(
@@ -82,10 +70,13 @@ async def notify_contact(
     email: str | None,
     phone: str | None,
     notice: Notice,
-    language: Language = Language.en,
+    language: Language | None = None,
     user_id: UUID | None = None,
 ) -> None:
-    """Send `notice` to `email`, or else to `phone`, without an inbox row."""
+    """Send `notice` to `email`, or else to `phone`, without an inbox row.
+
+    Without `language`, the message carries both languages.
+    """
     messages = [
         build_message(notice, channel, destination, language, user_id)
         for channel, destination in choose_contact(email, phone).items()
@@ -152,17 +143,19 @@ def choose_contact(email: str | None, phone: str | None) -> dict[Channel, str]:
 
 
 def build_message(
-    notice: Notice, channel: Channel, destination: str, language: Language, user_id: UUID | None
+    notice: Notice,
+    channel: Channel,
+    destination: str,
+    language: Language | None,
+    user_id: UUID | None,
 ) -> OutboundMessage:
-    preview = notice.preview or DEFAULT_PREVIEW.format(title=notice.title)
-    body = BODY_TEMPLATE_BY_CHANNEL[channel].format(body=notice.body, preview=preview)
     message = OutboundMessage(
         user_id=user_id,
         channel=channel,
         destination=destination,
-        language=language,
-        title=notice.title.translate(language),
-        body=body.translate(language),
+        language=language or Language.en,
+        title=render_title(notice, language),
+        body=render_body(notice, channel, language),
         link=notice.link,
         deduplication_key=notice.deduplication_key,
         expires_at=notice.expires_at,

@@ -1,19 +1,20 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from milepost.core.clock import get_current_time
-from milepost.core.field_types import format_phone
-from milepost.core.jobs import Job, JobPriority, handle_job
+from milepost.core.jobs import Job, JobPriority, defer_job, handle_job
 from milepost.core.runtime import Runtime
 from milepost.gateways.email import Attachment, Email
 from milepost.gateways.errors import GatewayRejectedError
 from milepost.gateways.messages import GatewayMessage
+from milepost.notifications.calling_hours import find_next_calling_time
 from milepost.notifications.consent import PHONE_CHANNELS, is_opted_out
 from milepost.notifications.models import Channel, MessageStatus, OutboundMessage, PushDevice
 from milepost.notifications.service import DELIVER_MESSAGE
+from milepost.notifications.wording import append_help_phone
 
 MESSAGE_RETENTION = timedelta(days=90)
 
@@ -27,6 +28,9 @@ async def deliver_message(runtime: Runtime, *, message_id: UUID) -> None:
             return
         if await is_obsolete(session, message):
             message.status = MessageStatus.withdrawn
+            return
+        if run_at := find_postponed_time(runtime, message):
+            await defer_job(session, DELIVER_MESSAGE, run_at=run_at, message_id=message.id)
             return
         try:
             is_accepted = await send_message(runtime, message)
@@ -68,17 +72,27 @@ async def is_obsolete(session: AsyncSession, message: OutboundMessage) -> bool:
     )
 
 
+def find_postponed_time(runtime: Runtime, message: OutboundMessage) -> datetime | None:
+    """A call that expires is a visit reminder, whose time the client chose, so it never waits."""
+    if message.channel is not Channel.voice or message.expires_at is not None:
+        return None
+    return find_next_calling_time(message.destination, default_time_zone=runtime.settings.time_zone)
+
+
 async def send_message(runtime: Runtime, message: OutboundMessage) -> bool:
     """Return False if the gateway reports that `message.destination` does not exist."""
+    help_phone = runtime.settings.help_phone
+    body = append_help_phone(message.body, message.channel, message.language, help_phone)
     if message.channel is Channel.email:
-        await runtime.gateways.email.send(build_email(message, runtime.settings.help_phone))
+        await runtime.gateways.email.send(build_email(message, body))
         return True
     gateway_message = GatewayMessage.model_validate(
         {
             "deduplication_key": str(message.id),
             "to": message.destination,
+            "body": body,
             **message.model_dump(
-                mode="json", include={"channel", "title", "body", "language", "platform", "link"}
+                mode="json", include={"channel", "title", "language", "platform", "link"}
             ),
         }
     )
@@ -86,7 +100,7 @@ async def send_message(runtime: Runtime, message: OutboundMessage) -> bool:
     return result.status == "accepted"
 
 
-def build_email(message: OutboundMessage, help_phone: str) -> Email:
+def build_email(message: OutboundMessage, body: str) -> Email:
     attachment = None
     if message.attachment_name and message.attachment_mime and message.attachment_content:
         attachment = Attachment(
@@ -96,6 +110,6 @@ def build_email(message: OutboundMessage, help_phone: str) -> Email:
         deduplication_key=str(message.id),
         to=message.destination,
         subject=message.title,
-        body=f"{message.body}\n{format_phone(help_phone)}",
+        body=body,
         attachment=attachment,
     )
