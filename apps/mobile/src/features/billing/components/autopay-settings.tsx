@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { AccountCaption } from "@/shared/accounts/account-caption";
 import type { AutopayDetail } from "@/shared/api/generated";
 import {
   Button,
@@ -18,7 +19,6 @@ import {
 import { useIsOnline } from "@/shared/lib/use-is-online";
 
 import { useAutopayForm } from "../lib/use-autopay-form";
-import { AccountCaption } from "./account-caption";
 import { AutopayBenefits } from "./autopay-benefits";
 import { AutopayStatus } from "./autopay-status";
 import { CardPicker } from "./card-picker";

@@ -6,6 +6,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useAccountLabel } from "@/shared/accounts/use-account-label";
 import {
   type AccountRead,
   type PaymentMethodRead,
@@ -16,7 +17,6 @@ import { Badge, ListRow, Skeleton, SkeletonGroup } from "@/shared/components";
 import { formatMoney } from "@/shared/lib/money";
 
 import { formatCardName } from "../lib/card-text";
-import { useAccountLabel } from "../lib/use-account-label";
 import { CardFace } from "./card-face";
 
 function openPaymentMethods(): void {

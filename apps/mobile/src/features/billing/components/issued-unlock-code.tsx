@@ -8,6 +8,7 @@ import Phone from "lucide-react-native/icons/phone";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AccountCaption } from "@/shared/accounts/account-caption";
 import {
   Button,
   GradientCard,
@@ -23,7 +24,6 @@ import { callPhone, formatPhone } from "@/shared/lib/phone";
 import { useFormatters } from "@/shared/lib/use-formatters";
 
 import { formatUnlockCode, type IssuedCode } from "../lib/unlock-code";
-import { AccountCaption } from "./account-caption";
 
 interface IssuedUnlockCodeProps {
   unlockCode: IssuedCode;

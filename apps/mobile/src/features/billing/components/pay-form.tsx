@@ -2,6 +2,7 @@ import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
 
+import { AccountCaption } from "@/shared/accounts/account-caption";
 import {
   type BalanceRead,
   type PaymentMethodRead,
@@ -14,7 +15,6 @@ import { formatAmountText, parseAmount } from "../lib/amount";
 import { formatCardName } from "../lib/card-text";
 import type { CardChoice } from "../lib/use-card-choice";
 import type { Charge } from "../lib/use-charge";
-import { AccountCaption } from "./account-caption";
 import { CardPicker } from "./card-picker";
 import { ChargeFooter } from "./charge-footer";
 import { PaymentCoverage } from "./payment-coverage";

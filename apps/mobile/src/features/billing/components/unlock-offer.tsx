@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { AccountCaption } from "@/shared/accounts/account-caption";
 import { useAdapters } from "@/shared/adapters/adapters";
 import type { PaymentMethodRead } from "@/shared/api/generated";
 import { IconTile, ListRow, Screen, Section, Text, useConfirm } from "@/shared/components";
@@ -14,7 +15,6 @@ import { useAppDispatch } from "@/shared/store/hooks";
 import { formatCardName } from "../lib/card-text";
 import type { CardChoice } from "../lib/use-card-choice";
 import type { Charge } from "../lib/use-charge";
-import { AccountCaption } from "./account-caption";
 import { CardPicker } from "./card-picker";
 import { ChargeFooter } from "./charge-footer";
 

@@ -3,11 +3,6 @@ export const en = {
   offline: "You're offline. Connect to pay.",
   kinds: { balance: "Payment", unlock_code: "Unlock code", autopay: "Autopay" },
   statuses: { pending: "Processing", failed: "Failed", refunded: "Refunded" },
-  noAccount: {
-    title: "No account yet",
-    message: "Enroll, or link the account you already have.",
-    action: "Get started",
-  },
   amount: {
     invalid: "Enter an amount like 120.00.",
     tooSmall: "The minimum is {{amount}}.",

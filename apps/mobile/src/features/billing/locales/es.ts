@@ -5,11 +5,6 @@ export const es: typeof en = {
   offline: "Sin conexión. Conéctese para pagar.",
   kinds: { balance: "Pago", unlock_code: "Código de desbloqueo", autopay: "Pago automático" },
   statuses: { pending: "En proceso", failed: "Fallido", refunded: "Reembolsado" },
-  noAccount: {
-    title: "Aún no tiene una cuenta",
-    message: "Inscríbase o vincule la cuenta que ya tiene.",
-    action: "Comenzar",
-  },
   amount: {
     invalid: "Escriba un monto como 120.00.",
     tooSmall: "El mínimo es {{amount}}.",

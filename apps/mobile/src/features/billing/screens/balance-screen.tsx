@@ -4,12 +4,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { AccountCaption } from "@/shared/accounts/account-caption";
 import { type BalanceRead, type LedgerEntryRead, useGetBalanceQuery } from "@/shared/api/generated";
 import { AnimatedAmount, Badge, Button, EmptyState, OfflineLine, Text } from "@/shared/components";
 import type { PlainDate } from "@/shared/lib/plain-date";
 import { useFormatters } from "@/shared/lib/use-formatters";
 
-import { AccountCaption } from "../components/account-caption";
 import { AccountGate } from "../components/account-gate";
 import { AmountSkeleton } from "../components/amount-skeleton";
 import { LedgerRow } from "../components/ledger-row";

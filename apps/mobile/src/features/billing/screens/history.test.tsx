@@ -51,8 +51,7 @@ test("the filter requests one account's payments", async () => {
   await renderApp(<PaymentsScreen />);
 
   await press("All accounts");
-  // The account chip, which has a dot after the program, is a radio too.
-  await press(/Mobile breath test(?! ·)/, "radio");
+  await press(/Mobile breath test/, "radio");
 
   await waitFor(() => expect(requests.at(-1)?.url.searchParams.get("accountId")).toBe("account-2"));
 });

@@ -15,11 +15,6 @@ export const en = {
     message: "Send a photo or a PDF. Each upload gets a reference you can keep as proof.",
   },
   noneRequired: "Your program needs no documents from you.",
-  noAccount: {
-    title: "No account yet",
-    message: "Your documents will be here once you enroll or link an account.",
-    action: "Get started",
-  },
   status: {
     uploaded: "Uploaded",
     accepted: "Accepted",

@@ -17,11 +17,6 @@ export const es: typeof en = {
     message: "Envíe una foto o un PDF. Cada envío recibe una referencia como comprobante.",
   },
   noneRequired: "Su programa no le pide documentos.",
-  noAccount: {
-    title: "Aún no tiene una cuenta",
-    message: "Sus documentos aparecerán aquí cuando se inscriba o vincule una cuenta.",
-    action: "Comenzar",
-  },
   status: {
     uploaded: "Enviado",
     accepted: "Aceptado",

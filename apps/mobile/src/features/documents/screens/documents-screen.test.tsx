@@ -63,7 +63,7 @@ test("a user without an account is led to enrollment", async () => {
   mockApi("GET /accounts", buildPage([]));
   await renderApp(<DocumentsScreen />);
 
-  await press("Get started");
+  await press("Become a client");
 
   expect(screen).toHavePathname("/enroll");
 });

@@ -1,10 +1,10 @@
-import { router } from "expo-router";
 import Folder from "lucide-react-native/icons/folder";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { InboxBell } from "@/features/inbox";
 import { AccountChips } from "@/shared/accounts/account-chips";
+import { NoAccountState } from "@/shared/accounts/no-account-state";
 import {
   type AccountRead,
   type DocumentRead,
@@ -38,16 +38,7 @@ export function DocumentsScreen(): ReactElement {
 
   return (
     <Screen variant="tab" title={t("title")} headerRight={<InboxBell />} onRefresh={query.refetch}>
-      <QueryState query={query}>
-        {() => (
-          <EmptyState
-            icon={Folder}
-            title={t("noAccount.title")}
-            message={t("noAccount.message")}
-            action={{ label: t("noAccount.action"), onPress: () => router.navigate("/enroll") }}
-          />
-        )}
-      </QueryState>
+      <QueryState query={query}>{() => <NoAccountState />}</QueryState>
     </Screen>
   );
 }

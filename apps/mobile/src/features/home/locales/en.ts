@@ -75,10 +75,4 @@ export const en = {
     otherAccount: "Another account needs you",
   },
   activity: { title: "Latest activity", viewAll: "View all" },
-  noAccount: {
-    title: "Let's get you set up",
-    message: "Enroll in a program, or link the account you already have.",
-    enroll: "Become a client",
-    link: "I already have an account",
-  },
 };

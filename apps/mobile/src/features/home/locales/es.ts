@@ -77,10 +77,4 @@ export const es: typeof en = {
     otherAccount: "Otra cuenta necesita su atención",
   },
   activity: { title: "Actividad reciente", viewAll: "Ver todo" },
-  noAccount: {
-    title: "Empecemos",
-    message: "Inscríbase en un programa o vincule la cuenta que ya tiene.",
-    enroll: "Hacerse cliente",
-    link: "Ya tengo una cuenta",
-  },
 };

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AlertBanner, InboxBell, PushPrompt } from "@/features/inbox";
+import { NoAccountState } from "@/shared/accounts/no-account-state";
 import { useSelectedAccountId } from "@/shared/api/use-accounts";
 import { useHomeQuery } from "@/shared/api/use-home-query";
 import { OfflineLine, QueryState, Screen } from "@/shared/components";
@@ -12,7 +13,6 @@ import { AccountWarning } from "../components/account-warning";
 import { BalanceSummary } from "../components/balance-summary";
 import { HomeSkeleton } from "../components/home-skeleton";
 import { LatestActivity } from "../components/latest-activity";
-import { NoAccount } from "../components/no-account";
 import { ProgressCard } from "../components/progress-card";
 import { QuickActions } from "../components/quick-actions";
 import { StaleBanner } from "../components/stale-banner";
@@ -38,7 +38,7 @@ export function HomeScreen(): ReactElement {
       onRefresh={query.refetch}
     >
       <QueryState query={query} skeleton={<HomeSkeleton />}>
-        {({ accounts, inbox, isEnrolling }) => (
+        {({ accounts, inbox }) => (
           <>
             <AlertBanner alerts={inbox.alerts} />
             <OfflineLine updatedAt={updatedAt} />
@@ -60,7 +60,7 @@ export function HomeScreen(): ReactElement {
                 <PushPrompt />
               </>
             ) : (
-              <NoAccount isEnrolling={isEnrolling} />
+              <NoAccountState />
             )}
           </>
         )}

@@ -3,16 +3,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { PushPrompt } from "@/features/inbox";
+import { AccountCaption } from "@/shared/accounts/account-caption";
 import { createIdempotencyKey } from "@/shared/api/idempotency";
 import { buildPagingProps, getKeysetItems } from "@/shared/api/keyset";
-import {
-  EmptyState,
-  HelpLine,
-  ListScreen,
-  OfflineLine,
-  QueryState,
-  Text,
-} from "@/shared/components";
+import { EmptyState, HelpLine, ListScreen, OfflineLine, QueryState } from "@/shared/components";
 import { useOutbox } from "@/shared/store/use-outbox";
 
 import { notesApi } from "../lib/notes-api";
@@ -26,11 +20,9 @@ const POLLING_OPTIONS = { pollingInterval: 30_000, skipPollingIfUnfocused: true 
 
 interface NoteThreadProps {
   accountId: string;
-  /** Names the account for a client who has several. */
-  accountLabel?: string;
 }
 
-export function NoteThread({ accountId, accountLabel }: NoteThreadProps): ReactElement {
+export function NoteThread({ accountId }: NoteThreadProps): ReactElement {
   const { t } = useTranslation("notes");
   const query = notesApi.useNotePagesInfiniteQuery({ accountId }, POLLING_OPTIONS);
   const outbox = useOutbox(notesApi.endpoints.createNote);
@@ -77,11 +69,7 @@ export function NoteThread({ accountId, accountLabel }: NoteThreadProps): ReactE
       footer={
         <>
           <OfflineLine message={t("offline")} />
-          {accountLabel && (
-            <Text variant="label" tone="secondary" className="text-center">
-              {accountLabel}
-            </Text>
-          )}
+          <AccountCaption accountId={accountId} />
           <NoteComposer accountId={accountId} onSend={queueNote} />
         </>
       }

@@ -1,6 +1,5 @@
 export const en = {
   title: "Notes",
-  account: "{{program}} · {{accountNumber}}",
   offline: "Offline · notes send when you reconnect",
   staff: "Staff",
   queued: "Queued",
@@ -9,11 +8,6 @@ export const en = {
   empty: {
     title: "No notes yet",
     message: "Tell us about a repair, a trip or anything else. We reply here.",
-  },
-  noAccount: {
-    title: "No account to write about",
-    message: "Notes belong to an account, and this one isn't linked to your sign-in.",
-    action: "Go to Home",
   },
   composer: {
     label: "Write a note",

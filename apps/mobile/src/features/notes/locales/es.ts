@@ -2,7 +2,6 @@ import type { en } from "./en";
 
 export const es: typeof en = {
   title: "Notas",
-  account: "{{program}} · {{accountNumber}}",
   offline: "Sin conexión · se enviarán al conectarse",
   staff: "Personal",
   queued: "En espera",
@@ -11,11 +10,6 @@ export const es: typeof en = {
   empty: {
     title: "Aún no hay notas",
     message: "Avísenos de una reparación, un viaje o cualquier otra cosa. Le respondemos aquí.",
-  },
-  noAccount: {
-    title: "No hay una cuenta para esta nota",
-    message: "Las notas pertenecen a una cuenta, y esta no está vinculada a su acceso.",
-    action: "Ir a Inicio",
   },
   composer: {
     label: "Escriba una nota",

@@ -115,6 +115,6 @@ test("typing does not render the thread", async () => {
 test("a link to an account that is not the client's offers no composer", async () => {
   await renderApp(<NotesScreen />, { params: { accountId: "unlinked-account" } });
 
-  expect(await screen.findByText("No account to write about")).toBeOnTheScreen();
+  expect(await screen.findByText("This account isn't in your app")).toBeOnTheScreen();
   expect(screen.queryByLabelText("Write a note")).toBeNull();
 });

@@ -1,44 +1,23 @@
-import { router, useLocalSearchParams } from "expo-router";
-import NotebookPen from "lucide-react-native/icons/notebook-pen";
+import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { NoAccountState } from "@/shared/accounts/no-account-state";
 import { useSelectedAccount } from "@/shared/api/use-accounts";
-import { EmptyState, QueryState, Screen } from "@/shared/components";
+import { QueryState, Screen } from "@/shared/components";
 
 import { NoteThread } from "../components/note-thread";
 
 export function NotesScreen(): ReactElement {
-  const { t } = useTranslation(["notes", "common"]);
+  const { t } = useTranslation("notes");
   const { accountId } = useLocalSearchParams<{ accountId?: string }>();
-  const { account, accounts, query } = useSelectedAccount(accountId);
+  const { account, query } = useSelectedAccount(accountId);
 
-  if (account) {
-    const accountLabel = t("account", {
-      program: t(`common:programTypes.${account.programType}`),
-      accountNumber: account.accountNumber,
-    });
-    return (
-      <NoteThread
-        key={account.id}
-        accountId={account.id}
-        accountLabel={accounts.length > 1 ? accountLabel : undefined}
-      />
-    );
-  }
+  if (account) return <NoteThread key={account.id} accountId={account.id} />;
 
   return (
     <Screen title={t("title")}>
-      <QueryState query={query}>
-        {() => (
-          <EmptyState
-            icon={NotebookPen}
-            title={t("noAccount.title")}
-            message={t("noAccount.message")}
-            action={{ label: t("noAccount.action"), onPress: () => router.navigate("/home") }}
-          />
-        )}
-      </QueryState>
+      <QueryState query={query}>{() => <NoAccountState routeAccountId={accountId} />}</QueryState>
     </Screen>
   );
 }

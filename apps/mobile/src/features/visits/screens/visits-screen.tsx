@@ -1,16 +1,15 @@
 import { skipToken } from "@reduxjs/toolkit/query";
 import { router, useLocalSearchParams } from "expo-router";
-import CalendarDays from "lucide-react-native/icons/calendar-days";
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { InboxBell } from "@/features/inbox";
 import { AccountChips } from "@/shared/accounts/account-chips";
+import { NoAccountState } from "@/shared/accounts/no-account-state";
 import { useGetVisitOverviewQuery } from "@/shared/api/generated";
 import { buildPagingProps, getKeysetItems } from "@/shared/api/keyset";
 import { useSelectedAccount } from "@/shared/api/use-accounts";
 import {
-  EmptyState,
   ListScreen,
   OfflineLine,
   QueryState,
@@ -77,23 +76,6 @@ function useLinkedAccount(selectAccount: (accountId: string) => void): void {
     selectAccount(accountId);
     router.setParams({ accountId: undefined });
   }, [accountId, selectAccount]);
-}
-
-function NoAccountState(): ReactElement {
-  const { t } = useTranslation("visits");
-  return (
-    <EmptyState
-      icon={CalendarDays}
-      title={t("list.noAccountTitle")}
-      message={t("list.noAccountMessage")}
-      action={{
-        label: t("list.noAccountAction"),
-        onPress: () => {
-          router.navigate("/enroll");
-        },
-      }}
-    />
-  );
 }
 
 function VisitsSkeleton(): ReactElement {

@@ -31,6 +31,17 @@ export const en = {
     mobile: "Mobile breath test",
     checkin: "Check-in",
   },
+  shortProgramTypes: { interlock: "Interlock", mobile: "Mobile", checkin: "Check-in" },
+  noAccount: {
+    title: "No account yet",
+    message: "Enroll in a program, or link the account you already have.",
+    enroll: "Become a client",
+    resume: "Continue enrolling",
+    link: "I already have an account",
+    notLinkedTitle: "This account isn't in your app",
+    notLinkedMessage: "The link you opened is for an account that isn't linked to your sign-in.",
+    goHome: "Go to Home",
+  },
   accountStatuses: {
     enrolling: "Enrolling",
     pending_install: "Awaiting first visit",

@@ -33,6 +33,17 @@ export const es: typeof en = {
     mobile: "Prueba de aliento móvil",
     checkin: "Control presencial",
   },
+  shortProgramTypes: { interlock: "Bloqueo", mobile: "Móvil", checkin: "Presencial" },
+  noAccount: {
+    title: "Aún no tiene una cuenta",
+    message: "Inscríbase en un programa o vincule la cuenta que ya tiene.",
+    enroll: "Hacerse cliente",
+    resume: "Continuar la inscripción",
+    link: "Ya tengo una cuenta",
+    notLinkedTitle: "Esta cuenta no está en su app",
+    notLinkedMessage: "El enlace que abrió es de una cuenta que no está vinculada a su acceso.",
+    goHome: "Ir a Inicio",
+  },
   accountStatuses: {
     enrolling: "En inscripción",
     pending_install: "Primera cita pendiente",

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { Text } from "@/shared/components";
 
-import { useAccountLabel } from "../lib/use-account-label";
+import { useAccountLabel } from "./use-account-label";
 
 export function AccountCaption({ accountId }: { accountId: string }): ReactElement | null {
   const label = useAccountLabel(accountId);
