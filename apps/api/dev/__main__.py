@@ -72,4 +72,5 @@ def main(
         )
 
 
-typer.run(main)
+if __name__ == "__main__":
+    typer.run(main)

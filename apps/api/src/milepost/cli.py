@@ -20,7 +20,6 @@ from milepost.core.runtime import create_gateways, create_runtime
 from milepost.core.settings import DatabaseSettings, ImportSettings, Settings
 from milepost.imports.models import ImportKind
 from milepost.main import create_api, create_app
-from milepost.migrations.runner import upgrade_database
 from milepost.worker import run_worker
 
 # A new server process imports the whole app before it answers uvicorn, which by default kills it
@@ -77,6 +76,9 @@ def start_worker() -> None:
 @app.command("migrate")
 def migrate_database() -> None:
     """Bring the database at DATABASE_URL to this release's schema."""
+    # Imported here, so that servers and workers do not load Alembic.
+    from milepost.migrations.runner import upgrade_database
+
     upgrade_database(load_settings(DatabaseSettings).database_url)
 
 

@@ -5,12 +5,11 @@ import os
 import signal
 import subprocess
 import sys
-from pathlib import Path
 
 import httpx
 from pydantic import SecretStr
 
-MILEPOST = [sys.executable, Path(sys.executable).with_name("milepost")]
+MILEPOST = [sys.executable, "-m", "milepost"]
 POLLING_INTERVAL_SECONDS = 0.1
 
 

@@ -1,4 +1,3 @@
-import asyncio
 from datetime import timedelta
 from typing import Annotated
 from uuid import UUID
@@ -11,13 +10,14 @@ from milepost.auth.dependencies import CurrentUser
 from milepost.billing import history, payments
 from milepost.billing.errors import NoReceiptError
 from milepost.billing.models import Payment
-from milepost.billing.receipts import render_receipt
+from milepost.billing.receipts import build_receipt
 from milepost.billing.schemas import PaymentCreate, PaymentDetail, PaymentRead
 from milepost.billing.settlement import UNPAID_STATUSES
 from milepost.core.dependencies import AppRuntime, ReadSession, RequestLanguage, WriteSession
 from milepost.core.idempotency import IdempotencyKey, claim_idempotency_key
 from milepost.core.ownership import get_owned
 from milepost.core.pagination import Page, PageQuery
+from milepost.core.pdf import render_pdf
 from milepost.core.rate_limits import RateLimit, count_attempt
 
 router = APIRouter(tags=["payments"])
@@ -73,12 +73,12 @@ async def download_receipt(
         account = await session.get_one(Account, payment.account_id)
     if payment.status in UNPAID_STATUSES:
         raise NoReceiptError
-    content = await asyncio.to_thread(
-        render_receipt, account, payment, language=language, help_phone=runtime.settings.help_phone
+    receipt = build_receipt(
+        account, payment, language=language, help_phone=runtime.settings.help_phone
     )
     filename = f"milepost-{payment.confirmation_number}.pdf"
     return Response(
-        content,
+        await render_pdf(receipt),
         media_type="application/pdf",
         headers={"Content-Disposition": f'attachment; filename="{filename}"'},
     )

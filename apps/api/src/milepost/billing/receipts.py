@@ -2,9 +2,9 @@
 
 from milepost.accounts.models import Account
 from milepost.billing.models import Payment, PaymentKind, PaymentStatus
+from milepost.core import pdf
 from milepost.core.field_types import format_phone
 from milepost.core.i18n import Language, Text, format_instant, format_money
-from milepost.core.pdf import BrandedPdf
 
 RECEIPT = Text(en="Receipt", es="Recibo")
 PAYMENT_RECEIVED = Text(en="Payment received", es="Pago recibido")
@@ -65,16 +65,17 @@ def list_receipt_fields(
     ]
 
 
-def render_receipt(
+def build_receipt(
     account: Account, payment: Payment, *, language: Language, help_phone: str
-) -> bytes:
-    pdf = BrandedPdf(
+) -> pdf.Document:
+    outcome = PAYMENT_REFUNDED if payment.status is PaymentStatus.refunded else PAYMENT_RECEIVED
+    return pdf.Document(
         title=f"{RECEIPT.translate(language)} {payment.confirmation_number}",
         footer_text=FOOTER.format(phone=format_phone(help_phone)).translate(language),
         language=language,
+        blocks=[
+            pdf.Paragraph(outcome.translate(language)),
+            pdf.Title(format_money(payment.amount_cents)),
+            pdf.FieldList(list_receipt_fields(account, payment, language)),
+        ],
     )
-    is_refunded = payment.status is PaymentStatus.refunded
-    pdf.write_paragraph((PAYMENT_REFUNDED if is_refunded else PAYMENT_RECEIVED).translate(language))
-    pdf.write_title(format_money(payment.amount_cents))
-    pdf.write_fields(list_receipt_fields(account, payment, language))
-    return pdf.render_bytes()

@@ -12,6 +12,7 @@ from pillow_heif import register_heif_opener
 from pypdf import PasswordType, PdfReader
 
 from milepost.core.errors import AppError, BodyTooLargeError
+from milepost.core.helper_process import run_in_helper_process
 from milepost.documents.errors import (
     PasswordProtectedFileError,
     TooManyPixelsError,
@@ -39,9 +40,8 @@ MIME_BY_IMAGE_FORMAT = {
 }
 EXTENSION_BY_MIME = {"image/jpeg": "jpg", "image/png": "png", "image/heic": "heic", PDF_MIME: "pdf"}
 
-# These bound the memory and CPU that a burst of files takes from other requests.
+# This bounds the memory and CPU that a burst of files takes from other requests.
 INSPECTION_LIMITER = CapacityLimiter(2)
-PREVIEW_LIMITER = CapacityLimiter(1)
 
 
 @dataclass(frozen=True)
@@ -59,7 +59,10 @@ async def inspect_file(content: IO[bytes]) -> InspectedFile:
 
 async def render_preview(image_content: bytes) -> bytes:
     """Return the image as an upright JPEG without metadata."""
-    return await to_thread.run_sync(_render_preview, image_content, limiter=PREVIEW_LIMITER)
+    try:
+        return await run_in_helper_process(convert_to_preview, image_content)
+    except (OSError, ValueError, EOFError) as error:
+        raise UnreadableFileError from error
 
 
 def _inspect_file(content: IO[bytes]) -> InspectedFile:
@@ -140,13 +143,10 @@ def detect_pdf_mime(content: IO[bytes]) -> str | None:
     return PDF_MIME
 
 
-def _render_preview(image_content: bytes) -> bytes:
-    try:
-        with Image.open(BytesIO(image_content), formats=IMAGE_FORMATS) as image:
-            image.thumbnail(PREVIEW_SIZE)
-            upright_image = ImageOps.exif_transpose(image).convert("RGBA")
-    except (OSError, ValueError, EOFError) as error:
-        raise UnreadableFileError from error
+def convert_to_preview(image_content: bytes) -> bytes:
+    with Image.open(BytesIO(image_content), formats=IMAGE_FORMATS) as image:
+        image.thumbnail(PREVIEW_SIZE)
+        upright_image = ImageOps.exif_transpose(image).convert("RGBA")
     # JPEG has no transparency, and dark text on a transparent scan would vanish on black.
     preview = Image.new("RGB", upright_image.size, "white")
     preview.paste(upright_image, mask=upright_image)

@@ -6,23 +6,21 @@ from functools import partial
 from tempfile import TemporaryFile
 from typing import IO, Annotated
 
-from anyio import CapacityLimiter, to_thread
 from fastapi import APIRouter, Depends, Query, Response
 from fastapi.responses import StreamingResponse
 
 from milepost.auth.dependencies import CurrentUser
 from milepost.core.dependencies import AppRuntime, RequestLanguage
+from milepost.core.pdf import render_pdf
 from milepost.core.rate_limits import RateLimit, count_attempt
 from milepost.gateways.storage import STREAM_CHUNK_BYTES
 from milepost.privacy import export
 from milepost.privacy.record import load_program_record
-from milepost.privacy.record_pdf import render_program_record
+from milepost.privacy.record_pdf import build_record_pdf
 from milepost.privacy.schemas import ProgramRecordQuery
 
 EXPORTS_PER_USER = RateLimit("exports_per_user", 3, timedelta(hours=1))
 RECORDS_PER_USER = RateLimit("program_records_per_user", 20, timedelta(minutes=30))
-# Rendering holds the GIL, so more threads would only slow other requests.
-RENDERING_LIMITER = CapacityLimiter(2)
 
 router = APIRouter(tags=["privacy"])
 
@@ -74,14 +72,11 @@ async def download_program_record(
     await count_attempt(runtime, RECORDS_PER_USER, user.id)
     async with runtime.database.connect() as session:
         record = await load_program_record(session, user.id, query)
-    render = partial(
-        render_program_record,
-        record,
-        language=query.language or language,
-        help_phone=runtime.settings.help_phone,
+    document = build_record_pdf(
+        record, language=query.language or language, help_phone=runtime.settings.help_phone
     )
     return Response(
-        await to_thread.run_sync(render, limiter=RENDERING_LIMITER),
+        await render_pdf(document),
         media_type="application/pdf",
         headers={"Content-Disposition": 'attachment; filename="milepost-program-record.pdf"'},
     )

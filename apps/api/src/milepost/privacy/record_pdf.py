@@ -14,6 +14,7 @@ from milepost.appointments.models import OPEN_STATUSES, AppointmentStatus
 from milepost.billing.ledger import describe_entry
 from milepost.billing.models import EntryKind
 from milepost.billing.receipts import describe_balance
+from milepost.core import pdf
 from milepost.core.clock import get_current_time
 from milepost.core.field_types import format_phone
 from milepost.core.i18n import (
@@ -25,7 +26,6 @@ from milepost.core.i18n import (
     format_money,
     format_time,
 )
-from milepost.core.pdf import Alignment, BrandedPdf
 from milepost.privacy import record_text as text
 from milepost.privacy.record import ProgramRecord
 
@@ -37,7 +37,7 @@ Field = tuple[Text, Cell | None]
 class Column:
     heading: Text
     width: float
-    alignment: Alignment = "LEFT"
+    alignment: pdf.Alignment = "LEFT"
 
 
 @dataclass(frozen=True)
@@ -47,36 +47,35 @@ class Section:
     rows: Sequence[Sequence[Cell]]
 
 
-def render_program_record(record: ProgramRecord, *, language: Language, help_phone: str) -> bytes:
+def build_record_pdf(record: ProgramRecord, *, language: Language, help_phone: str) -> pdf.Document:
     def translate(cell: Cell) -> str:
         # Line breaks are collapsed, since a table row cannot be taller than a page.
         return " ".join((cell if isinstance(cell, str) else cell.translate(language)).split())
 
-    def write_fields(fields: Sequence[Field]) -> None:
+    def build_field_list(fields: Sequence[Field]) -> pdf.FieldList:
         rows = [(translate(label), translate(value)) for label, value in fields if value]
-        pdf.write_fields(rows, row_padding=4)
+        return pdf.FieldList(rows, row_padding=4)
 
-    footer = text.FOOTER.format(
-        number=record.account.account_number, phone=format_phone(help_phone)
-    )
-    pdf = BrandedPdf(
-        title=translate(text.TITLE), footer_text=footer.translate(language), language=language
-    )
-    pdf.write_title(translate(text.TITLE))
-    pdf.write_paragraph(translate(format_date_range(record.starts_on, record.ends_on)))
-    write_fields(list_account_fields(record))
-    pdf.write_callout(translate(text.SCOPE))
-    pdf.write_heading(translate(text.SUMMARY))
-    write_fields(list_summary_fields(record))
+    blocks: list[pdf.Block] = [
+        pdf.Title(translate(text.TITLE)),
+        pdf.Paragraph(translate(format_date_range(record.starts_on, record.ends_on))),
+        build_field_list(list_account_fields(record)),
+        pdf.Callout(translate(text.SCOPE)),
+        pdf.Heading(translate(text.SUMMARY)),
+        build_field_list(list_summary_fields(record)),
+    ]
     for section in list_sections(record):
-        pdf.write_heading(translate(section.heading))
-        pdf.write_table(
-            [translate(column.heading) for column in section.columns],
-            ([translate(cell) for cell in row] for row in section.rows),
+        table = pdf.Table(
+            headings=[translate(column.heading) for column in section.columns],
+            rows=[[translate(cell) for cell in row] for row in section.rows],
             widths=[column.width for column in section.columns],
             alignments=[column.alignment for column in section.columns],
         )
-    return pdf.render_bytes()
+        blocks += [pdf.Heading(translate(section.heading)), table]
+    footer = text.FOOTER.format(
+        number=record.account.account_number, phone=format_phone(help_phone)
+    )
+    return pdf.Document(translate(text.TITLE), footer.translate(language), language, blocks)
 
 
 def format_date_range(starts_on: date, ends_on: date) -> Text:
