@@ -1,7 +1,7 @@
 """The inputs of a form, and the value types that only staff forms need."""
 
 import re
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from dataclasses import KW_ONLY, dataclass, field
 from datetime import date
 from decimal import Decimal
@@ -9,6 +9,7 @@ from enum import StrEnum
 from typing import Annotated, Any, Literal
 
 from pydantic import AfterValidator, BeforeValidator
+from starlette.datastructures import FormData, UploadFile
 
 from milepost.admin.errors import build_staff_text
 from milepost.core.errors import InvalidValueError
@@ -52,12 +53,14 @@ TIME_ZONE_CHOICES = {
 
 # Enum values whose label is not the capitalized value.
 LABELS = {
+    "calibrate": "Calibration",
     "checkin": "Check-in",
     "install": "Installation",
     "no_show": "No-show",
     "pending_install": "Awaiting installation",
-    "uploaded": "In review",
+    "remove": "Removal",
     "sms": "Text",
+    "uploaded": "In review",
     "voice": "Call",
 }
 
@@ -77,6 +80,24 @@ class FormField:
     autocomplete: str = "off"
     attributes: Mapping[str, object] = field(default_factory=dict)
     """Further HTML attributes of the input."""
+
+
+def read_values(form_data: FormData, fields: Sequence[FormField]) -> dict[str, Any]:
+    """Blank inputs are left out, so that the schema applies its default or reports them."""
+    values: dict[str, Any] = {}
+    for form_field in fields:
+        name, value = form_field.name, form_data.get(form_field.name, "")
+        if form_field.kind == "checkbox":
+            values[name] = name in form_data
+        elif form_field.kind == "checkboxes":
+            values[name] = form_data.getlist(name)
+        elif isinstance(value, UploadFile):
+            if value.filename and form_field.kind == "file":
+                values[name] = value
+        elif value.strip():
+            # Browsers send each line break as CRLF, which would count as two characters.
+            values[name] = value.replace("\r\n", "\n")
+    return values
 
 
 def get_label(value: str) -> str:

@@ -1,6 +1,6 @@
 """Jinja filters. Each formatter returns a dash for None."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from datetime import date, datetime, timedelta
 from typing import Any
 from zoneinfo import ZoneInfo
@@ -30,6 +30,14 @@ def format_age(value: datetime) -> str:
     return dates.format_timedelta(age, add_direction=True, locale="en_US")
 
 
+def format_count(count: int, noun: str) -> str:
+    return f"{count:,} {noun}{'' if count == 1 else 's'}"
+
+
+def format_labels(values: Iterable[str]) -> str:
+    return ", ".join(map(get_label, values))
+
+
 def format_contact(value: str) -> str:
     return value if "@" in value else format_phone(value)
 
@@ -57,10 +65,12 @@ def build_filters(default_time_zone: str) -> dict[str, Callable[..., str]]:
     formatters: dict[str, Callable[..., str]] = {
         "age": format_age,
         "contact": format_contact,
+        "count_of": format_count,
         "date": format_short_date,
         "entry_description": lambda entry: describe_entry(entry).en,
         "instant": format_local_instant,
         "label": get_label,
+        "labels": format_labels,
         "local_date": format_local_date,
         "money": format_money,
         "text": str,

@@ -11,23 +11,26 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy.exc import DataError
 from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
-from starlette.datastructures import FormData, UploadFile
 from starlette.requests import Request
 from starlette.responses import Response
 from starlette_admin.flash import flash
 
+from milepost.accounts.models import Account
 from milepost.admin.audit.models import AuditEntry
 from milepost.admin.audit.service import record_event
-from milepost.admin.fields import FormField
+from milepost.admin.errors import get_staff_message
+from milepost.admin.fields import FormField, read_values
 from milepost.admin.pages import (
     HandlerT,
     SchemaT,
+    get_account_url,
     get_return_url,
     get_runtime,
     page_route,
     redirect,
     render,
 )
+from milepost.admin.rows import RowList
 from milepost.core.error_handlers import DEPENDENCY_FAILURES, describe_validation_error
 from milepost.core.errors import AppError, InvalidInputError, UnavailableError
 from milepost.core.schemas import Schema
@@ -38,25 +41,29 @@ REFUSALS: tuple[type[Exception], ...] = (AppError, ValidationError, DataError, *
 """The exceptions after which a form is shown again, with its input."""
 
 
-class NoInput(Schema):
-    """The schema of a form that only confirms."""
-
-
 @dataclass(frozen=True, kw_only=True)
 class Form:
     title: str
+    account: Account | None = None
+    """The form names this account, is audited under it, and by default returns to its page."""
     subtitle: str | None = None
     description: str | None = None
     fields: Sequence[FormField] = ()
+    row_list: RowList | None = None
     initial: Mapping[str, Any] = field(default_factory=dict)
+    fixed_values: Mapping[str, Any] = field(default_factory=dict)
+    """Values for the schema that have no input."""
     submit_label: str = "Save"
     is_destructive: bool = False
-    return_url: str = "/admin/"
-    """The target of Cancel and of a success, unless the URL has a `next` parameter."""
+    is_wide: bool = False
+    return_url: str | None = None
     template: str = "form.html"
     context: Mapping[str, Any] = field(default_factory=dict)
-    read_extra_values: Callable[[FormData], Mapping[str, Any]] | None = None
-    """Reads the inputs that a custom `template` has beyond `fields`."""
+
+    def get_return_url(self, request: Request) -> str:
+        """Return the target of Cancel and of a success."""
+        default_url = get_account_url(self.account) if self.account else "/admin/"
+        return get_return_url(request, self.return_url or default_url)
 
 
 @dataclass(frozen=True)
@@ -66,7 +73,8 @@ class Change:
     action: str
     summary: str
     _: KW_ONLY
-    account_id: UUID | None = None
+    created_account: Account | None = None
+    """The account to audit under, for a form that had none yet."""
     redirect_url: str | None = None
 
 
@@ -84,7 +92,7 @@ class FormState:
             "form": self.form,
             "values": self.values,
             "errors": {},
-            "return_url": get_return_url(request, self.form.return_url),
+            "return_url": self.form.get_return_url(request),
         }
         return render(request, self.form.template, **{**defaults, **self.form.context, **context})
 
@@ -94,12 +102,13 @@ class FormState:
         names = {form_field.name: form_field.name for form_field in self.form.fields}
         names |= {to_camel(name): name for name in names}
         errors: dict[str, str] = {}
-        form_errors = [] if refusal.fields else [refusal.message.en]
-        for path, message in refusal.fields.items():
+        form_errors = [] if refusal.fields else [get_staff_message(refusal.message)]
+        for path, text in refusal.fields.items():
+            message = get_staff_message(text)
             name = names.get(path.partition(".")[0])
-            errors[name or path] = message.en
-            if name is None and message.en not in form_errors:
-                form_errors.append(message.en)
+            errors[name or path] = message
+            if name is None and message not in form_errors:
+                form_errors.append(message)
         return self.render(
             request,
             status_code=refusal.status_code,
@@ -129,30 +138,12 @@ def form_route(path: str) -> Callable[[HandlerT], HandlerT]:
     return page_route(path, "GET", "POST")
 
 
-def read_values(form_data: FormData, fields: Sequence[FormField]) -> dict[str, Any]:
-    """Blank inputs are left out, so that the schema applies its default or reports them."""
-    values: dict[str, Any] = {}
-    for form_field in fields:
-        name, value = form_field.name, form_data.get(form_field.name, "")
-        if form_field.kind == "checkbox":
-            values[name] = name in form_data
-        elif form_field.kind == "checkboxes":
-            values[name] = form_data.getlist(name)
-        elif isinstance(value, UploadFile):
-            if value.filename and form_field.kind == "file":
-                values[name] = value
-        elif value.strip():
-            # Browsers send each line break as CRLF, which would count as two characters.
-            values[name] = value.replace("\r\n", "\n")
-    return values
-
-
 async def read_form(request: Request, form: Form) -> FormState:
     form_data = await request.form()
     values = read_values(form_data, form.fields)
-    if form.read_extra_values:
-        values |= form.read_extra_values(form_data)
-    return FormState(form, values)
+    if form.row_list:
+        values |= form.row_list.read_rows(form_data)
+    return FormState(form, {**values, **form.fixed_values})
 
 
 async def get_request_id(request: Request) -> UUID:
@@ -183,7 +174,7 @@ async def handle_form(
     if request.method != "POST":
         return FormState(form, form.initial).render(request)
     state = await read_form(request, form)
-    return_url = get_return_url(request, form.return_url)
+    return_url = form.get_return_url(request)
     request_id = uuid4()
     try:
         request_id = await get_request_id(request)
@@ -192,12 +183,13 @@ async def handle_form(
                 flash(request, f"This form was already sent. {entry.summary}", "info")
                 return redirect(return_url)
             change = await submit(session, state.validate(schema))
+            account = form.account or change.created_account
             record_event(
                 session,
                 request,
                 change.action,
                 change.summary,
-                account_id=change.account_id,
+                account_id=account.id if account else None,
                 entry_id=request_id,
             )
     except REFUSALS as error:
@@ -205,3 +197,18 @@ async def handle_form(
         return state.render_refusal(request, error, request_id=request_id)
     flash(request, change.summary, "success")
     return redirect(change.redirect_url or return_url)
+
+
+async def handle_confirmation(
+    request: Request,
+    form: Form,
+    change: Change,
+    apply_change: Callable[[AsyncSession], Awaitable[object]],
+) -> Response:
+    """`handle_form` for a `form` without inputs, whose `change` is known beforehand."""
+
+    async def submit(session: AsyncSession, _data: Schema) -> Change:
+        await apply_change(session)
+        return change
+
+    return await handle_form(request, form, Schema, submit)

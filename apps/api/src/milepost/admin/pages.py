@@ -1,18 +1,21 @@
 """What every page uses: the view base class, the request's context, and rendering."""
 
 import re
-from collections.abc import Awaitable, Callable
+from collections.abc import Awaitable, Callable, Sequence
 from enum import StrEnum
 from typing import Any, TypeVar, cast
+from uuid import UUID
 
 from pydantic import BaseModel, ValidationError
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
 from starlette.requests import Request
 from starlette.responses import RedirectResponse, Response
 from starlette.templating import Jinja2Templates
 from starlette_admin import CustomView, route
 from starlette_admin.flash import get_flashed_messages
 
+from milepost.accounts.models import Account
 from milepost.admin.access.models import StaffUser
 from milepost.core.errors import InvalidInputError, NotFoundError
 from milepost.core.models import Table
@@ -70,6 +73,10 @@ def get_client_address(request: Request) -> str:
     return request.client.host if request.client else "unknown"
 
 
+def get_account_url(account: Account) -> str:
+    return f"/admin/accounts/{account.id}"
+
+
 def get_return_url(request: Request, default_url: str) -> str:
     """Return the back office path in the `next` query parameter, without any host it names."""
     match = RETURN_URL_PATTERN.fullmatch(request.query_params.get("next", ""))
@@ -80,13 +87,23 @@ def open_read_session(request: Request) -> AsyncSession:
     return get_runtime(request).database.connect()
 
 
-async def load_record(request: Request, model: type[TableT], parameter: str = "id") -> TableT:
-    """Return a detached copy of the row whose key is the path parameter `parameter`."""
+async def find_record(request: Request, model: type[TableT], key: object) -> TableT | None:
+    """Return a detached copy of the row of `model` whose primary key is `key`."""
     async with open_read_session(request) as session:
-        record = await session.get(model, request.path_params[parameter])
+        return await session.get(model, key)
+
+
+async def load_record(request: Request, model: type[TableT], key: UUID | None = None) -> TableT:
+    """Like `find_record`, but a missing row is a 404. `key` defaults to the path's `id`."""
+    record = await find_record(request, model, key or request.path_params["id"])
     if record is None:
         raise NotFoundError
     return record
+
+
+async def list_records(request: Request, statement: SelectOfScalar[TableT]) -> Sequence[TableT]:
+    async with open_read_session(request) as session:
+        return (await session.exec(statement)).all()
 
 
 def read_query(request: Request, schema: type[SchemaT]) -> SchemaT:
@@ -98,7 +115,9 @@ def read_query(request: Request, schema: type[SchemaT]) -> SchemaT:
         raise InvalidInputError from error
 
 
-def render(request: Request, template: str, /, status_code: int = 200, **context: Any) -> Response:
+def render(
+    request: Request, template: str, /, *, status_code: int = 200, **context: Any
+) -> Response:
     templates: Jinja2Templates = request.app.state.templates
     context["flashed_messages"] = get_flashed_messages(request)
     return templates.TemplateResponse(request, template, context, status_code)

@@ -7,13 +7,13 @@ from milepost.admin.access import staff as staff_service
 from milepost.admin.access.models import StaffRole, StaffUser
 from milepost.admin.access.schemas import StaffChange, StaffInvitation
 from milepost.admin.fields import FormField
-from milepost.admin.forms import Change, Form, NoInput, form_route, handle_form
+from milepost.admin.forms import Change, Form, form_route, handle_confirmation, handle_form
 from milepost.admin.pages import (
     MenuGroup,
     StaffView,
     get_runtime,
+    list_records,
     load_record,
-    open_read_session,
     page_route,
     render,
 )
@@ -40,8 +40,7 @@ class StaffMembersView(StaffView):
     @page_route("")
     async def index(self, request: Request) -> Response:
         statement = select(StaffUser).order_by(col(StaffUser.is_active).desc(), StaffUser.name)
-        async with open_read_session(request) as session:
-            members = (await session.exec(statement)).all()
+        members = await list_records(request, statement)
         return render(request, "access/staff.html", title="Staff", members=members)
 
     @form_route("/new")
@@ -87,10 +86,9 @@ class StaffMembersView(StaffView):
     async def reset_staff(self, request: Request) -> Response:
         staff = await load_record(request, StaffUser)
 
-        async def submit(session: AsyncSession, _: NoInput) -> Change:
+        async def send_link(session: AsyncSession) -> None:
             member = await session.get_one(StaffUser, staff.id)
             await staff_service.send_setup_link(session, get_runtime(request), member)
-            return Change("staff.reset", f"Sent a new setup link to {staff.email}.")
 
         form = Form(
             title="Reset sign-in?",
@@ -101,7 +99,8 @@ class StaffMembersView(StaffView):
             is_destructive=True,
             return_url="/admin/staff",
         )
-        return await handle_form(request, form, NoInput, submit)
+        change = Change("staff.reset", f"Sent a new setup link to {staff.email}.")
+        return await handle_confirmation(request, form, change, send_link)
 
 
 VIEWS = [StaffMembersView()]

@@ -4,9 +4,15 @@ from starlette.responses import Response
 
 from milepost.accounts.models import Account
 from milepost.admin.accounts import schemas
-from milepost.admin.accounts.context import handle_account_form, load_account
 from milepost.admin.fields import FormField, format_dollars
-from milepost.admin.forms import Change, Form, NoInput, form_route, get_request_id
+from milepost.admin.forms import (
+    Change,
+    Form,
+    form_route,
+    get_request_id,
+    handle_confirmation,
+    handle_form,
+)
 from milepost.admin.pages import StaffView, load_record
 from milepost.billing import settlement
 from milepost.billing import staff as billing
@@ -36,11 +42,12 @@ class LedgerView(StaffView):
 
         form = Form(
             title="Post a charge",
+            account=account,
             description=describe_balance(account),
             fields=[AMOUNT_FIELD, DESCRIPTION_FIELD],
             submit_label="Post charge",
         )
-        return await handle_account_form(request, account, form, schemas.Charge, submit)
+        return await handle_form(request, form, schemas.Charge, submit)
 
     @form_route("/adjustment")
     async def post_adjustment(self, request: Request) -> Response:
@@ -64,6 +71,7 @@ class LedgerView(StaffView):
         directions = {"credit": "Credit: the client owes less", "debit": "Debit: they owe more"}
         form = Form(
             title="Adjust the balance",
+            account=account,
             description=describe_balance(account),
             fields=[
                 FormField("direction", "Kind", "radio", choices=directions),
@@ -73,7 +81,7 @@ class LedgerView(StaffView):
             initial={"direction": "credit"},
             submit_label="Post adjustment",
         )
-        return await handle_account_form(request, account, form, schemas.Adjustment, submit)
+        return await handle_form(request, form, schemas.Adjustment, submit)
 
     @form_route("/cash-payment")
     async def record_cash_payment(self, request: Request) -> Response:
@@ -90,12 +98,13 @@ class LedgerView(StaffView):
         amount_due = format_dollars(account.balance_cents) if account.balance_cents > 0 else None
         form = Form(
             title="Record a cash payment",
+            account=account,
             description=describe_balance(account),
             fields=[AMOUNT_FIELD],
             initial={"amount_cents": amount_due},
             submit_label="Record payment",
         )
-        return await handle_account_form(request, account, form, schemas.CashPayment, submit)
+        return await handle_form(request, form, schemas.CashPayment, submit)
 
 
 class PaymentsView(StaffView):
@@ -104,13 +113,8 @@ class PaymentsView(StaffView):
     @form_route("/refund")
     async def refund_payment(self, request: Request) -> Response:
         payment = await load_record(request, Payment)
-        account = await load_account(request, payment.account_id)
+        account = await load_record(request, Account, payment.account_id)
         amount = format_money(payment.amount_cents)
-
-        async def submit(session: AsyncSession, _: NoInput) -> Change:
-            await settlement.request_refund(session, payment.id)
-            summary = f"Ordered a refund of {amount} for payment {payment.confirmation_number}."
-            return Change("payment.refund", summary)
 
         destination = (
             f"It goes back to the card ending in {payment.card_last4}."
@@ -121,24 +125,28 @@ class PaymentsView(StaffView):
         effect = "Its unlock code is voided." if is_for_code else f"The balance rises by {amount}."
         form = Form(
             title=f"Refund {amount}?",
+            account=account,
             description=f"{destination} {effect} This cannot be undone.",
             submit_label=f"Refund {amount}",
             is_destructive=True,
         )
-        return await handle_account_form(request, account, form, NoInput, submit)
+        summary = f"Ordered a refund of {amount} for payment {payment.confirmation_number}."
+        change = Change("payment.refund", summary)
+        return await handle_confirmation(
+            request, form, change, lambda session: settlement.request_refund(session, payment.id)
+        )
 
     @form_route("/retry")
     async def retry_payment(self, request: Request) -> Response:
         payment = await load_record(request, Payment)
-        account = await load_account(request, payment.account_id)
+        account = await load_record(request, Account, payment.account_id)
 
-        async def submit(session: AsyncSession, _: NoInput) -> Change:
-            await billing.retry_stuck_payment(session, payment.id)
-            summary = f"Asked the processor again about payment {payment.confirmation_number}."
-            return Change("payment.retry", summary)
-
-        form = Form(title="Ask the processor again?", submit_label="Check again")
-        return await handle_account_form(request, account, form, NoInput, submit)
+        form = Form(title="Ask the processor again?", account=account, submit_label="Check again")
+        summary = f"Asked the processor again about payment {payment.confirmation_number}."
+        change = Change("payment.retry", summary)
+        return await handle_confirmation(
+            request, form, change, lambda session: billing.retry_stuck_payment(session, payment.id)
+        )
 
 
 VIEWS = [LedgerView(), PaymentsView()]

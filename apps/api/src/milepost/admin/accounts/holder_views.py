@@ -9,11 +9,10 @@ from milepost.account_lifecycle.service import create_walk_in_account
 from milepost.accounts.models import Account, ProgramType
 from milepost.accounts.service import lock_account
 from milepost.admin.accounts import schemas
-from milepost.admin.accounts.context import get_account_url, handle_account_form
 from milepost.admin.errors import FormError
 from milepost.admin.fields import TIME_ZONE_CHOICES, FormField, build_choices
 from milepost.admin.forms import Change, Form, form_route, handle_form
-from milepost.admin.pages import StaffView, get_runtime, load_record
+from milepost.admin.pages import StaffView, get_account_url, get_runtime, load_record
 from milepost.auth.credentials import recover_sign_in
 from milepost.core.field_types import format_phone
 from milepost.users.models import User
@@ -41,7 +40,7 @@ class HolderView(StaffView):
             return Change(
                 "account.create",
                 f"Created account {account.account_number}.",
-                account_id=account.id,
+                created_account=account,
                 redirect_url=get_account_url(account),
             )
 
@@ -82,8 +81,8 @@ class HolderView(StaffView):
 
         initial = account.model_dump(include=set(HolderDetails.model_fields))
         initial["contact_phone"] = account.contact_phone and format_phone(account.contact_phone)
-        form = Form(title="Edit the holder", fields=HOLDER_FIELDS, initial=initial)
-        return await handle_account_form(request, account, form, HolderDetails, submit)
+        form = Form(title="Edit the holder", account=account, fields=HOLDER_FIELDS, initial=initial)
+        return await handle_form(request, form, HolderDetails, submit)
 
     @form_route("/{id:uuid}/recover")
     async def recover_owner_sign_in(self, request: Request) -> Response:
@@ -103,6 +102,7 @@ class HolderView(StaffView):
 
         form = Form(
             title="Recover the sign-in",
+            account=account,
             description="Enter a new phone or a new email. It becomes the only way in: the old"
             " ones and the password stop working, and every device is signed out.",
             fields=[
@@ -115,7 +115,7 @@ class HolderView(StaffView):
             submit_label="Recover sign-in",
             is_destructive=True,
         )
-        return await handle_account_form(request, account, form, schemas.SignInRecovery, submit)
+        return await handle_form(request, form, schemas.SignInRecovery, submit)
 
 
 VIEWS = [HolderView()]

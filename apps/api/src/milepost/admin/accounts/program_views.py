@@ -8,25 +8,23 @@ from milepost.account_lifecycle.service import set_term
 from milepost.accounts.models import Account
 from milepost.accounts.service import lock_account
 from milepost.admin.accounts import schemas
-from milepost.admin.accounts.context import handle_account_form
 from milepost.admin.fields import FormField
 from milepost.admin.filters import format_short_date
-from milepost.admin.forms import Change, Form, NoInput, form_route, get_request_id
-from milepost.admin.pages import StaffView, load_record, open_read_session
+from milepost.admin.forms import Change, Form, form_route, get_request_id, handle_form
+from milepost.admin.pages import StaffView, find_record, load_record
 from milepost.appointments.service_dates import extend_service_dates
 from milepost.billing import staff as billing
 from milepost.billing.models import Fee
 from milepost.core.i18n import format_money
 
 
-class UnlockCodesView(StaffView):
+class ProgramView(StaffView):
     path = "/accounts/{id:uuid}"
 
     @form_route("/unlock-code")
     async def issue_unlock_code(self, request: Request) -> Response:
         account = await load_record(request, Account)
-        async with open_read_session(request) as session:
-            fee = await session.get(Fee, account.program_type)
+        fee = await find_record(request, Fee, account.program_type)
 
         async def submit(session: AsyncSession, data: schemas.UnlockCodeIssue) -> Change:
             payment = await billing.issue_unlock_code(
@@ -42,42 +40,12 @@ class UnlockCodesView(StaffView):
         choices = {"cash": f"Paid {price} in cash", "waived": "Waived"}
         form = Form(
             title="Issue an unlock code",
+            account=account,
             description="The code appears on this account, and in the app, within seconds.",
             fields=[FormField("fee", "Fee", "radio", choices=choices)],
             submit_label="Issue code",
         )
-        return await handle_account_form(request, account, form, schemas.UnlockCodeIssue, submit)
-
-    @form_route("/bar-codes")
-    async def bar_unlock_codes(self, request: Request) -> Response:
-        account = await load_record(request, Account)
-
-        async def submit(session: AsyncSession, _: NoInput) -> Change:
-            await billing.set_unlock_barred(session, account.id, is_barred=True)
-            return Change("unlock_code.bar", "Barred unlock codes.")
-
-        form = Form(
-            title="Bar unlock codes?",
-            description="No one can buy or issue a new code. To void a valid code, refund it.",
-            submit_label="Bar codes",
-            is_destructive=True,
-        )
-        return await handle_account_form(request, account, form, NoInput, submit)
-
-    @form_route("/allow-codes")
-    async def allow_unlock_codes(self, request: Request) -> Response:
-        account = await load_record(request, Account)
-
-        async def submit(session: AsyncSession, _: NoInput) -> Change:
-            await billing.set_unlock_barred(session, account.id, is_barred=False)
-            return Change("unlock_code.allow", "Allowed unlock codes.")
-
-        form = Form(title="Allow unlock codes again?", submit_label="Allow codes")
-        return await handle_account_form(request, account, form, NoInput, submit)
-
-
-class ProgramView(StaffView):
-    path = "/accounts/{id:uuid}"
+        return await handle_form(request, form, schemas.UnlockCodeIssue, submit)
 
     @form_route("/service-dates")
     async def change_service_dates(self, request: Request) -> Response:
@@ -93,6 +61,7 @@ class ProgramView(StaffView):
 
         form = Form(
             title="Extend service dates",
+            account=account,
             description="The client is told. This does not reprogram the device.",
             fields=[
                 FormField("next_service_on", "Next service", "date", is_half_width=True),
@@ -101,7 +70,7 @@ class ProgramView(StaffView):
             initial=account.model_dump(include=set(schemas.ServiceDates.model_fields)),
             submit_label="Save dates",
         )
-        return await handle_account_form(request, account, form, schemas.ServiceDates, submit)
+        return await handle_form(request, form, schemas.ServiceDates, submit)
 
     @form_route("/term")
     async def change_term(self, request: Request) -> Response:
@@ -114,6 +83,7 @@ class ProgramView(StaffView):
 
         form = Form(
             title="Set the program term",
+            account=account,
             description="The client is told, and sees the end date as an estimate.",
             fields=[
                 FormField("starts_on", "Starts", "date", is_half_width=True),
@@ -122,7 +92,7 @@ class ProgramView(StaffView):
             initial={"starts_on": account.term_starts_on, "ends_on": account.term_ends_on},
             submit_label="Save term",
         )
-        return await handle_account_form(request, account, form, schemas.Term, submit)
+        return await handle_form(request, form, schemas.Term, submit)
 
     @form_route("/device")
     async def change_device(self, request: Request) -> Response:
@@ -134,12 +104,13 @@ class ProgramView(StaffView):
 
         form = Form(
             title="Change the device",
+            account=account,
             fields=[
                 FormField("device_serial", "Device serial", hint="Unlock codes are made for it.")
             ],
             initial={"device_serial": account.device_serial},
         )
-        return await handle_account_form(request, account, form, schemas.Device, submit)
+        return await handle_form(request, form, schemas.Device, submit)
 
 
-VIEWS = [UnlockCodesView(), ProgramView()]
+VIEWS = [ProgramView()]

@@ -2,9 +2,7 @@ from typing import Literal
 
 from milepost.admin.fields import CalendarDate, DollarsAsCents
 from milepost.auth.schemas import Contact
-from milepost.core.field_types import (
-    ShortText,
-)
+from milepost.core.field_types import ShortText
 from milepost.core.schemas import Schema
 
 

@@ -1,6 +1,8 @@
 """Actions on an account that take no input beyond a confirmation."""
 
 from collections.abc import Awaitable, Callable
+from dataclasses import replace
+from functools import partial
 from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -10,74 +12,95 @@ from starlette.responses import Response
 from milepost.account_lifecycle import service as lifecycle
 from milepost.account_lifecycle.linking import unlink_account
 from milepost.accounts.models import Account
-from milepost.admin.accounts.context import handle_account_form
-from milepost.admin.forms import Change, Form, NoInput, form_route
+from milepost.admin.forms import Change, Form, form_route, handle_confirmation
 from milepost.admin.pages import StaffView, load_record
+from milepost.billing.staff import set_unlock_barred
 
 
-async def confirm_action(
-    request: Request,
-    form: Form,
-    apply_action: Callable[[AsyncSession, UUID], Awaitable[None]],
-    change: Change,
-) -> Response:
-    account = await load_record(request, Account)
+class AccountActionView(StaffView):
+    def __init__(
+        self,
+        name: str,
+        form: Form,
+        change: Change,
+        apply_change: Callable[[AsyncSession, UUID], Awaitable[None]],
+    ) -> None:
+        super().__init__(path=f"/accounts/{{id:uuid}}/{name}")
+        self.form = form
+        self.change = change
+        self.apply_change = apply_change
 
-    async def submit(session: AsyncSession, _: NoInput) -> Change:
-        await apply_action(session, account.id)
-        return change
+    @form_route("")
+    async def index(self, request: Request) -> Response:
+        account = await load_record(request, Account)
+        form = replace(self.form, account=account)
+        return await handle_confirmation(
+            request, form, self.change, lambda session: self.apply_change(session, account.id)
+        )
 
-    return await handle_account_form(request, account, form, NoInput, submit)
 
-
-class AccountStatusView(StaffView):
-    path = "/accounts/{id:uuid}"
-
-    @form_route("/suspend")
-    async def suspend_account(self, request: Request) -> Response:
-        form = Form(
+VIEWS = [
+    AccountActionView(
+        "suspend",
+        Form(
             title="Suspend this account?",
             description="Monthly fees, unlock codes and booking in the app stop until you"
             " reinstate it. The client is told.",
             submit_label="Suspend account",
             is_destructive=True,
-        )
-        change = Change("account.suspend", "Suspended the account.")
-        return await confirm_action(request, form, lifecycle.suspend_account, change)
-
-    @form_route("/reinstate")
-    async def reinstate_account(self, request: Request) -> Response:
-        form = Form(
+        ),
+        Change("account.suspend", "Suspended the account."),
+        lifecycle.suspend_account,
+    ),
+    AccountActionView(
+        "reinstate",
+        Form(
             title="Reinstate this account?",
             description="Monthly fees start again. The suspended time is not billed.",
             submit_label="Reinstate account",
-        )
-        change = Change("account.reinstate", "Reinstated the account.")
-        return await confirm_action(request, form, lifecycle.reinstate_account, change)
-
-    @form_route("/close")
-    async def close_account(self, request: Request) -> Response:
-        form = Form(
+        ),
+        Change("account.reinstate", "Reinstated the account."),
+        lifecycle.reinstate_account,
+    ),
+    AccountActionView(
+        "close",
+        Form(
             title="Close this account?",
             description="Its visits are canceled, and fees and autopay stop. Any balance stays"
             " due. This cannot be undone.",
             submit_label="Close account",
             is_destructive=True,
-        )
-        change = Change("account.close", "Closed the account.")
-        return await confirm_action(request, form, lifecycle.close_account, change)
-
-    @form_route("/unlink")
-    async def unlink_owner(self, request: Request) -> Response:
-        form = Form(
+        ),
+        Change("account.close", "Closed the account."),
+        lifecycle.close_account,
+    ),
+    AccountActionView(
+        "unlink",
+        Form(
             title="Unlink this account?",
             description="It leaves its owner’s app and autopay ends. Whoever links it next sees"
             " none of their cards, notes or documents.",
             submit_label="Unlink account",
             is_destructive=True,
-        )
-        change = Change("account.unlink", "Unlinked the account from its owner.")
-        return await confirm_action(request, form, unlink_account, change)
-
-
-VIEWS = [AccountStatusView()]
+        ),
+        Change("account.unlink", "Unlinked the account from its owner."),
+        unlink_account,
+    ),
+    AccountActionView(
+        "bar-codes",
+        Form(
+            title="Bar unlock codes?",
+            description="No one can buy or issue a new code. To void a valid code, refund it.",
+            submit_label="Bar codes",
+            is_destructive=True,
+        ),
+        Change("unlock_code.bar", "Barred unlock codes."),
+        partial(set_unlock_barred, is_barred=True),
+    ),
+    AccountActionView(
+        "allow-codes",
+        Form(title="Allow unlock codes again?", submit_label="Allow codes"),
+        Change("unlock_code.allow", "Allowed unlock codes."),
+        partial(set_unlock_barred, is_barred=False),
+    ),
+]

@@ -8,13 +8,13 @@ from starlette.responses import Response
 
 from milepost.accounts.models import Account, AccountStatus
 from milepost.accounts.service import list_accounts
-from milepost.admin.accounts.context import get_account_url, load_account
 from milepost.admin.accounts.search import MAX_RESULTS, search_accounts
 from milepost.admin.accounts.sections import build_sections
 from milepost.admin.audit.service import record_event
 from milepost.admin.pages import (
     MenuGroup,
     StaffView,
+    get_account_url,
     get_runtime,
     load_record,
     open_read_session,
@@ -122,7 +122,7 @@ class AccountsView(StaffView):
             request,
             "accounts/signed_form.html",
             title=definition.title,
-            account=await load_account(request, submission.account_id),
+            account=await load_record(request, Account, submission.account_id),
             submission=submission,
             definition=definition,
             form_fields=parse_fields(definition),

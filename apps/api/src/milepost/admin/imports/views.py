@@ -8,7 +8,7 @@ from starlette.responses import JSONResponse, Response
 from milepost.admin.access.models import StaffUser
 from milepost.admin.errors import FormError
 from milepost.admin.fields import FormField, build_choices
-from milepost.admin.forms import Change, Form, NoInput, form_route, handle_form
+from milepost.admin.forms import Change, Form, form_route, handle_confirmation, handle_form
 from milepost.admin.pages import (
     MenuGroup,
     StaffView,
@@ -121,11 +121,6 @@ class ImportsView(StaffView):
     async def confirm_run(self, request: Request) -> Response:
         run = await load_record(request, ImportRun)
 
-        async def submit(session: AsyncSession, _data: NoInput) -> Change:
-            await runs.confirm_run(session, run.id)
-            summary = f"Started importing {run.kind}: {run.report.new_row_count:,} new."
-            return Change("import.confirm", summary)
-
         form = Form(
             title=f"Import these {run.kind}?",
             subtitle=run.filename,
@@ -133,15 +128,15 @@ class ImportsView(StaffView):
             submit_label="Import",
             return_url=f"{IMPORTS_URL}/{run.id}",
         )
-        return await handle_form(request, form, NoInput, submit)
+        summary = f"Started importing {run.kind}: {run.report.new_row_count:,} new."
+        change = Change("import.confirm", summary)
+        return await handle_confirmation(
+            request, form, change, lambda session: runs.confirm_run(session, run.id)
+        )
 
     @form_route("/{id:uuid}/discard")
     async def discard_run(self, request: Request) -> Response:
         run = await load_record(request, ImportRun)
-
-        async def submit(session: AsyncSession, _data: NoInput) -> Change:
-            await runs.discard_run(session, run.id)
-            return Change("import.discard", f"Discarded a file of {run.kind}.")
 
         form = Form(
             title="Discard this file?",
@@ -150,7 +145,10 @@ class ImportsView(StaffView):
             is_destructive=True,
             return_url=f"{IMPORTS_URL}/{run.id}",
         )
-        return await handle_form(request, form, NoInput, submit)
+        change = Change("import.discard", f"Discarded a file of {run.kind}.")
+        return await handle_confirmation(
+            request, form, change, lambda session: runs.discard_run(session, run.id)
+        )
 
 
 VIEWS = [ImportsView()]

@@ -9,7 +9,7 @@ from starlette.requests import Request
 from starlette.responses import Response
 
 from milepost.admin.fields import FormField
-from milepost.admin.forms import Change, Form, NoInput, form_route, handle_form
+from milepost.admin.forms import Change, Form, form_route, handle_confirmation
 from milepost.admin.pages import load_record, open_read_session, page_route, render
 from milepost.admin.paging import fetch_page
 from milepost.admin.publishing.common import PublishingView
@@ -69,6 +69,7 @@ ALERT_FORM = Form(
     ],
     initial={"kind": AlertKind.service_alert, "expires_at": "24"},
     return_url=ALERTS_URL,
+    is_wide=True,
     template="publishing/alert_form.html",
 )
 
@@ -120,10 +121,6 @@ class AlertsView(PublishingView):
     async def end_alert(self, request: Request) -> Response:
         alert = await load_record(request, Alert)
 
-        async def submit(session: AsyncSession, _data: NoInput) -> Change:
-            await expire_alert(session, alert.id)
-            return Change("alert.end", f"Ended “{alert.title}”.")
-
         form = Form(
             title="End this alert now?",
             subtitle=alert.title,
@@ -132,7 +129,10 @@ class AlertsView(PublishingView):
             is_destructive=True,
             return_url=ALERTS_URL,
         )
-        return await handle_form(request, form, NoInput, submit)
+        change = Change("alert.end", f"Ended “{alert.title}”.")
+        return await handle_confirmation(
+            request, form, change, lambda session: expire_alert(session, alert.id)
+        )
 
 
 VIEWS = [AlertsView()]

@@ -9,9 +9,9 @@ from typing import Annotated, Any
 from pydantic import BeforeValidator, Field
 
 from milepost.admin.errors import build_staff_text
-from milepost.admin.fields import TIME_ZONE_CHOICES, FormField
+from milepost.admin.fields import TIME_ZONE_CHOICES, FormField, build_choices
 from milepost.admin.publishing.common import Selection
-from milepost.admin.publishing.rows import RowList
+from milepost.admin.rows import RowList
 from milepost.centers.models import CenterService, OpeningTemplate
 from milepost.centers.schemas import CenterInput, TemplateInput, Weekday
 from milepost.core.errors import InvalidValueError
@@ -23,11 +23,6 @@ COORDINATES_PATTERN = re.compile(r"\(?(-?\d{1,2}\.\d+)[,\s]+(-?\d{1,3}\.\d+)\)?"
 MIN_EASTERN_LONGITUDE = 144
 
 WEEKDAY_LABELS = dict(enumerate(["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"], start=1))
-SERVICE_LABELS = {
-    CenterService.install: "Installation",
-    CenterService.calibrate: "Calibration",
-    CenterService.remove: "Removal",
-}
 
 CENTER_FIELDS = [
     FormField("name", "Name", is_half_width=True),
@@ -40,7 +35,13 @@ CENTER_FIELDS = [
         is_half_width=True,
     ),
     FormField("time_zone", "Time zone", "select", choices=TIME_ZONE_CHOICES, is_half_width=True),
-    FormField("services", "Services", "checkboxes", choices=SERVICE_LABELS, is_half_width=True),
+    FormField(
+        "services",
+        "Services",
+        "checkboxes",
+        choices=build_choices(*CenterService),
+        is_half_width=True,
+    ),
     FormField(
         "external_code",
         "Center code",

@@ -20,7 +20,6 @@ from milepost.admin.paging import fetch_page
 from milepost.admin.publishing.center_inputs import (
     CENTER_FIELDS,
     PERIOD_ROWS,
-    SERVICE_LABELS,
     WEEKDAY_LABELS,
     CenterFormInput,
     WeekInput,
@@ -35,11 +34,6 @@ from milepost.core.field_types import format_phone
 from milepost.core.schemas import Schema
 
 CENTERS_URL = "/admin/centers"
-LABELS = {
-    "service_labels": SERVICE_LABELS,
-    "weekday_labels": WEEKDAY_LABELS,
-    "time_zone_labels": TIME_ZONE_CHOICES,
-}
 
 
 class CenterSearch(Schema):
@@ -71,8 +65,7 @@ class CentersView(PublishingView):
         )
         async with open_read_session(request) as session:
             page = await fetch_page(session, request, statement, ServiceCenter)
-        context = {"title": "Centers", "page": page, "search": search, **LABELS}
-        return render(request, "publishing/centers.html", 200, **context)
+        return render(request, "publishing/centers.html", title="Centers", page=page, search=search)
 
     @page_route("/{id:uuid}")
     async def show_center(self, request: Request) -> Response:
@@ -87,12 +80,12 @@ class CentersView(PublishingView):
         return render(
             request,
             "publishing/center.html",
-            200,
             title=center.name,
             center=center,
             templates=templates,
             closed_dates=closed_dates,
-            **LABELS,
+            weekday_labels=WEEKDAY_LABELS,
+            time_zone_labels=TIME_ZONE_CHOICES,
         )
 
     @form_route("/new")
@@ -113,7 +106,7 @@ class CentersView(PublishingView):
             },
             submit_label="Add center",
             return_url=CENTERS_URL,
-            template="publishing/wide_form.html",
+            is_wide=True,
         )
         return await handle_form(request, form, CenterFormInput, submit)
 
@@ -133,7 +126,7 @@ class CentersView(PublishingView):
             initial=dict(center)
             | {"phone": format_phone(center.phone), "coordinates": f"{center.lat}, {center.lng}"},
             return_url=f"{CENTERS_URL}/{center.id}",
-            template="publishing/wide_form.html",
+            is_wide=True,
         )
         return await handle_form(request, form, CenterFormInput, submit)
 
@@ -157,8 +150,8 @@ class CentersView(PublishingView):
             submit_label="Publish hours",
             return_url=f"{CENTERS_URL}/{center.id}",
             template="publishing/hours_form.html",
-            context={"row_list": PERIOD_ROWS},
-            read_extra_values=PERIOD_ROWS.read_rows,
+            row_list=PERIOD_ROWS,
+            is_wide=True,
         )
         return await handle_form(request, form, WeekInput, submit)
 

@@ -8,10 +8,9 @@ from starlette.responses import Response
 
 from milepost.admin.errors import FormError
 from milepost.admin.fields import CalendarDate, FormField
-from milepost.admin.filters import format_short_date
-from milepost.admin.forms import Change, Form, NoInput, form_route, handle_form
-from milepost.admin.pages import StaffView, load_record, open_read_session
-from milepost.admin.publishing.common import format_count
+from milepost.admin.filters import format_count, format_short_date
+from milepost.admin.forms import Change, Form, form_route, handle_confirmation
+from milepost.admin.pages import StaffView, load_record
 from milepost.admin.publishing.review import handle_reviewed_form
 from milepost.appointments.models import IS_VISIT_OPEN, Appointment
 from milepost.appointments.staff import close_day
@@ -82,14 +81,7 @@ class ClosedDatesView(StaffView):
     async def reopen_date(self, request: Request) -> Response:
         closed_date = await load_record(request, ClosedDate)
         day = closed_date.closed_on
-        async with open_read_session(request) as read_session:
-            center = await read_session.get_one(ServiceCenter, closed_date.center_id)
-
-        async def submit(session: AsyncSession, _data: NoInput) -> Change:
-            await reopen_day(session, center_id=center.id, day=day)
-            return Change(
-                "center.reopen_day", f"Reopened {center.name} on {format_short_date(day)}."
-            )
+        center = await load_record(request, ServiceCenter, closed_date.center_id)
 
         form = Form(
             title=f"Reopen {format_short_date(day)}?",
@@ -98,7 +90,10 @@ class ClosedDatesView(StaffView):
             submit_label="Reopen day",
             return_url=f"/admin/centers/{center.id}",
         )
-        return await handle_form(request, form, NoInput, submit)
+        change = Change("center.reopen_day", f"Reopened {center.name} on {format_short_date(day)}.")
+        return await handle_confirmation(
+            request, form, change, lambda session: reopen_day(session, center_id=center.id, day=day)
+        )
 
 
 VIEWS = [ClosedDatesView()]

@@ -1,13 +1,12 @@
-"""The base view, inputs and wording that the publishing pages share."""
+"""The base view and the inputs that the publishing pages share."""
 
-from collections.abc import Sequence
 from typing import Annotated, TypeVar
 
 from pydantic import AfterValidator, Field
 
 from milepost.accounts.models import ProgramType
 from milepost.admin.errors import build_staff_text
-from milepost.admin.fields import FormField, build_choices, get_label
+from milepost.admin.fields import FormField, build_choices
 from milepost.admin.pages import MenuGroup, StaffView
 from milepost.core.errors import InvalidValueError
 
@@ -44,11 +43,3 @@ SORT_ORDER_FIELD = FormField(
     is_optional=True,
     is_half_width=True,
 )
-
-
-def format_count(count: int, noun: str) -> str:
-    return f"{count:,} {noun}{'' if count == 1 else 's'}"
-
-
-def format_programs(program_types: Sequence[ProgramType]) -> str:
-    return ", ".join(map(get_label, program_types))

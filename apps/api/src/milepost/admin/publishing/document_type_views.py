@@ -8,15 +8,15 @@ from starlette.responses import Response
 from milepost.accounts.models import ProgramType
 from milepost.admin.errors import FormError
 from milepost.admin.fields import FormField, get_label
+from milepost.admin.filters import format_labels
 from milepost.admin.forms import Change, Form, form_route, handle_form
-from milepost.admin.pages import load_record, open_read_session, page_route, render
+from milepost.admin.pages import list_records, load_record, page_route, render
 from milepost.admin.publishing.common import (
     PROGRAMS_FIELD,
     SORT_ORDER_FIELD,
     TITLE_FIELDS,
     PublishingView,
     Selection,
-    format_programs,
 )
 from milepost.documents.models import DocumentType
 from milepost.documents.schemas import DocumentTypeDraft
@@ -66,8 +66,7 @@ class DocumentTypesView(PublishingView):
     @page_route("")
     async def index(self, request: Request) -> Response:
         order = (col(DocumentType.sort_order), col(DocumentType.created_at))
-        async with open_read_session(request) as session:
-            items = (await session.exec(select(DocumentType).order_by(*order))).all()
+        items = await list_records(request, select(DocumentType).order_by(*order))
         template = "publishing/document_types.html"
         return render(request, template, title="Document types", items=items, programs=ProgramType)
 
@@ -77,7 +76,7 @@ class DocumentTypesView(PublishingView):
             for program_type in data.program_types:
                 values = data.model_dump() | {"program_type": program_type}
                 await publish_with_unique_title(session, DocumentTypeDraft.model_validate(values))
-            programs = format_programs(data.program_types)
+            programs = format_labels(data.program_types)
             return Change("document_type.create", f"Published “{data.title}” for {programs}.")
 
         form = Form(
@@ -86,8 +85,8 @@ class DocumentTypesView(PublishingView):
             initial={"is_required": True},
             submit_label="Publish type",
             return_url=TYPES_URL,
-            template="publishing/wide_form.html",
-            read_extra_values=lambda _form_data: {"key": f"type_{uuid4().hex[:12]}"},
+            is_wide=True,
+            fixed_values={"key": f"type_{uuid4().hex[:12]}"},
         )
         return await handle_form(request, form, NewTypeInput, submit)
 
@@ -100,15 +99,14 @@ class DocumentTypesView(PublishingView):
             await publish_with_unique_title(session, data)
             return Change("document_type.update", f"Updated “{data.title}” for {program_label}.")
 
-        identity = document_type.model_dump(include={"program_type", "key"})
         form = Form(
             title=f"Edit {document_type.title}",
             subtitle=program_label,
             fields=[*DETAIL_FIELDS, PUBLISHED_FIELD],
             initial=document_type.model_dump(),
             return_url=TYPES_URL,
-            template="publishing/wide_form.html",
-            read_extra_values=lambda _form_data: identity,
+            is_wide=True,
+            fixed_values=document_type.model_dump(include={"program_type", "key"}),
         )
         return await handle_form(request, form, DocumentTypeDraft, submit)
 

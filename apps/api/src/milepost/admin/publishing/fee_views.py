@@ -9,7 +9,7 @@ from milepost.accounts.models import ProgramType
 from milepost.admin.errors import build_staff_text
 from milepost.admin.fields import DollarsAsCents, FormField, format_dollars, get_label
 from milepost.admin.forms import Change, Form, form_route, handle_form
-from milepost.admin.pages import open_read_session, page_route, read_query, render
+from milepost.admin.pages import find_record, open_read_session, page_route, read_query, render
 from milepost.admin.publishing.common import PublishingView
 from milepost.billing.fees import get_fees
 from milepost.billing.models import MAX_PAYMENT_CENTS, MIN_PAYMENT_CENTS, Fee
@@ -87,8 +87,7 @@ class FeesView(PublishingView):
     async def edit_fees(self, request: Request) -> Response:
         program_type = read_query(request, ProgramQuery).program
         schema = PRICES_BY_PROGRAM[program_type]
-        async with open_read_session(request) as read_session:
-            fee = await read_session.get(Fee, program_type)
+        fee = await find_record(request, Fee, program_type)
 
         async def submit(session: AsyncSession, data: CheckinPrices) -> Change:
             await session.merge(Fee(program_type=program_type, **data.model_dump()))

@@ -10,7 +10,7 @@ from milepost.accounts.models import ProgramType
 from milepost.admin.errors import build_staff_text
 from milepost.admin.fields import FormField
 from milepost.admin.publishing.common import SORT_ORDER_FIELD, TITLE_FIELDS, Selection
-from milepost.admin.publishing.rows import RowList
+from milepost.admin.rows import RowList
 from milepost.core.errors import InvalidValueError
 from milepost.forms.definitions import (
     MAX_FIELD_COUNT,

@@ -6,11 +6,11 @@ from starlette.requests import Request
 from starlette.responses import Response
 
 from milepost.accounts.models import ProgramType
-from milepost.admin.errors import FormError
 from milepost.admin.fields import get_label
-from milepost.admin.forms import Change, Form, NoInput, form_route, handle_form
-from milepost.admin.pages import load_record, open_read_session, page_route, render
-from milepost.admin.publishing.common import PROGRAMS_FIELD, PublishingView, format_programs
+from milepost.admin.filters import format_labels
+from milepost.admin.forms import Change, Form, form_route, handle_confirmation, handle_form
+from milepost.admin.pages import list_records, load_record, page_route, render
+from milepost.admin.publishing.common import PROGRAMS_FIELD, PublishingView
 from milepost.admin.publishing.form_inputs import (
     CONTENT_FIELDS,
     FIELD_ROWS,
@@ -18,12 +18,10 @@ from milepost.admin.publishing.form_inputs import (
     convert_field_to_row,
 )
 from milepost.forms.definitions import parse_fields
-from milepost.forms.errors import FormChangedError
 from milepost.forms.models import FormDefinition
 from milepost.forms.staff import publish_form, retire_form
 
 FORMS_URL = "/admin/forms"
-STALE_VERSION = "Someone else changed or retired this form. Open it again from the list of forms."
 
 NEW_FORM_EDITOR = Form(
     title="New form",
@@ -33,8 +31,8 @@ NEW_FORM_EDITOR = Form(
     submit_label="Publish form",
     return_url=FORMS_URL,
     template="publishing/form_editor.html",
-    context={"row_list": FIELD_ROWS},
-    read_extra_values=FIELD_ROWS.read_rows,
+    row_list=FIELD_ROWS,
+    is_wide=True,
 )
 
 
@@ -52,8 +50,7 @@ class FormsView(PublishingView):
             .where(col(FormDefinition.is_current))
             .order_by(col(FormDefinition.sort_order), col(FormDefinition.title))
         )
-        async with open_read_session(request) as session:
-            items = (await session.exec(statement)).all()
+        items = await list_records(request, statement)
         return render(
             request, "publishing/forms.html", title="Forms", items=items, programs=ProgramType
         )
@@ -63,7 +60,7 @@ class FormsView(PublishingView):
         async def submit(session: AsyncSession, data: FormInput) -> Change:
             for content in data.build_contents():
                 await publish_form(session, content)
-            programs = format_programs(data.program_types)
+            programs = format_labels(data.program_types)
             return Change("form.publish", f"Published “{data.title}” for {programs}.")
 
         return await handle_form(request, NEW_FORM_EDITOR, FormInput, submit)
@@ -75,10 +72,7 @@ class FormsView(PublishingView):
 
         async def submit(session: AsyncSession, data: FormInput) -> Change:
             [content] = data.build_contents()
-            try:
-                await publish_form(session, content, replaces_id=definition.id)
-            except FormChangedError as error:
-                raise FormError(STALE_VERSION) from error
+            await publish_form(session, content, replaces_id=definition.id)
             summary = f"Published version {next_version} of “{data.title}” for {program_label}."
             return Change("form.publish", summary)
 
@@ -91,9 +85,7 @@ class FormsView(PublishingView):
             fields=CONTENT_FIELDS,
             initial=definition.model_dump() | {"fields": rows},
             submit_label=f"Publish version {next_version}",
-            read_extra_values=lambda form_data: (
-                FIELD_ROWS.read_rows(form_data) | {"program_types": [definition.program_type]}
-            ),
+            fixed_values={"program_types": [definition.program_type]},
         )
         return await handle_form(request, form, FormInput, submit)
 
@@ -101,14 +93,6 @@ class FormsView(PublishingView):
     async def retire_definition(self, request: Request) -> Response:
         definition = await load_record(request, FormDefinition)
         program_label = get_label(definition.program_type)
-
-        async def submit(session: AsyncSession, _data: NoInput) -> Change:
-            try:
-                await retire_form(session, definition.id)
-            except FormChangedError as error:
-                raise FormError(STALE_VERSION) from error
-            return Change("form.retire", f"Retired “{definition.title}” for {program_label}.")
-
         form = Form(
             title=f"Retire {definition.title}?",
             description=f"{program_label} clients are no longer asked for it. Forms that they "
@@ -117,7 +101,10 @@ class FormsView(PublishingView):
             is_destructive=True,
             return_url=FORMS_URL,
         )
-        return await handle_form(request, form, NoInput, submit)
+        change = Change("form.retire", f"Retired “{definition.title}” for {program_label}.")
+        return await handle_confirmation(
+            request, form, change, lambda session: retire_form(session, definition.id)
+        )
 
 
 VIEWS = [FormsView()]

@@ -7,9 +7,16 @@ from starlette.responses import Response
 
 from milepost.accounts.models import ProgramType
 from milepost.admin.fields import FormField, get_label
-from milepost.admin.forms import Change, Form, NoInput, form_route, handle_form
-from milepost.admin.pages import open_read_session, page_route, read_query, render
-from milepost.admin.publishing.common import PublishingView, format_count
+from milepost.admin.filters import format_count
+from milepost.admin.forms import Change, Form, form_route, handle_confirmation, handle_form
+from milepost.admin.pages import (
+    find_record,
+    list_records,
+    page_route,
+    read_query,
+    render,
+)
+from milepost.admin.publishing.common import PublishingView
 from milepost.appointments.models import ServicePolicy
 from milepost.appointments.schemas import ServicePolicyInput
 from milepost.appointments.service_dates import set_service_policy
@@ -44,8 +51,7 @@ class ServiceIntervalsView(PublishingView):
 
     @page_route("")
     async def index(self, request: Request) -> Response:
-        async with open_read_session(request) as session:
-            policies = (await session.exec(select(ServicePolicy))).all()
+        policies = await list_records(request, select(ServicePolicy))
         return render(
             request,
             "publishing/service_intervals.html",
@@ -57,8 +63,7 @@ class ServiceIntervalsView(PublishingView):
     @form_route("/edit")
     async def edit_interval(self, request: Request) -> Response:
         program_type = read_query(request, DeviceProgramQuery).program
-        async with open_read_session(request) as read_session:
-            policy = await read_session.get(ServicePolicy, program_type)
+        policy = await find_record(request, ServicePolicy, program_type)
 
         async def submit(session: AsyncSession, data: ServicePolicyInput) -> Change:
             await set_service_policy(session, data)
@@ -75,7 +80,7 @@ class ServiceIntervalsView(PublishingView):
             fields=POLICY_FIELDS,
             initial=policy.model_dump() if policy else {},
             return_url=INTERVALS_URL,
-            read_extra_values=lambda _form_data: {"program_type": program_type},
+            fixed_values={"program_type": program_type},
         )
         return await handle_form(request, form, ServicePolicyInput, submit)
 
@@ -83,10 +88,6 @@ class ServiceIntervalsView(PublishingView):
     async def remove_interval(self, request: Request) -> Response:
         program_type = read_query(request, DeviceProgramQuery).program
         program_label = get_label(program_type)
-
-        async def submit(session: AsyncSession, _data: NoInput) -> Change:
-            await session.exec(delete(ServicePolicy).filter_by(program_type=program_type))
-            return Change("service_policy.remove", f"Removed the {program_label} service interval.")
 
         form = Form(
             title=f"Remove the {program_label} service interval?",
@@ -96,7 +97,15 @@ class ServiceIntervalsView(PublishingView):
             is_destructive=True,
             return_url=INTERVALS_URL,
         )
-        return await handle_form(request, form, NoInput, submit)
+        change = Change("service_policy.remove", f"Removed the {program_label} service interval.")
+        return await handle_confirmation(
+            request,
+            form,
+            change,
+            lambda session: session.exec(
+                delete(ServicePolicy).filter_by(program_type=program_type)
+            ),
+        )
 
 
 VIEWS = [ServiceIntervalsView()]

@@ -6,7 +6,13 @@ from starlette.responses import Response
 from milepost.accounts.models import ProgramType
 from milepost.admin.fields import get_label
 from milepost.admin.forms import Change, Form, form_route, handle_form
-from milepost.admin.pages import get_runtime, load_record, open_read_session, page_route, render
+from milepost.admin.pages import (
+    get_runtime,
+    list_records,
+    load_record,
+    page_route,
+    render,
+)
 from milepost.admin.publishing.common import PublishingView
 from milepost.admin.publishing.video_inputs import (
     EDIT_VIDEO_FIELDS,
@@ -50,8 +56,7 @@ class VideosView(PublishingView):
     @page_route("")
     async def index(self, request: Request) -> Response:
         order = (col(TrainingVideo.sort_order), col(TrainingVideo.created_at))
-        async with open_read_session(request) as session:
-            items = (await session.exec(select(TrainingVideo).order_by(*order))).all()
+        items = await list_records(request, select(TrainingVideo).order_by(*order))
         template = "publishing/videos.html"
         return render(request, template, title="Training videos", items=items, programs=ProgramType)
 
@@ -69,7 +74,7 @@ class VideosView(PublishingView):
             fields=NEW_VIDEO_FIELDS,
             submit_label="Upload and publish",
             return_url=VIDEOS_URL,
-            template="publishing/wide_form.html",
+            is_wide=True,
         )
         return await handle_form(request, form, NewVideoInput, submit)
 
@@ -89,7 +94,7 @@ class VideosView(PublishingView):
             fields=EDIT_VIDEO_FIELDS,
             initial=video.model_dump(),
             return_url=VIDEOS_URL,
-            template="publishing/wide_form.html",
+            is_wide=True,
         )
         return await handle_form(request, form, VideoChanges, submit)
 

@@ -2,12 +2,13 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from starlette.requests import Request
 from starlette.responses import Response
 
-from milepost.admin.accounts.context import describe_account, load_account
+from milepost.accounts.models import Account
 from milepost.admin.audit.service import record_event
 from milepost.admin.fields import FormField
-from milepost.admin.forms import Change, Form, NoInput, form_route, handle_form
+from milepost.admin.forms import Change, Form, form_route, handle_confirmation, handle_form
 from milepost.admin.pages import (
     StaffView,
+    find_record,
     get_return_url,
     get_runtime,
     load_record,
@@ -41,15 +42,13 @@ class DocumentsView(StaffView):
     @page_route("/{id:uuid}")
     async def show_document(self, request: Request) -> Response:
         document = await load_record(request, Document)
-        async with open_read_session(request) as session:
-            profile = await session.get(Profile, document.user_id)
         return render(
             request,
             "queues/document.html",
             title=document.title,
             document=document,
-            account=await load_account(request, document.account_id),
-            profile=profile,
+            account=await load_record(request, Account, document.account_id),
+            profile=await find_record(request, Profile, document.user_id),
             return_url=get_return_url(request, NEXT_DOCUMENT_URL),
         )
 
@@ -66,34 +65,33 @@ class DocumentsView(StaffView):
     @form_route("/{id:uuid}/accept")
     async def accept_document(self, request: Request) -> Response:
         document = await load_record(request, Document)
-        account = await load_account(request, document.account_id)
-
-        async def submit(session: AsyncSession, _: NoInput) -> Change:
-            await documents.accept_document(session, document.id)
-            summary = f"Accepted document {document.reference}."
-            return Change("document.accept", summary, account_id=account.id)
+        account = await load_record(request, Account, document.account_id)
 
         form = Form(
             title=f"Accept {document.title}?",
-            subtitle=describe_account(account),
+            account=account,
             submit_label="Accept",
             return_url=NEXT_DOCUMENT_URL,
         )
-        return await handle_form(request, form, NoInput, submit)
+        summary = f"Accepted document {document.reference}."
+        change = Change("document.accept", summary)
+        return await handle_confirmation(
+            request, form, change, lambda session: documents.accept_document(session, document.id)
+        )
 
     @form_route("/{id:uuid}/reject")
     async def reject_document(self, request: Request) -> Response:
         document = await load_record(request, Document)
-        account = await load_account(request, document.account_id)
+        account = await load_record(request, Account, document.account_id)
 
         async def submit(session: AsyncSession, data: Reason) -> Change:
             await documents.reject_document(session, document.id, reason=data.reason)
             summary = f"Rejected document {document.reference}."
-            return Change("document.reject", summary, account_id=account.id)
+            return Change("document.reject", summary)
 
         form = Form(
             title=f"Reject {document.title}",
-            subtitle=describe_account(account),
+            account=account,
             fields=[
                 FormField(
                     "reason",

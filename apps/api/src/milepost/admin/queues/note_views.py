@@ -3,9 +3,9 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from starlette.requests import Request
 from starlette.responses import Response
 
-from milepost.admin.accounts.context import handle_account_form, load_account
+from milepost.accounts.models import Account
 from milepost.admin.fields import FormField
-from milepost.admin.forms import Change, Form, NoInput, form_route
+from milepost.admin.forms import Change, Form, form_route, handle_confirmation, handle_form
 from milepost.admin.pages import StaffView, load_record, open_read_session
 from milepost.admin.paging import Listing
 from milepost.core.i18n import Language
@@ -23,7 +23,7 @@ class NotesView(StaffView):
     @form_route("/{id:uuid}/reply")
     async def reply_to_note(self, request: Request) -> Response:
         note = await load_record(request, Note)
-        account = await load_account(request, note.account_id)
+        account = await load_record(request, Account, note.account_id)
         thread = select(Note).where(Note.user_id == note.user_id, Note.account_id == account.id)
         async with open_read_session(request) as session:
             page = await Listing(thread, Note).fetch(session, size=THREAD_PREVIEW_SIZE)
@@ -36,24 +36,26 @@ class NotesView(StaffView):
         hint = "This client uses the app in Spanish." if author.language is Language.es else None
         form = Form(
             title="Reply",
+            account=account,
             fields=[FormField("body", "Your reply", "textarea", hint=hint)],
             submit_label="Send reply",
             template="queues/reply.html",
-            context={"thread": page.rows[::-1], "account": account},
+            context={"thread": page.rows[::-1]},
         )
-        return await handle_account_form(request, account, form, NoteReply, submit)
+        return await handle_form(request, form, NoteReply, submit)
 
     @form_route("/{id:uuid}/dismiss")
     async def dismiss_note(self, request: Request) -> Response:
         note = await load_record(request, Note)
-        account = await load_account(request, note.account_id)
+        account = await load_record(request, Account, note.account_id)
 
-        async def submit(session: AsyncSession, _: NoInput) -> Change:
-            await replies.mark_answered(session, note)
-            return Change("note.dismiss", "Marked a note as handled.")
-
-        form = Form(title="Mark this note as handled?", submit_label="Mark handled")
-        return await handle_account_form(request, account, form, NoInput, submit)
+        form = Form(
+            title="Mark this note as handled?", account=account, submit_label="Mark handled"
+        )
+        change = Change("note.dismiss", "Marked a note as handled.")
+        return await handle_confirmation(
+            request, form, change, lambda session: replies.mark_answered(session, note)
+        )
 
 
 VIEWS = [NotesView()]

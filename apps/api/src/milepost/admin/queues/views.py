@@ -1,3 +1,5 @@
+from typing import Any
+
 from starlette.requests import Request
 from starlette.responses import Response
 
@@ -16,7 +18,11 @@ from milepost.core.errors import NotFoundError
 from milepost.privacy.retention import GRACE_PERIOD
 
 PREVIEW_SIZE = 5
-QUEUE_CONTEXT = {"queues": QUEUES, "max_count": MAX_COUNT, "grace_period": GRACE_PERIOD}
+QUEUE_CONTEXT: dict[str, Any] = {
+    "queues": QUEUES,
+    "max_count": MAX_COUNT,
+    "grace_period": GRACE_PERIOD,
+}
 
 
 class TodayView(StaffView):
@@ -40,8 +46,15 @@ class TodayView(StaffView):
                 if counts[key]
             }
             setup_steps = await list_setup_steps(session) if get_staff(request).is_admin else []
-        context = QUEUE_CONTEXT | {"title": "Today", "counts": counts, "pages": pages}
-        return render(request, "queues/today.html", 200, setup_steps=setup_steps, **context)
+        return render(
+            request,
+            "queues/today.html",
+            title="Today",
+            counts=counts,
+            pages=pages,
+            setup_steps=setup_steps,
+            **QUEUE_CONTEXT,
+        )
 
     @page_route("/queues/{key}")
     async def show_queue(self, request: Request) -> Response:
@@ -51,8 +64,15 @@ class TodayView(StaffView):
         async with open_read_session(request) as session:
             counts = await count_queues(session)
             page = await QUEUES[key].build_listing().fetch(session, get_cursor(request))
-        context = QUEUE_CONTEXT | {"current_key": key, "counts": counts, "page": page}
-        return render(request, "queues/queue.html", 200, title=QUEUES[key].title, **context)
+        return render(
+            request,
+            "queues/queue.html",
+            title=QUEUES[key].title,
+            current_key=key,
+            counts=counts,
+            page=page,
+            **QUEUE_CONTEXT,
+        )
 
 
 VIEWS = [TodayView()]

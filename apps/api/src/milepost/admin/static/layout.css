@@ -159,6 +159,9 @@
   font-weight: 500;
   overflow-wrap: anywhere;
 }
+.stack > .notice {
+  margin-bottom: 0;
+}
 .empty-state {
   display: grid;
   justify-items: center;

@@ -171,3 +171,9 @@ form[aria-busy] button {
 .input-icon-addon {
   font-size: 0.875rem;
 }
+progress {
+  display: block;
+  width: 100%;
+  height: 1.25rem;
+  accent-color: var(--primary);
+}

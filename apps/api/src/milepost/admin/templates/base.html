@@ -11,6 +11,7 @@
   <link rel="stylesheet" href="/admin/static/theme.css">
   <link rel="stylesheet" href="/admin/static/layout.css">
   <link rel="stylesheet" href="/admin/static/work.css">
+  <link rel="stylesheet" href="/admin/static/publishing.css">
   <script src="/admin/static/admin.js"></script>
   {% block head %}{% endblock %}
 </head>

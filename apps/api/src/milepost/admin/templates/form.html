@@ -2,13 +2,18 @@
 {% import "macros/forms.html" as forms with context %}
 {% block header %}{% endblock %}
 {% block content %}
-<form class="card form-panel {% block panel_class %}{% endblock %}" method="post" data-form-panel
+<form class="card form-panel {% if form.is_wide %}is-wide{% endif %}" method="post" data-form-panel
       action="{{ request.url.path }}{% if request.url.query %}?{{ request.url.query }}{% endif %}"
       {% if form.fields | selectattr("kind", "eq", "file") | list %}enctype="multipart/form-data"{% endif %}>
   {{ forms.tokens(request_id) }}
   <div class="card-body">
     <h1 id="form-title">{{ form.title }}</h1>
-    {% if form.subtitle %}<p class="text-secondary">{{ form.subtitle }}</p>{% endif %}
+    {% if form.account or form.subtitle %}
+      <div class="text-secondary mb-3">
+        {% if form.account %}<div>{{ [form.account.holder_name, form.account.account_number] | select | join(" · ") }}</div>{% endif %}
+        {% if form.subtitle %}<div>{{ form.subtitle }}</div>{% endif %}
+      </div>
+    {% endif %}
     {% if form.description %}<p>{{ form.description }}</p>{% endif %}
     {{ forms.error_summary(form_errors) }}
     {% block before_fields %}{% endblock %}

@@ -1,5 +1,6 @@
 {% extends "base.html" %}
 {% block body %}
+{% import "macros/ui.html" as ui with context %}
 {% set staff = request.state.staff %}
 <a class="visually-hidden-focusable" href="#content">Skip to content</a>
 <div class="shell">
@@ -31,10 +32,7 @@
   </aside>
   <main class="content" id="content">
     {% for flashed in flashed_messages %}
-      <div class="notice tone-{{ {'error': 'danger', 'info': 'primary'}.get(flashed.category, flashed.category) }}" role="status">
-        <i class="fa-solid fa-circle-{{ 'check' if flashed.category == 'success' else 'info' }}" aria-hidden="true"></i>
-        <span>{{ flashed.message }}</span>
-      </div>
+      {{ ui.notice(flashed.message, "success" if flashed.category == "success" else "primary", "status") }}
     {% endfor %}
     {% block header %}
       <header class="content-header">

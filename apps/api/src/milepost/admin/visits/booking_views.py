@@ -6,13 +6,9 @@ from starlette.requests import Request
 from starlette.responses import Response
 
 from milepost.accounts.models import Account
-from milepost.admin.accounts.context import (
-    handle_account_form,
-    load_account,
-)
 from milepost.admin.errors import FormError
 from milepost.admin.fields import CalendarDate, FormField
-from milepost.admin.forms import Change, Form, form_route
+from milepost.admin.forms import Change, Form, form_route, handle_form
 from milepost.admin.pages import StaffView, load_record, open_read_session, read_query
 from milepost.admin.visits import queries
 from milepost.appointments import staff as visits
@@ -76,17 +72,19 @@ class BookingView(StaffView):
 
         form = Form(
             title="Book a visit",
+            account=account,
             fields=[SLOT_FIELD],
             submit_label="Book visit",
+            is_wide=True,
             template="visits/book.html",
             context=picker,
         )
-        return await handle_account_form(request, account, form, AppointmentMove, submit)
+        return await handle_form(request, form, AppointmentMove, submit)
 
     @form_route("/{id:uuid}/move")
     async def move_visit(self, request: Request) -> Response:
         visit = await load_record(request, Appointment)
-        account = await load_account(request, visit.account_id)
+        account = await load_record(request, Account, visit.account_id)
         picker = await load_slot_picker(request, account, [visit.kind])
 
         async def submit(session: AsyncSession, data: AppointmentMove) -> Change:
@@ -96,13 +94,15 @@ class BookingView(StaffView):
 
         form = Form(
             title="Move the visit",
+            account=account,
             description=f"It is now on {format_instant(visit.starts_at, account.time_zone).en}.",
             fields=[SLOT_FIELD],
             submit_label="Move visit",
+            is_wide=True,
             template="visits/book.html",
             context=picker,
         )
-        return await handle_account_form(request, account, form, AppointmentMove, submit)
+        return await handle_form(request, form, AppointmentMove, submit)
 
 
 VIEWS = [BookingView()]

@@ -7,10 +7,9 @@ from starlette.responses import Response
 
 from milepost.account_lifecycle import service as lifecycle
 from milepost.accounts.models import Account, ProgramType
-from milepost.admin.accounts.context import handle_account_form
 from milepost.admin.fields import CalendarDate, FormField
 from milepost.admin.filters import format_visit_kind
-from milepost.admin.forms import Change, Form, NoInput, form_route
+from milepost.admin.forms import Change, Form, form_route, handle_confirmation, handle_form
 from milepost.admin.pages import (
     MenuGroup,
     StaffView,
@@ -103,46 +102,47 @@ class VisitsView(StaffView):
         )
         form = Form(
             title=f"Complete {format_visit_kind(visit.kind, account.program_type).lower()}",
+            account=account,
             description=COMPLETION_EFFECTS[visit.kind],
             fields=[serial_field] if keeps_device else [],
             initial={"device_serial": account.device_serial},
             submit_label="Complete visit",
             is_destructive=is_removal,
         )
-        return await handle_account_form(request, account, form, Completion, submit)
+        return await handle_form(request, form, Completion, submit)
 
     @form_route("/{id:uuid}/no-show")
     async def mark_no_show(self, request: Request) -> Response:
         visit, account, visit_name = await load_visit(request)
 
-        async def submit(session: AsyncSession, _: NoInput) -> Change:
-            await visits.mark_no_show(session, visit.id)
-            summary = f"Marked {visit_name} as a no-show."
-            return Change("visit.no_show", summary)
-
         form = Form(
             title="Mark as a no-show?",
+            account=account,
             description=f"The client is told that they missed {visit_name}, and can book again.",
             submit_label="Mark no-show",
             is_destructive=True,
         )
-        return await handle_account_form(request, account, form, NoInput, submit)
+        summary = f"Marked {visit_name} as a no-show."
+        change = Change("visit.no_show", summary)
+        return await handle_confirmation(
+            request, form, change, lambda session: visits.mark_no_show(session, visit.id)
+        )
 
     @form_route("/{id:uuid}/cancel")
     async def cancel_visit(self, request: Request) -> Response:
         visit, account, visit_name = await load_visit(request)
 
-        async def submit(session: AsyncSession, _: NoInput) -> Change:
-            await visits.cancel_visit(session, visit.id)
-            return Change("visit.cancel", f"Canceled {visit_name}.")
-
         form = Form(
             title="Cancel this visit?",
+            account=account,
             description=f"This cancels {visit_name} and frees its time. The client is told.",
             submit_label="Cancel visit",
             is_destructive=True,
         )
-        return await handle_account_form(request, account, form, NoInput, submit)
+        change = Change("visit.cancel", f"Canceled {visit_name}.")
+        return await handle_confirmation(
+            request, form, change, lambda session: visits.cancel_visit(session, visit.id)
+        )
 
 
 VIEWS = [VisitsView()]

@@ -12,9 +12,9 @@
 {% block subtitle %}{{ account.account_number }} · {{ account.program_type | label }}{% endblock %}
 {% block actions %}{% if not is_draft %}{% include "accounts/actions.html" %}{% endif %}{% endblock %}
 {% block content %}
-{% if is_draft %}<div class="notice tone-primary">The client has not submitted this enrollment yet.</div>{% endif %}
+{% if is_draft %}{{ ui.notice("The client has not submitted this enrollment yet.", "primary") }}{% endif %}
 {% if owner and owner.deletion_requested_at %}
-  <div class="notice tone-warning">The owner asked on {{ owner.deletion_requested_at | local_date }} for their data to be deleted.</div>
+  {{ ui.notice("The owner asked on %s for their data to be deleted." % (owner.deletion_requested_at | local_date), "warning") }}
 {% endif %}
 <div class="stack">
   {% include "accounts/figures.html" %}

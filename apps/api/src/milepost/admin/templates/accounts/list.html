@@ -6,7 +6,7 @@
   {{ ui.dialog_link("/admin/accounts/new", "New walk-in account", "btn btn-primary") }}
 {% endblock %}
 {% block content %}
-{% if is_truncated %}<div class="notice tone-warning">More accounts may match. Add more of the name or number.</div>{% endif %}
+{% if is_truncated %}{{ ui.notice("More accounts may match. Add more of the name or number.", "warning") }}{% endif %}
 <div class="card">
   <form class="card-header toolbar">
     <input class="form-control flex-fill" type="search" name="q" value="{{ query }}" maxlength="200" autofocus

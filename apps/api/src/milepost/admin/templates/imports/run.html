@@ -2,19 +2,15 @@
 {% import "macros/ui.html" as ui with context %}
 {% from "imports/status.html" import status_badge with context %}
 {% set run_url = "/admin/imports/%s" % run.id %}
-{% macro notice(tone, icon, text) %}
-  <div class="notice tone-{{ tone }} mb-0"><i class="fa-solid fa-circle-{{ icon }}" aria-hidden="true"></i><span>{{ text }}</span></div>
-{% endmacro %}
 {% block head %}
-  <link rel="stylesheet" href="/admin/static/imports/imports.css">
-  {% if run.is_running %}<script src="/admin/static/imports/progress.js" defer></script>{% endif %}
+  {% if run.is_running %}<script src="/admin/static/import-progress.js" defer></script>{% endif %}
 {% endblock %}
 {% block breadcrumb %}{{ ui.back_link("/admin/imports", "Imports") }}{% endblock %}
 {% block subtitle %}{{ status_badge(run) }} {{ run.filename }} · {{ run.created_at | instant }}{% endblock %}
 {% block actions %}
   {% if run.status == "ready" %}
     {{ ui.post_button(run_url ~ "/discard", "Discard", "btn") }}
-    {{ ui.dialog_link(run_url ~ "/confirm", "Import {:,} new row{}".format(report.new_row_count, "" if report.new_row_count == 1 else "s"), "btn btn-primary") }}
+    {{ ui.dialog_link(run_url ~ "/confirm", "Import " ~ report.new_row_count | count_of("new row"), "btn btn-primary") }}
   {% elif not run.is_running %}
     <a class="btn {{ 'btn-primary' if run.status == 'failed' }}" href="/admin/imports/new?kind={{ run.kind }}">Upload another file</a>
   {% endif %}
@@ -28,16 +24,16 @@
       <p class="meta mt-2 mb-0">You can leave this page. The work goes on.</p>
     </div></div>
   {% elif run.status == "ready" %}
-    {{ notice("primary", "info", "Nothing has been imported yet. Compare these totals with your records, then import. The file is kept until %s." % (run.expires_at | instant)) }}
+    {{ ui.notice("Nothing has been imported yet. Compare these totals with your records, then import. The file is kept until %s." % (run.expires_at | instant), "primary") }}
   {% elif run.status == "completed" %}
-    {{ notice("success", "check", "The import is complete, and the file has been deleted." if report.new_row_count else "Every row was imported before, so nothing changed.") }}
+    {{ ui.notice("The import is complete, and the file has been deleted." if report.new_row_count else "Every row was imported before, so nothing changed.", "success") }}
   {% elif run.status == "failed" %}
-    {{ notice("danger", "exclamation", "Nothing was imported. " ~ ("Fix these problems and upload the file again." if report.problems else "Problems are kept for a day; upload the file again to see them.")) }}
+    {{ ui.notice("Nothing was imported. " ~ ("Fix these problems and upload the file again." if report.problems else "Problems are kept for a day; upload the file again to see them."), "danger") }}
   {% else %}
-    {{ notice("muted", "info", "This file was discarded. Nothing was imported.") }}
+    {{ ui.notice("This file was discarded. Nothing was imported.", "muted") }}
   {% endif %}
   {% if report.ignored_columns %}
-    {{ notice("warning", "exclamation", "Ignored columns: " ~ report.ignored_columns | join(", ")) }}
+    {{ ui.notice("Ignored columns: " ~ report.ignored_columns | join(", "), "warning") }}
   {% endif %}
   {% if report.problems %}
     <div class="card">

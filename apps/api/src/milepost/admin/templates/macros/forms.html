@@ -4,11 +4,8 @@
 {% endmacro %}
 
 {% macro error_summary(messages) %}
-  {% for message in messages or [] %}
-    <div class="notice tone-danger" role="alert">
-      <i class="fa-solid fa-circle-exclamation" aria-hidden="true"></i><span>{{ message }}</span>
-    </div>
-  {% endfor %}
+  {% from "macros/ui.html" import notice %}
+  {% for message in messages or [] %}{{ notice(message, "danger", "alert") }}{% endfor %}
 {% endmacro %}
 
 {% macro fields(form_fields, values, errors) %}

@@ -26,6 +26,13 @@
   {%- else %}{{ badge(value | label) }}{% endfor -%}
 {% endmacro %}
 
+{% macro notice(text, tone, role=none) %}
+  {% set icon = {"success": "check", "warning": "exclamation", "danger": "exclamation"}.get(tone, "info") %}
+  <div class="notice tone-{{ tone }}"{{ {"role": role} | xmlattr }}>
+    <i class="fa-solid fa-circle-{{ icon }}" aria-hidden="true"></i><span>{{ text }}</span>
+  </div>
+{% endmacro %}
+
 {% macro empty(title, hint="", icon="fa-solid fa-check") %}
   <div class="empty-state">
     <span class="icon-tile tone-muted"><i class="{{ icon }}" aria-hidden="true"></i></span>

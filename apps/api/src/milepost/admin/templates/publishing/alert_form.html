@@ -1,6 +1,5 @@
 {% extends "publishing/reviewed_form.html" %}
 {% import "macros/ui.html" as ui with context %}
-{% import "publishing/macros.html" as publishing %}
 {% block review %}
   {% set alert = review.alert %}
   {% set tone = "danger" if alert.kind == "emergency_alert" else "primary" %}
@@ -16,9 +15,9 @@
   <dl class="facts">
     {{ ui.fact("Kind", alert.kind | label) }}
     {{ ui.fact("States", alert.regions | join(", ") or "All") }}
-    {{ ui.fact("Shown in the app to", publishing.count(review.audience.client_count, "client")) }}
-    {{ ui.fact("Pushed to", publishing.count(review.audience.device_count, "phone")) }}
+    {{ ui.fact("Shown in the app to", review.audience.client_count | count_of("client")) }}
+    {{ ui.fact("Pushed to", review.audience.device_count | count_of("phone")) }}
     {{ ui.fact("Ends", alert.expires_at | instant) }}
   </dl>
 {% endblock %}
-{% block confirm_label %}Send to {{ publishing.count(review.audience.client_count, "client") }}{% endblock %}
+{% block confirm_label %}Send to {{ review.audience.client_count | count_of("client") }}{% endblock %}

@@ -56,7 +56,7 @@
         <dl class="facts">
           {{ ui.fact("Phone", center.phone | contact) }}
           {{ ui.fact("Time zone", time_zone_labels.get(center.time_zone, center.time_zone)) }}
-          {% call ui.fact("Services") %}{% for service in center.services %}{{ service_labels[service] }}{{ ", " if not loop.last }}{% endfor %}{% endcall %}
+          {{ ui.fact("Services", center.services | labels) }}
           {{ ui.fact("Coordinates", "%.4f, %.4f" % (center.lat, center.lng)) }}
           {{ ui.fact("Code", center.external_code) }}
         </dl>

@@ -17,7 +17,7 @@
           <td><a class="fw-semibold" href="/admin/centers/{{ center.id }}">{{ center.name }}</a><div class="meta">{{ center.address_text }}</div></td>
           <td>{{ center.external_code | text }}</td>
           <td class="text-nowrap">{{ center.phone | contact }}</td>
-          <td>{% for service in center.services %}{{ service_labels[service] }}{{ ", " if not loop.last }}{% endfor %}</td>
+          <td>{{ center.services | labels }}</td>
           <td>{% include "publishing/center_status.html" %}</td>
         </tr>
       {% endfor %}

@@ -7,7 +7,7 @@
 {% block actions %}<a class="btn btn-primary" href="/admin/forms/new">New form</a>{% endblock %}
 {% block cells %}
   <td>{{ publishing.titles(item) }}</td>
-  <td>Version {{ item.version }}, {{ publishing.count(item.fields | length, "question") }}<div class="meta">Published {{ item.created_at | instant }}</div></td>
+  <td>Version {{ item.version }}, {{ item.fields | length | count_of("question") }}<div class="meta">Published {{ item.created_at | instant }}</div></td>
   <td>{{ ui.badge("Required", "primary") if item.is_required else ui.badge("Optional") }}</td>
   <td class="row-actions">
     {{ ui.dialog_link("/admin/forms/%s/retire" % item.id, "Retire") }}

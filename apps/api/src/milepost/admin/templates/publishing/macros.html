@@ -1,5 +1,3 @@
-{% macro count(number, noun) %}{{ "{:,}".format(number) }} {{ noun }}{{ "" if number == 1 else "s" }}{% endmacro %}
-
 {% macro titles(item) %}
   <div class="fw-semibold">{{ item.title }}</div>
   {% if item.title_es %}<div class="meta" lang="es">{{ item.title_es }}</div>{% else %}<div class="meta">No Spanish title</div>{% endif %}

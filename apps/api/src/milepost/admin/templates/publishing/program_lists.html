@@ -1,7 +1,6 @@
 {% extends "layout.html" %}
 {% import "macros/ui.html" as ui with context %}
 {# One table for each of `programs`, with its `items`. The block `cells` renders one `item`. #}
-{% block head %}<link rel="stylesheet" href="/admin/static/publishing/publishing.css">{% endblock %}
 {% block content %}
 <div class="stack">
   {% for program_type in programs %}

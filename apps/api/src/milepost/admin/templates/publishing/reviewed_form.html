@@ -1,5 +1,5 @@
 {# The steps of `handle_reviewed_form`. The review step carries the inputs along, hidden. #}
-{% extends "publishing/wide_form.html" %}
+{% extends "form.html" %}
 {% block fields %}
   <div {% if review %}hidden{% endif %}>{{ super() }}</div>
   {% if review %}{% block review %}{% endblock %}{% endif %}

@@ -1,9 +1,10 @@
-{# A form with the `RowList` in `row_list`. The block `row_inputs` lays out one row. #}
-{% extends "publishing/wide_form.html" %}
+{# A form with a `row_list`. The block `row_inputs` lays out one row. #}
+{% extends "form.html" %}
 {% import "macros/forms.html" as forms with context %}
+{% set row_list = form.row_list %}
 {% set rows_error = errors.get(row_list.name) %}
 {% set form_errors = ([rows_error] if rows_error else ["Nothing was saved. Check the messages below."]) if errors else form_errors %}
-{% block head %}{{ super() }}<script defer src="/admin/static/publishing/rows.js"></script>{% endblock %}
+{% block head %}<script defer src="/admin/static/rows.js"></script>{% endblock %}
 {% block after_fields %}
   {% macro render_row(row_id, row) %}
     {% macro render_inputs(names) %}

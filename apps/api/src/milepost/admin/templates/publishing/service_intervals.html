@@ -1,6 +1,5 @@
 {% extends "layout.html" %}
 {% import "macros/ui.html" as ui with context %}
-{% import "publishing/macros.html" as publishing %}
 {% block subtitle %}These set each account’s next service date and lockout date. Clients with no visit booked are warned 7, 3 and 1 days before a lockout.{% endblock %}
 {% block content %}
 <div class="card">
@@ -11,7 +10,7 @@
         <td class="fw-semibold">{{ program_type | label }} {% if not policy %}{{ ui.badge("Not set", "warning") }}{% endif %}</td>
         {% if policy %}
           {% for day_count in [policy.interval_days, policy.grace_days, policy.interval_days + policy.grace_days] %}
-            <td>{{ publishing.count(day_count, "day") }}</td>
+            <td>{{ day_count | count_of("day") }}</td>
           {% endfor %}
         {% else %}
           <td class="text-secondary" colspan="3">No service dates or lockout warnings</td>

@@ -1,6 +1,5 @@
 {% extends "form.html" %}
 {% import "macros/ui.html" as ui with context %}
-{% block panel_class %}is-wide{% endblock %}
 {% block content %}
 {{ super() }}
 <form id="slot-filter"><input type="hidden" name="next" value="{{ return_url }}"></form>
@@ -17,7 +16,7 @@
   <input class="form-control" type="date" name="day" value="{{ day }}" form="slot-filter" aria-label="First day">
   <button class="btn" form="slot-filter">Show times</button>
 </div>
-{% if errors.slot_id %}<div class="notice tone-danger" role="alert">Choose a time.</div>{% endif %}
+{% if errors.slot_id %}{{ ui.notice("Choose a time.", "danger", "alert") }}{% endif %}
 {% for slot_day, slots in slots_by_day.items() %}
   <fieldset class="slot-day">
     <legend class="form-label">

@@ -7,8 +7,7 @@ from typing import Any
 from pydantic.alias_generators import to_camel
 from starlette.datastructures import FormData
 
-from milepost.admin.fields import FormField
-from milepost.admin.forms import read_values
+from milepost.admin.fields import FormField, read_values
 
 
 @dataclass(frozen=True)
