@@ -47,3 +47,4 @@ export { ResultView } from "./states/result-view";
 export { Skeleton, SkeletonGroup, SkeletonRows } from "./states/skeleton";
 export type { Tone } from "./tones";
 export type { IconComponent } from "./types";
+export { useIsLargeText } from "./use-is-large-text";

@@ -5,6 +5,7 @@ import { View } from "react-native";
 
 import { Touchable } from "../controls/touchable";
 import { useBusyHandler } from "../use-busy-handler";
+import { useIsLargeText } from "../use-is-large-text";
 import { Icon } from "./icon";
 import { ROW_CLASS_NAME, RowContent, type RowContentProps } from "./row-content";
 import { Spinner } from "./spinner";
@@ -35,16 +36,19 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const { t } = useTranslation("ui");
   const { isBusy, runHandler } = useBusyHandler(onPress);
-  const hasEnd = [value, trailing, actionLabel].some(Boolean);
+  const isStacked = useIsLargeText();
+  const end = [value, trailing, actionLabel].some(Boolean) && (
+    <RowEnd value={value} trailing={trailing} actionLabel={actionLabel} isStacked={isStacked} />
+  );
   const content = (
     <>
       {leading}
-      <RowContent {...contentProps} />
+      <RowContent {...contentProps} footer={isStacked && end} />
       {isUnread && (
         <View role="img" aria-label={t("unread")} className="h-2.5 w-2.5 rounded-full bg-primary" />
       )}
-      {hasEnd && <RowEnd value={value} trailing={trailing} actionLabel={actionLabel} />}
-      {!hasEnd &&
+      {!isStacked && end}
+      {!end &&
         onPress &&
         (isBusy ? <Spinner /> : <Icon icon={ChevronRight} size={18} tone="secondary" />)}
     </>
@@ -58,17 +62,23 @@ export function ListRow({
   );
 }
 
-function RowEnd({ value, trailing, actionLabel }: RowEndProps): ReactElement {
+function RowEnd({
+  value,
+  trailing,
+  actionLabel,
+  isStacked,
+}: RowEndProps & { isStacked: boolean }): ReactElement {
+  const textClassName = isStacked ? "" : "text-right";
   return (
-    <View className="max-w-[45%] items-end gap-0.5">
+    <View className={isStacked ? "mt-1 items-start gap-1" : "max-w-[45%] items-end gap-0.5"}>
       {value ? (
-        <Text variant="bodyStrong" className="text-right">
+        <Text variant="bodyStrong" className={textClassName}>
           {value}
         </Text>
       ) : null}
       {trailing}
       {actionLabel ? (
-        <Text variant="bodyStrong" tone="primary" className="text-right">
+        <Text variant="bodyStrong" tone="primary" className={textClassName}>
           {actionLabel}
         </Text>
       ) : null}

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
 interface ProgressBarProps {
   /** From 0 to 1. */
@@ -9,6 +10,7 @@ interface ProgressBarProps {
 
 export function ProgressBar({ value, label }: ProgressBarProps): ReactElement {
   const percent = Math.round(Math.min(Math.max(value, 0), 1) * 100);
+  const fillStyle = useAnimatedStyle(() => ({ flex: withTiming(percent / 100) }), [percent]);
   return (
     <View
       accessible
@@ -19,7 +21,9 @@ export function ProgressBar({ value, label }: ProgressBarProps): ReactElement {
       aria-valuenow={percent}
       className="h-1.5 flex-row overflow-hidden rounded-full bg-divider"
     >
-      <View className="rounded-full bg-primary" style={{ flex: percent / 100 }} />
+      <Animated.View style={fillStyle}>
+        <View className="flex-1 rounded-full bg-primary" />
+      </Animated.View>
     </View>
   );
 }

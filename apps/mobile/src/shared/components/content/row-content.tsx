@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from "react";
+import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import type { Tone } from "../tones";
@@ -24,7 +24,8 @@ export function RowContent({
   tone,
   isDestructive = false,
   children,
-}: RowContentProps): ReactElement {
+  footer,
+}: RowContentProps & { footer?: ReactNode }): ReactElement {
   return (
     <>
       {icon && <IconTile icon={icon} tone={isDestructive ? "danger" : tone} />}
@@ -38,6 +39,7 @@ export function RowContent({
           </Text>
         ) : null}
         {children ? <View className="mt-1.5">{children}</View> : null}
+        {footer}
       </View>
     </>
   );

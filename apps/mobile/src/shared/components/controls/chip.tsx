@@ -16,7 +16,7 @@ export function Chip({ label, className = "", ...props }: ChipProps): ReactEleme
     : "border-divider bg-surface";
   return (
     <Selectable
-      className={`min-h-11 min-w-11 items-center justify-center rounded-lg border px-4 py-1.5 ${props.isSelected ? "border-primary bg-primary" : idleClassName} ${className}`}
+      className={`min-h-11 min-w-11 max-w-full items-center justify-center rounded-lg border px-4 py-1.5 ${props.isSelected ? "border-primary bg-primary" : idleClassName} ${className}`}
       {...props}
     >
       <Text

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { Text } from "../content/text";
 import type { ChoiceProps } from "../types";
+import { useIsLargeText } from "../use-is-large-text";
 import { RadioGroup, Selectable } from "./selectable";
 
 export function SegmentedControl<Value extends string | number>({
@@ -10,8 +11,12 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
 }: ChoiceProps<Value>): ReactElement {
+  const isStacked = useIsLargeText();
   return (
-    <RadioGroup label={label} className="flex-row flex-wrap rounded-xl bg-muted p-1">
+    <RadioGroup
+      label={label}
+      className={`rounded-xl bg-muted p-1 ${isStacked ? "" : "flex-row flex-wrap"}`}
+    >
       {options.map((option) => (
         <Selectable
           key={option.value}

@@ -1,4 +1,4 @@
-import { FlashList } from "@shopify/flash-list";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -10,6 +10,7 @@ import { Button } from "../controls/button";
 import { ScreenFrame, type ScreenFrameProps } from "./screen-frame";
 import { useContentPadding } from "./use-insets";
 import { useRefreshControl } from "./use-refresh-control";
+import { useScrollTracking } from "./use-scroll-tracking";
 
 interface ListScreenProps<Item> extends ScreenFrameProps, PagingProps {
   items: readonly Item[];
@@ -41,11 +42,13 @@ export function ListScreen<Item>({
 }: ListScreenProps<Item>): ReactElement {
   const padding = useContentPadding(frameProps.variant, Boolean(frameProps.footer));
   const refreshControl = useRefreshControl(onRefresh);
+  const { isScrolled, scrollProps } = useScrollTracking<FlashListRef<Item>>();
   const paging = <PagingStatus isLoadingMore={isLoadingMore} onRetryMore={onRetryMore} />;
 
   return (
-    <ScreenFrame {...frameProps}>
+    <ScreenFrame {...frameProps} isBodyScrolled={isScrolled}>
       <FlashList
+        {...scrollProps}
         data={items}
         renderItem={({ item, index }) => renderItem(item, index)}
         keyExtractor={getKey}

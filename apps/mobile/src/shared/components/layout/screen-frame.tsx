@@ -14,7 +14,9 @@ export interface ScreenFrameProps extends ScreenHeaderProps {
   footer?: ReactNode;
 }
 
-interface KeyboardProps {
+interface BodyProps {
+  /** Draws a divider under the header, where the body is cut off. */
+  isBodyScrolled: boolean;
   /** The body scrolls clear of the keyboard by itself, so only the footer moves. */
   isBodyKeyboardAware?: boolean;
   onFooterLayout?: (height: number) => void;
@@ -26,11 +28,12 @@ const KEYBOARD_GAP = 12;
 export function ScreenFrame({
   progress,
   footer,
+  isBodyScrolled,
   isBodyKeyboardAware = false,
   onFooterLayout,
   children,
   ...headerProps
-}: PropsWithChildren<ScreenFrameProps & KeyboardProps>): ReactElement {
+}: PropsWithChildren<ScreenFrameProps & BodyProps>): ReactElement {
   const { t } = useTranslation("ui");
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset(headerProps.variant);
@@ -51,7 +54,11 @@ export function ScreenFrame({
             <ProgressBar value={progress} label={t("progress")} />
           </View>
         )}
-        <View className="flex-1">{children}</View>
+        <View
+          className={`flex-1 border-t ${isBodyScrolled ? "border-divider" : "border-transparent"}`}
+        >
+          {children}
+        </View>
         {footer ? (
           <KeyboardStickyView enabled={isBodyKeyboardAware} offset={{ opened: coveredHeight }}>
             <View

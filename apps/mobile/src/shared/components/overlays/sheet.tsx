@@ -1,11 +1,14 @@
 import {
+  type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetScrollView,
+  useBottomSheet,
 } from "@gorhom/bottom-sheet";
-import { type PropsWithChildren, type ReactElement, useCallback, useEffect, useRef } from "react";
+import { type PropsWithChildren, type ReactElement, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, Pressable, View } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAndroidBack } from "@/shared/lib/use-android-back";
@@ -29,7 +32,6 @@ function OpenSheet({
   title,
   children,
 }: PropsWithChildren<Omit<SheetProps, "isOpen">>): ReactElement {
-  const { t } = useTranslation();
   const sheetRef = useRef<BottomSheetModal>(null);
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
@@ -42,18 +44,6 @@ function OpenSheet({
   useSheetRegistration();
   useAndroidBack(onClose);
 
-  const renderBackdrop = useCallback(
-    () => (
-      <Pressable
-        role="button"
-        aria-label={t("actions.close")}
-        className="absolute inset-0 bg-scrim"
-        onPress={() => sheetRef.current?.dismiss()}
-      />
-    ),
-    [t],
-  );
-
   return (
     <BottomSheetModal
       ref={sheetRef}
@@ -61,7 +51,7 @@ function OpenSheet({
       accessibilityRole={null}
       accessibilityLabel={null}
       topInset={top + 24}
-      backdropComponent={renderBackdrop}
+      backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       onDismiss={() => {
@@ -83,6 +73,25 @@ function OpenSheet({
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
+  );
+}
+
+/** The library's backdrop closes by gesture, which a screen reader cannot activate. */
+function SheetBackdrop({ animatedIndex, style }: BottomSheetBackdropProps): ReactElement {
+  const { t } = useTranslation();
+  const { close } = useBottomSheet();
+  // The index runs from -1, closed, to 0, open.
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
+
+  return (
+    <Animated.View style={[style, fadeStyle]}>
+      <Pressable
+        role="button"
+        aria-label={t("actions.close")}
+        className="flex-1 bg-scrim"
+        onPress={() => close()}
+      />
+    </Animated.View>
   );
 }
 

@@ -3,6 +3,7 @@ import Clock from "lucide-react-native/icons/clock";
 import X from "lucide-react-native/icons/x";
 import { type PropsWithChildren, type ReactElement, useEffect } from "react";
 import { View } from "react-native";
+import Animated, { ZoomIn } from "react-native-reanimated";
 
 import { IconTile } from "../content/icon-tile";
 import { Spinner } from "../content/spinner";
@@ -50,12 +51,15 @@ export function ResultView({
               <Spinner size="large" />
             </View>
           ) : (
-            <IconTile
-              icon={icon ?? appearances[status].icon}
-              tone={appearances[status].tone}
-              shape="circle"
-              size="lg"
-            />
+            <Animated.View entering={ZoomIn.duration(240)}>
+              {" "}
+              <IconTile
+                icon={icon ?? appearances[status].icon}
+                tone={appearances[status].tone}
+                shape="circle"
+                size="lg"
+              />
+            </Animated.View>
           )}
         </View>
         <Text variant={amount ? "section" : "title"} className="text-center">
