@@ -5,8 +5,9 @@ import { api } from "@/shared/api/generated";
 
 import { launchStore, TEST_SESSION } from "../../../test/launch-store";
 import { buildPage, buildRefusal, mockApi } from "../../../test/server";
+import { deviceChanged } from "./device-slice";
 import { draftSaved } from "./drafts-slice";
-import { signOut, startSession } from "./session-thunks";
+import { discardQueryCache, signOut, startSession } from "./session-thunks";
 
 const OTHER_SESSION = { userId: "user-2", token: "token-2" };
 const { listAccounts } = api.endpoints;
@@ -110,4 +111,17 @@ test("user A's response that arrives after user B has signed in is discarded", a
   );
 
   expect(result).toEqual({ error: { kind: "unexpected" } });
+});
+
+test.each([
+  { isOnline: true, isKept: false },
+  { isOnline: false, isKept: true },
+])("a discarded cache is kept only offline (isOnline: $isOnline)", async ({ isOnline, isKept }) => {
+  const { store } = await launchStore();
+  await store.dispatch(listAccounts.initiate());
+  store.dispatch(deviceChanged({ isOnline }));
+
+  await store.dispatch(discardQueryCache());
+
+  expect(listAccounts.select()(store.getState()).isSuccess).toBe(isKept);
 });

@@ -52,6 +52,16 @@ export const startSession =
     await dispatch(loadSession({ token, userId }));
   };
 
+/** Deletes the stored responses, unless the phone is offline and could not fetch them again. */
+export const discardQueryCache =
+  (): AppThunk =>
+  async (dispatch, getState, { userStorage }) => {
+    const { session, device } = getState();
+    if (!device.isOnline) return;
+    dispatch(baseApi.util.resetApiState());
+    await userStorage.remove(session.current?.userId ?? GUEST_USER_ID, ["queryCache"]);
+  };
+
 /** Ends a session that the server no longer accepts, and keeps the user's unsent input. */
 export const expireSession = (): AppThunk => endSession({ hasExpired: true });
 

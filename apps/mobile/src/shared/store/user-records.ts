@@ -1,4 +1,3 @@
-import Constants from "expo-constants";
 import { z } from "zod";
 
 import { type QueryCache, queryCacheSchema } from "@/shared/api/query-cache";
@@ -28,8 +27,8 @@ interface RecordDefinition {
 }
 
 export const USER_RECORDS: Record<RecordName, RecordDefinition> = {
-  // Response types can change with any release.
-  queryCache: { version: Constants.expoConfig?.version ?? "", schema: queryCacheSchema },
+  // The cache outlasts an update, so a field added to a response must be optional.
+  queryCache: { version: "1.0.0", schema: queryCacheSchema },
   selectedAccountId: { version: "1", schema: z.string().nullable() },
   drafts: { version: "1", schema: draftsSchema },
   outbox: { version: "1", schema: outboxSchema },
