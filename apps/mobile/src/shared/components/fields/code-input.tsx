@@ -26,7 +26,10 @@ export function CodeInput({
   const activeIndex = isFocused ? Math.min(value.length, CODE_LENGTH - 1) : null;
 
   function changeCode(text: string): void {
-    const code = text.replace(/\D/g, "").slice(0, CODE_LENGTH);
+    const digits = text.replace(/\D/g, "");
+    // A whole code pasted after other digits replaces them.
+    const startIndex = digits.length >= value.length + CODE_LENGTH ? value.length : 0;
+    const code = digits.slice(startIndex, startIndex + CODE_LENGTH);
     onChangeText(code);
     if (code.length === CODE_LENGTH && code !== value) onComplete?.(code);
   }

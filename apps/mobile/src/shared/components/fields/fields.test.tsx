@@ -40,3 +40,14 @@ test("a pasted code completes without its separators", async () => {
 
   expect(onComplete).toHaveBeenCalledWith("123456");
 });
+
+test("a code pasted after a wrong one replaces it", async () => {
+  const onComplete = jest.fn();
+  await renderApp(
+    <CodeInput label="Code" value="111111" onChangeText={jest.fn()} onComplete={onComplete} />,
+  );
+
+  fireEvent.changeText(screen.getByLabelText("Code"), "111111654321");
+
+  expect(onComplete).toHaveBeenCalledWith("654321");
+});

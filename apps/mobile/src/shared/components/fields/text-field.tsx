@@ -1,5 +1,6 @@
 import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
+import Lock from "lucide-react-native/icons/lock";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -53,6 +54,8 @@ export function TextField({
           className="max-h-40 min-w-0 flex-1 py-4 pr-2"
           style={{ fontSize: typography.button.fontSize }}
           secureTextEntry={isPassword && !isRevealed}
+          // The default closes the keyboard before the next field opens it again.
+          submitBehavior={inputProps.returnKeyType === "next" ? "submit" : undefined}
           onChangeText={(text) =>
             onChangeText?.(mask ? formatWithMask({ text, mask }).masked : text)
           }
@@ -76,6 +79,11 @@ export function TextField({
               setIsRevealed(!isRevealed);
             }}
           />
+        )}
+        {inputProps.readOnly && (
+          <View className="px-2.5">
+            <Icon icon={Lock} size={18} tone="secondary" />
+          </View>
         )}
         {trailing}
       </View>

@@ -70,7 +70,7 @@ export const en = {
     title: "Sign out?",
     message: "Your saved information will be removed from this phone until you sign in again.",
     unsentMessage:
-      "You have notes or drafts that haven't been sent. Signing out deletes them from this phone.",
+      "You have documents, notes or drafts that haven't been sent. Signing out deletes them from this phone.",
     confirm: "Sign out",
     confirmUnsent: "Delete and sign out",
   },

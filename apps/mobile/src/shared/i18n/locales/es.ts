@@ -72,7 +72,7 @@ export const es: typeof en = {
     title: "¿Cerrar sesión?",
     message: "Su información se borrará de este teléfono hasta que vuelva a iniciar sesión.",
     unsentMessage:
-      "Tiene notas o borradores sin enviar. Si cierra sesión, se borrarán de este teléfono.",
+      "Tiene documentos, notas o borradores sin enviar. Si cierra sesión, se borrarán de este teléfono.",
     confirm: "Cerrar sesión",
     confirmUnsent: "Borrar y cerrar sesión",
   },
