@@ -4,7 +4,7 @@ import re
 import unicodedata
 from contextlib import suppress
 
-from sqlalchemy import bindparam
+from sqlalchemy import literal, literal_column
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
@@ -22,12 +22,12 @@ PREFIX_UPPER_BOUND = "Z" * 40
 
 def select_by_name(words: list[str]) -> SelectOfScalar[Account]:
     """Match names with a word that starts with each of `words`, ignoring case and accents."""
-    statement = select(Account)
-    for word in words[:MAX_NAME_WORDS]:
-        # Rendered inline: the generic plan of a prepared LIKE would scan the table.
-        prefix = func.fold_name(bindparam(None, word, literal_execute=True))
-        statement = statement.where(func.fold_name(Account.holder_name).contains(prefix))
-    return statement
+    # Rendered inline, since the best plan depends on how common the words are.
+    name = literal(" ".join(words[:MAX_NAME_WORDS]), literal_execute=True)
+    folded_words = func.string_to_array(func.ltrim(func.fold_name(name)), literal_column("' '"))
+    return select(Account).where(
+        func.list_name_prefixes(Account.holder_name).op("@>")(folded_words)
+    )
 
 
 def build_lookups(query: str) -> list[SelectOfScalar[Account]]:
