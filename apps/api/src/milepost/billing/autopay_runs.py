@@ -36,7 +36,7 @@ async def start_due_runs(session: AsyncSession, accounts: Sequence[Account]) -> 
     await post_due_monthly_fees(session, accounts)
     pending_payment_ids = await find_pending_payment_ids(session, [item.id for item in accounts])
     payments = []
-    for account, autopay, method in await list_enabled(session, accounts):
+    for account, autopay, method in await list_enabled_autopays(session, accounts):
         today = get_local_date(account.time_zone)
         run_on = autopay.next_run_on
         if run_on is None or run_on > today or account.id in pending_payment_ids:
@@ -61,7 +61,7 @@ async def start_due_runs(session: AsyncSession, accounts: Sequence[Account]) -> 
 
 async def send_due_notices(session: AsyncSession, accounts: Sequence[Account]) -> None:
     fees = await get_fees(session)
-    for account, autopay, method in await list_enabled(session, accounts):
+    for account, autopay, method in await list_enabled_autopays(session, accounts):
         if autopay.notice_on is None or autopay.notice_on > get_local_date(account.time_zone):
             continue
         autopay.notice_on = None
@@ -71,7 +71,7 @@ async def send_due_notices(session: AsyncSession, accounts: Sequence[Account]) -
         await warn_if_card_expires(session, autopay, method)
 
 
-async def list_enabled(
+async def list_enabled_autopays(
     session: AsyncSession, accounts: Sequence[Account]
 ) -> list[tuple[Account, Autopay, PaymentMethod]]:
     account_by_id = {account.id: account for account in accounts}

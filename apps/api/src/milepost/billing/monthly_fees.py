@@ -39,7 +39,10 @@ async def post_due_monthly_fees(session: AsyncSession, accounts: Sequence[Accoun
         account.billing_day = account.billing_day or fee_dates[0].day
         account.next_fee_on = find_monthly_date(account.billing_day, earliest=today + ONE_DAY)
         ledger.reset_due_date_if_paid(account)
-    if posted_entries := await ledger.post_entries(session, accounts, entries):
+    # Without autoflush, each account's row and its indexes are written once instead of twice.
+    with session.no_autoflush:
+        posted_entries = await ledger.post_entries(session, accounts, entries)
+    if posted_entries:
         await defer_job(session, SEND_BILL_NOTICES, entry_ids=[item.id for item in posted_entries])
 
 

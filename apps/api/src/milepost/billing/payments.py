@@ -27,7 +27,8 @@ from milepost.core.ownership import get_owned
 from milepost.core.references import build_reference
 
 MAX_BALANCE_MULTIPLE = 10
-# A queued job sets the next check itself. This delay only covers a job that never finishes.
+# A queued job sets the next check itself. This delay only covers a job that never finishes:
+# the priority of `RUN_AUTOPAY` keeps the queue of charges far shorter.
 QUEUED_CHECK_DELAY = timedelta(hours=1)
 
 

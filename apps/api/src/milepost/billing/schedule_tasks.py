@@ -19,7 +19,7 @@ from milepost.billing import autopay_runs, jobs, monthly_fees
 from milepost.billing.models import Autopay
 from milepost.billing.schedule import ONE_DAY
 from milepost.core.clock import get_current_time
-from milepost.core.jobs import Job, defer_job, handle_job
+from milepost.core.jobs import Job, defer_job, handle_job, is_job_waiting
 from milepost.core.runtime import Runtime
 
 BATCH_SIZE = 200
@@ -50,25 +50,25 @@ async def queue_autopay_notices(runtime: Runtime) -> None:
 
 @handle_job(jobs.POST_MONTHLY_FEES)
 async def post_monthly_fees(runtime: Runtime, *, account_ids: list[UUID]) -> None:
-    async with runtime.database.begin() as session:
+    async with runtime.database.begin_long() as session:
         await monthly_fees.post_due_monthly_fees(session, await lock_accounts(session, account_ids))
 
 
 @handle_job(jobs.SEND_BILL_NOTICES)
 async def send_bill_notices(runtime: Runtime, *, entry_ids: list[UUID]) -> None:
-    async with runtime.database.begin() as session:
+    async with runtime.database.begin_long() as session:
         await monthly_fees.send_bill_notices(session, entry_ids)
 
 
 @handle_job(jobs.RUN_AUTOPAY)
 async def run_autopay(runtime: Runtime, *, account_ids: list[UUID]) -> None:
-    async with runtime.database.begin() as session:
+    async with runtime.database.begin_long() as session:
         await autopay_runs.start_due_runs(session, await lock_accounts(session, account_ids))
 
 
 @handle_job(jobs.SEND_AUTOPAY_NOTICES)
 async def send_autopay_notices(runtime: Runtime, *, account_ids: list[UUID]) -> None:
-    async with runtime.database.begin() as session:
+    async with runtime.database.begin_long() as session:
         await autopay_runs.send_due_notices(session, await lock_accounts(session, account_ids))
 
 
@@ -81,6 +81,9 @@ def is_due(date_column: Mapped[date | None]) -> ColumnElement[bool]:
 
 async def queue_batches(runtime: Runtime, job: Job, account_ids: SelectOfScalar[UUID]) -> None:
     async with runtime.database.begin() as session:
+        # The accounts of a waiting batch are still due, and would be queued again.
+        if await is_job_waiting(session, job):
+            return
         stream = await session.stream_scalars(account_ids.execution_options(yield_per=BATCH_SIZE))
         async for batch in stream.partitions():
             await defer_job(session, job, account_ids=batch)

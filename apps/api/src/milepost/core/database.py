@@ -40,6 +40,7 @@ class Database:
         self.read_limiter = asyncio.Semaphore(pool_size)
         self.write_limiter = asyncio.Semaphore(pool_size)
         self._fetch_limiter = asyncio.Semaphore(pool_size)
+        self._long_transaction_limiter = asyncio.Semaphore(pool_size - 1)
 
     def connect(self) -> AsyncSession:
         """Return a session in which each statement commits by itself."""
@@ -65,6 +66,12 @@ class Database:
         """Yield a session that commits on exit, or rolls back on an exception."""
         session = AsyncSession(self.transaction_engine, expire_on_commit=False)
         async with session, session.begin():
+            yield session
+
+    @asynccontextmanager
+    async def begin_long(self) -> AsyncIterator[AsyncSession]:
+        """`begin` for a batch or a gateway call. These always leave one connection to others."""
+        async with self._long_transaction_limiter, self.begin() as session:
             yield session
 
     async def close(self) -> None:

@@ -8,6 +8,7 @@ from typing import TypeVar
 
 from procrastinate import App, PsycopgConnector
 from pydantic_core import to_jsonable_python
+from sqlalchemy import text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 Handler = Callable[..., Awaitable[None]]
@@ -15,6 +16,8 @@ HandlerT = TypeVar("HandlerT", bound=Handler)
 
 
 class JobPriority(IntEnum):
+    backlog = -20
+    """The job queues many `bulk` jobs, so it waits until the earlier ones have started."""
     bulk = -10
     normal = 0
     interactive = 10
@@ -35,6 +38,11 @@ JOB_HANDLERS: dict[Job, Handler] = {}
 
 # Its connector is never opened: each job is inserted on the caller's connection.
 deferring_app = App(connector=PsycopgConnector())
+
+SELECT_IS_WAITING = text(
+    "SELECT EXISTS (SELECT FROM procrastinate_jobs"
+    " WHERE status = 'todo' AND attempts = 0 AND task_name = :name)"
+)
 
 
 def handle_job(job: Job) -> Callable[[HandlerT], HandlerT]:
@@ -72,3 +80,8 @@ async def defer_jobs(
         connection=pooled_connection.driver_connection,
     )
     await deferrer.batch_defer_async(*to_jsonable_python(argument_sets))
+
+
+async def is_job_waiting(session: AsyncSession, job: Job) -> bool:
+    """Return whether a `job` is queued for its first attempt."""
+    return bool(await session.scalar(SELECT_IS_WAITING, {"name": job.name}))

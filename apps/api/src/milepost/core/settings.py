@@ -79,7 +79,7 @@ class Settings(ImportSettings):
     public_url: SecureUrl
     secret_key: Secret = Field(min_length=MIN_SECRET_LENGTH)
     trusted_proxies: Annotated[str, AfterValidator(validate_proxies)] = ""
-    worker_concurrency: int = Field(default=10, ge=1)
+    worker_concurrency: int = Field(default=30, ge=1)
 
     help_phone: PhoneNumber
 

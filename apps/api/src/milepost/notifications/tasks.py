@@ -22,7 +22,7 @@ MESSAGE_RETENTION = timedelta(days=90)
 @handle_job(DELIVER_MESSAGE)
 async def deliver_message(runtime: Runtime, *, message_id: UUID) -> None:
     """An outage raises `GatewayUnavailableError`, which the worker retries without limit."""
-    async with runtime.database.begin() as session:
+    async with runtime.database.begin_long() as session:
         message = await session.get(OutboundMessage, message_id, with_for_update=True)
         if message is None or message.status is not MessageStatus.pending:
             return
