@@ -1,13 +1,14 @@
 """A user's inbox: their notifications, merged with the alerts that are for them."""
 
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, func, literal
+from sqlalchemy import BindParameter, and_, bindparam, func, literal
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import Select
+from sqlmodel.sql.expression import Select, SelectOfScalar
 
 from milepost.alerts.audience import is_alert_for_user
 from milepost.alerts.models import Alert, AlertKind, AlertReceipt
@@ -16,7 +17,7 @@ from milepost.core.clock import get_current_time
 from milepost.core.errors import NotFoundError
 from milepost.core.i18n import Language
 from milepost.core.ownership import is_owned_by, select_owned
-from milepost.core.pagination import Page, PageRequest, build_page, limit_to_page
+from milepost.core.pagination import Page, PageRequest, build_page, limit_to_any_page
 from milepost.notifications.models import Notification
 from milepost.users.models import User
 
@@ -55,13 +56,24 @@ async def get_inbox_summary(
     )
 
 
+@cache
+def select_inbox_pages(
+    *, has_cursor: bool
+) -> tuple[SelectOfScalar[Notification], Select[Alert, datetime]]:
+    notifications = select_owned(Notification, bindparam("user_id"))
+    return (
+        limit_to_any_page(notifications, Notification, has_cursor=has_cursor),
+        limit_to_any_page(select_alerts(bindparam("user_id")), Alert, has_cursor=has_cursor),
+    )
+
+
 async def list_inbox_items(
     session: AsyncSession, *, user_id: UUID, language: Language, page: PageRequest
 ) -> Page[InboxItem]:
-    notifications = await session.exec(
-        limit_to_page(select_owned(Notification, user_id), Notification, page)
-    )
-    alerts = await session.exec(limit_to_page(select_alerts(user_id), Alert, page))
+    notification_page, alert_page = select_inbox_pages(has_cursor=page.before is not None)
+    parameters = {"user_id": user_id} | page.parameters
+    notifications = await session.exec(notification_page, params=parameters)
+    alerts = await session.exec(alert_page, params=parameters)
     items = [
         *map(build_notification_item, notifications),
         *(build_alert_item(alert, read_at, language) for alert, read_at in alerts),
@@ -103,7 +115,7 @@ async def mark_read(session: AsyncSession, *, user_id: UUID, item_id: UUID | Non
     )
 
 
-def select_alerts(user_id: UUID) -> Select[Alert, datetime]:
+def select_alerts(user_id: UUID | BindParameter[UUID]) -> Select[Alert, datetime]:
     """Select each alert for the user with its `read_at`, which is null while it is unread."""
     return (
         select(Alert, col(AlertReceipt.read_at))
@@ -115,9 +127,15 @@ def select_alerts(user_id: UUID) -> Select[Alert, datetime]:
 
 def build_notification_item(notification: Notification) -> InboxItem:
     return InboxItem(
+        id=notification.id,
         kind="account",
+        category=notification.category,
+        title=notification.title,
+        body=notification.body,
+        link=notification.link,
+        created_at=notification.created_at,
+        read_at=notification.read_at,
         is_unread=notification.read_at is None,
-        **notification.model_dump(exclude={"user_id", "deduplication_key"}),
     )
 
 

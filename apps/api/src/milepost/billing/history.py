@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import Integer, Select, bindparam, select, tuple_
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.orm import class_mapper
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -16,7 +16,7 @@ from milepost.billing.schemas import PaymentDetail, PaymentRead, UnlockCodeRead
 from milepost.billing.unlock_codes import find_code_of_payment
 from milepost.core.database import Database
 from milepost.core.ownership import get_owned, is_owned_by
-from milepost.core.pagination import Page, PageRequest, build_page
+from milepost.core.pagination import Page, PageRequest, build_page, limit_to_any_page
 
 PAYMENT_FIELDS = tuple(PaymentRead.model_fields)
 PAYMENTS_ADAPTER = TypeAdapter(list[PaymentRead])
@@ -26,21 +26,12 @@ PAYMENTS_ADAPTER = TypeAdapter(list[PaymentRead])
 def build_history_statement(*, has_account: bool, has_cursor: bool) -> Select[*tuple[Any, ...]]:
     """Cached, since building the statement costs about as much as running it."""
     columns = class_mapper(Payment).columns
-    statement = (
-        select(*(columns[name] for name in PAYMENT_FIELDS))
-        .where(is_owned_by(Payment, bindparam("user_id")))
-        .order_by(columns.created_at.desc(), columns.id.desc())
-        .limit(bindparam("row_count", type_=Integer))
+    statement = select(*(columns[name] for name in PAYMENT_FIELDS)).where(
+        is_owned_by(Payment, bindparam("user_id"))
     )
     if has_account:
         statement = statement.where(col(Payment.account_id) == bindparam("account_id"))
-    if has_cursor:
-        cursor = tuple_(
-            bindparam("before_time", type_=columns.created_at.type),
-            bindparam("before_id", type_=columns.id.type),
-        )
-        statement = statement.where(tuple_(columns.created_at, columns.id) < cursor)
-    return statement
+    return limit_to_any_page(statement, Payment, has_cursor=has_cursor)
 
 
 async def list_payments(
@@ -49,14 +40,7 @@ async def list_payments(
     statement = build_history_statement(
         has_account=account_id is not None, has_cursor=page.before is not None
     )
-    before_time, before_id = page.before or (None, None)
-    parameters = {
-        "user_id": user_id,
-        "account_id": account_id,
-        "before_time": before_time,
-        "before_id": before_id,
-        "row_count": page.limit + 1,
-    }
+    parameters = {"user_id": user_id, "account_id": account_id} | page.parameters
     rows = await database.fetch_rows(statement, parameters)
     if not rows and account_id is not None:
         # Only an empty page can belong to another user's account, which is not found.

@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 from fastapi import Header
 from pydantic_core import to_json
 from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from milepost.core.errors import UnprocessableError
@@ -13,6 +14,10 @@ from milepost.core.i18n import Text
 from milepost.core.models import IdempotencyRecord
 
 IdempotencyKey = Annotated[str, Header(alias="Idempotency-Key", min_length=1, max_length=100)]
+
+INSERT_RECORD = (
+    insert(IdempotencyRecord).on_conflict_do_nothing().returning(col(IdempotencyRecord.key))
+)
 
 
 class IdempotencyKeyReusedError(UnprocessableError):
@@ -39,12 +44,16 @@ async def claim_idempotency_key(
     """
     request_hash = sha256(to_json([operation, request])).digest()
     new_resource_id = uuid4()
-    await session.exec(
-        insert(IdempotencyRecord)
-        .values(user_id=user_id, key=key, request_hash=request_hash, resource_id=new_resource_id)
-        .on_conflict_do_nothing()
-    )
+    values = {
+        "user_id": user_id,
+        "key": key,
+        "request_hash": request_hash,
+        "resource_id": new_resource_id,
+    }
+    connection = await session.connection()
+    if (await connection.execute(INSERT_RECORD, values)).first():
+        return IdempotencyClaim(new_resource_id, is_repeat=False)
     record = await session.get_one(IdempotencyRecord, (user_id, key))
     if record.request_hash != request_hash:
         raise IdempotencyKeyReusedError
-    return IdempotencyClaim(record.resource_id, is_repeat=record.resource_id != new_resource_id)
+    return IdempotencyClaim(record.resource_id, is_repeat=True)

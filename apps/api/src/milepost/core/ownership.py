@@ -20,7 +20,9 @@ def is_owned_by(model: type[Table], user_id: UUID | BindParameter[UUID]) -> Colu
     return class_mapper(model).columns["user_id"] == user_id
 
 
-def select_owned(model: type[TableT], user_id: UUID) -> SelectOfScalar[TableT]:
+def select_owned(
+    model: type[TableT], user_id: UUID | BindParameter[UUID]
+) -> SelectOfScalar[TableT]:
     return select(model).where(is_owned_by(model, user_id))
 
 

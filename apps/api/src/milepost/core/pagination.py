@@ -9,7 +9,7 @@ from uuid import UUID
 
 from fastapi import Depends, Query
 from pydantic import AwareDatetime, TypeAdapter
-from sqlalchemy import Select, tuple_
+from sqlalchemy import DateTime, Integer, Select, Uuid, bindparam, tuple_
 from sqlmodel import col
 
 from milepost.core.errors import InvalidInputError
@@ -43,6 +43,12 @@ class PageRequest:
     limit: int = DEFAULT_PAGE_SIZE
     before: tuple[datetime, UUID] | None = None
 
+    @property
+    def parameters(self) -> dict[str, object]:
+        """The values for a statement from `limit_to_any_page`."""
+        before_time, before_id = self.before or (None, None)
+        return {"before_time": before_time, "before_id": before_id, "row_count": self.limit + 1}
+
 
 def encode_cursor(sort_time: datetime, row_id: UUID) -> str:
     return urlsafe_b64encode(CURSOR_ADAPTER.dump_json((sort_time, row_id))).decode()
@@ -63,15 +69,28 @@ async def parse_page_request(
 PageQuery = Annotated[PageRequest, Depends(parse_page_request)]
 
 
+def limit_to_any_page(
+    statement: SelectT, model: type[Record], *, has_cursor: bool, sort_field: str = "created_at"
+) -> SelectT:
+    """Order and limit a `statement` that is built once and run with `PageRequest.parameters`."""
+    sort_column = col(getattr(model, sort_field))
+    if has_cursor:
+        cursor = tuple_(
+            bindparam("before_time", type_=DateTime(timezone=True)),
+            bindparam("before_id", type_=Uuid),
+        )
+        statement = statement.where(tuple_(sort_column, col(model.id)) < cursor)
+    newest_first = (sort_column.desc(), col(model.id).desc())
+    return statement.order_by(*newest_first).limit(bindparam("row_count", type_=Integer))
+
+
 def limit_to_page(
     statement: SelectT, model: type[Record], page: PageRequest, sort_field: str = "created_at"
 ) -> SelectT:
     """Order and limit `statement`. The one extra row tells `build_page` that more exist."""
-    sort_column = col(getattr(model, sort_field))
-    if page.before is not None:
-        statement = statement.where(tuple_(sort_column, col(model.id)) < page.before)
-    newest_first = (sort_column.desc(), col(model.id).desc())
-    return statement.order_by(*newest_first).limit(page.limit + 1)
+    return limit_to_any_page(
+        statement, model, has_cursor=page.before is not None, sort_field=sort_field
+    ).params(page.parameters)
 
 
 def build_page(

@@ -3,8 +3,9 @@
 import math
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import cache
 
-from sqlalchemy import case
+from sqlalchemy import DateTime, Executable, bindparam, case
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, update
 
@@ -29,25 +30,16 @@ def build_counter_key(runtime: Runtime, limit: RateLimit, subject: object) -> by
     return compute_keyed_hash(runtime.settings, f"{limit.name}:{subject}")
 
 
-async def count_attempt(runtime: Runtime, limit: RateLimit, subject: object) -> None:
-    """Count one attempt by `subject`, or raise `limit.error_type`.
-
-    Call it before the guarded check, so that parallel attempts cannot pass the limit. To count
-    failures only, call `refund_attempt` after a success.
-    """
-    now = get_current_time()
-    window_end = now + limit.window
-    attempt_count, expires_at = (
-        col(RateLimitCounter.attempt_count),
-        col(RateLimitCounter.expires_at),
-    )
-    is_expired = expires_at <= now
-    starts_lock = attempt_count + 1 == limit.max_attempts
-    statement = (
+@cache
+def build_count_statement() -> Executable:
+    attempt_count = col(RateLimitCounter.attempt_count)
+    expires_at = col(RateLimitCounter.expires_at)
+    window_end = bindparam("window_end", type_=DateTime(timezone=True))
+    is_expired = expires_at <= bindparam("now")
+    starts_lock = attempt_count + 1 == bindparam("max_attempts")
+    return (
         insert(RateLimitCounter)
-        .values(
-            key=build_counter_key(runtime, limit, subject), attempt_count=1, expires_at=window_end
-        )
+        .values(key=bindparam("counter_key"), attempt_count=1, expires_at=window_end)
         .on_conflict_do_update(
             index_elements=["key"],
             set_={
@@ -57,8 +49,23 @@ async def count_attempt(runtime: Runtime, limit: RateLimit, subject: object) -> 
         )
         .returning(attempt_count, expires_at)
     )
+
+
+async def count_attempt(runtime: Runtime, limit: RateLimit, subject: object) -> None:
+    """Count one attempt by `subject`, or raise `limit.error_type`.
+
+    Call it before the guarded check, so that parallel attempts cannot pass the limit. To count
+    failures only, call `refund_attempt` after a success.
+    """
+    now = get_current_time()
+    parameters = {
+        "counter_key": build_counter_key(runtime, limit, subject),
+        "now": now,
+        "window_end": now + limit.window,
+        "max_attempts": limit.max_attempts,
+    }
     async with runtime.database.autocommit_engine.connect() as connection:
-        counter = (await connection.execute(statement)).one()
+        counter = (await connection.execute(build_count_statement(), parameters)).one()
     if counter.attempt_count > limit.max_attempts:
         raise limit.error_type(minutes=math.ceil((counter.expires_at - now) / timedelta(minutes=1)))
 
