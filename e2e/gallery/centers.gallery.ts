@@ -39,6 +39,21 @@ test("finder", async ({ app, capture, network, page, t }) => {
   await capture("finder-offline-unknown-zip-code");
 });
 
+test("booking from the finder", async ({ app, capture, page, server, t }) => {
+  await app.openSignedIn(await server.createScenario("client", { programType: "mobile" }), "/home");
+  await page.getByRole("button", { name: t("home:actions.centers") }).click();
+  await page.getByLabel(t("centers:origin.label")).fill("75201");
+  await page.getByText("1 · Uptown").click();
+  const bookButton = page.getByRole("button", { name: t("centers:bookAt", { center: "Uptown" }) });
+  await expect(bookButton).toBeVisible();
+  await capture("finder-book");
+
+  await bookButton.click();
+  await expect(page.getByRole("button", { name: t("visits:booking.pickTime") })).toBeVisible();
+  await page.getByRole("button", { name: t("common:actions.back") }).click();
+  await expect(page).toHaveURL(/home/);
+});
+
 test("finder error", async ({ app, capture, network, page, t }) => {
   await network.failRequests("GET /centers");
   await openFinder(app, page, t);

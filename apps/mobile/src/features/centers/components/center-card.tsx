@@ -40,7 +40,7 @@ export function CenterCard({
   return (
     <Card isSelected={isSelected} className="gap-3">
       <Touchable {...selectionProps} className="-m-4 p-4" onPress={onPress}>
-        <CenterSummary {...rankedCenter} now={now} />
+        <CenterSummary {...rankedCenter} now={now} isExpanded={isSelected} />
       </Touchable>
       {isSelected && <WeeklyHours center={center} />}
       {(isSelected || mode === "browse") && (

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 
 import type { CenterRead } from "@/shared/api/generated";
-import { Button, haptics } from "@/shared/components";
+import { Button, Card, haptics, Skeleton, SkeletonGroup } from "@/shared/components";
 import { useCurrentMinute } from "@/shared/lib/use-current-minute";
 
 import type { Coordinates } from "../lib/coordinates";
@@ -31,6 +31,7 @@ interface Choices {
 }
 
 const CARD_PAGE_SIZE = 6;
+const MAP_HEIGHT_CLASS_NAMES = { browse: "h-72", pick: "h-56" };
 
 /** The map, and under it the nearest centers. */
 export function CenterResults({
@@ -75,7 +76,7 @@ export function CenterResults({
   return (
     <>
       <MapView
-        className={mode === "browse" ? "h-72" : "h-56"}
+        className={MAP_HEIGHT_CLASS_NAMES[mode]}
         pins={pins}
         selectedId={selectedId}
         origin={origin}
@@ -115,5 +116,21 @@ export function CenterResults({
         />
       )}
     </>
+  );
+}
+
+export function CenterResultsSkeleton({ mode }: { mode: CenterListMode }): ReactElement {
+  return (
+    <SkeletonGroup className="gap-3">
+      <Skeleton className={MAP_HEIGHT_CLASS_NAMES[mode]} />
+      {["w-1/2", "w-2/5"].map((titleClassName) => (
+        <Card key={titleClassName} className="gap-3">
+          <Skeleton className={`h-4 ${titleClassName}`} />
+          <Skeleton className="h-2.5 w-5/6" />
+          <Skeleton className="h-2.5 w-2/3" />
+          <Skeleton className="h-6 w-28" />
+        </Card>
+      ))}
+    </SkeletonGroup>
   );
 }

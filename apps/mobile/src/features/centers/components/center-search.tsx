@@ -4,19 +4,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { CenterService } from "@/shared/api/generated";
-import {
-  EmptyState,
-  HelpLine,
-  OfflineLine,
-  QueryState,
-  Skeleton,
-  SkeletonGroup,
-} from "@/shared/components";
+import { EmptyState, HelpLine, OfflineLine, QueryState } from "@/shared/components";
 
 import { useListAllCentersQuery } from "../api";
 import { useOrigin } from "../lib/use-origin";
 import type { CenterListMode } from "./center-card";
-import { CenterResults, type CenterSelectionProps } from "./center-results";
+import { CenterResults, CenterResultsSkeleton, type CenterSelectionProps } from "./center-results";
 import { OriginField } from "./origin-field";
 
 export interface CenterSearchProps extends CenterSelectionProps {
@@ -44,24 +37,14 @@ export function CenterSearch({
     <View className="grow gap-3">
       <OfflineLine updatedAt={query.fulfilledTimeStamp} />
       <OriginField search={search} />
-      <QueryState
-        query={query}
-        skeleton={
-          <SkeletonGroup className="gap-3">
-            <Skeleton className={resultsProps.mode === "browse" ? "h-72" : "h-56"} />
-            <Skeleton className="h-36" />
-            <Skeleton className="h-36" />
-          </SkeletonGroup>
-        }
-      >
+      <QueryState query={query} skeleton={<CenterResultsSkeleton mode={resultsProps.mode} />}>
         {() =>
           centers.length > 0 ? (
             <CenterResults {...resultsProps} centers={centers} origin={search.origin} />
           ) : (
-            <>
-              <EmptyState icon={MapPinOff} title={t("empty.title")} message={t("empty.message")} />
+            <EmptyState icon={MapPinOff} title={t("empty.title")} message={t("empty.message")}>
               <HelpLine />
-            </>
+            </EmptyState>
           )
         }
       </QueryState>

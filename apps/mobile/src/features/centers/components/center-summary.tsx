@@ -1,8 +1,10 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Badge, Text } from "@/shared/components";
+import { Badge, Icon, Text } from "@/shared/components";
 import { useFormatters } from "@/shared/lib/use-formatters";
 
 import { getOpeningStatus } from "../lib/opening-hours";
@@ -13,12 +15,19 @@ function formatMiles(miles: number): string {
   return miles < 100 ? miles.toFixed(1) : Math.round(miles).toLocaleString("en-US");
 }
 
+interface CenterSummaryProps extends RankedCenter {
+  now: number;
+  /** Whether the weekly hours show under the summary. */
+  isExpanded: boolean;
+}
+
 export function CenterSummary({
   center,
   number,
   distanceMiles,
   now,
-}: RankedCenter & { now: number }): ReactElement {
+  isExpanded,
+}: CenterSummaryProps): ReactElement {
   const { t } = useTranslation("centers");
   const { formatInstant } = useFormatters();
   const { describeStatus } = useHoursText();
@@ -40,9 +49,16 @@ export function CenterSummary({
       <Text variant="label" tone="secondary">
         {center.addressText}
       </Text>
-      <Text variant="label" tone={status.kind === "open" ? "success" : "secondary"}>
-        {describeStatus(status)}
-      </Text>
+      <View className="flex-row items-center gap-1">
+        <Text
+          variant="label"
+          tone={status.kind === "open" ? "success" : "default"}
+          className="shrink"
+        >
+          {describeStatus(status)}
+        </Text>
+        <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={15} tone="secondary" />
+      </View>
       <Text variant="label" tone="secondary">
         {center.services.map((service) => t(`services.${service}`)).join(" · ")}
       </Text>

@@ -1,3 +1,4 @@
+import { openSettings } from "expo-linking";
 import * as Location from "expo-location";
 
 import { showSystemScreen } from "@/shared/lib/system-screens";
@@ -22,7 +23,10 @@ async function locateDevice(): Promise<OriginResult> {
     if (!granted) return { failure: "permissionDenied" };
     const { coords } =
       (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
-      (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }));
+      // Android may show a dialog here that asks to turn location services on.
+      (await showSystemScreen(() =>
+        Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }),
+      ));
     return { origin: { lat: coords.latitude, lng: coords.longitude } };
   } catch {
     return { failure: "positionUnavailable" };
@@ -42,4 +46,10 @@ async function locateZipCode(zipCode: string): Promise<OriginResult> {
 
 export function resolveOrigin(request: OriginRequest): Promise<OriginResult> {
   return request.source === "device" ? locateDevice() : locateZipCode(request.zipCode);
+}
+
+/** After a final denial the system shows no prompt, and only its settings can grant location. */
+export async function openSettingsIfLocationBlocked(): Promise<void> {
+  const { granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
+  if (!granted && !canAskAgain) await openSettings();
 }

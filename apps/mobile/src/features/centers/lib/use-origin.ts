@@ -1,6 +1,12 @@
 import { useEffect, useState } from "react";
 
-import { type Origin, type OriginFailure, type OriginRequest, resolveOrigin } from "./origin";
+import {
+  openSettingsIfLocationBlocked,
+  type Origin,
+  type OriginFailure,
+  type OriginRequest,
+  resolveOrigin,
+} from "./origin";
 import { parseZipCode } from "./zip-codes";
 
 export interface OriginSearch {
@@ -48,6 +54,7 @@ export function useOrigin(initialZipCode = ""): OriginSearch {
       if (zipCode) setRequest({ source: "zipCode", zipCode });
     },
     locateDevice: () => {
+      void openSettingsIfLocationBlocked();
       setZipCodeText("");
       setRequest({ source: "device" });
     },

@@ -1,6 +1,7 @@
 export const en = {
   title: "Service centers",
   showMore: "Show more centers",
+  bookAt: "Book a visit at {{center}}",
   origin: {
     label: "ZIP code",
     useDevice: "Use my location",

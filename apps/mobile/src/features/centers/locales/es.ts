@@ -3,6 +3,7 @@ import type { en } from "./en";
 export const es: typeof en = {
   title: "Centros de servicio",
   showMore: "Mostrar más centros",
+  bookAt: "Programar cita en {{center}}",
   origin: {
     label: "Código postal",
     useDevice: "Usar mi ubicación",
@@ -29,7 +30,7 @@ export const es: typeof en = {
   services: { install: "Instalación", calibrate: "Calibración", remove: "Retiro" },
   hours: {
     title: "Horario ({{timeZone}})",
-    openUntil: "Abierto · Cierra {{time}}",
+    openUntil: "Abierto · Cierre: {{time}}",
     opensToday: "Cerrado · Abre hoy, {{time}}",
     opensTomorrow: "Cerrado · Abre mañana, {{time}}",
     opensOn: "Cerrado · Abre el {{date}}, {{time}}",

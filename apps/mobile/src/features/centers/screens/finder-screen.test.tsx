@@ -3,6 +3,8 @@ import * as Location from "expo-location";
 import { Linking } from "react-native";
 
 import { buildCenter } from "../../../../test/centers-factories";
+import { buildHome } from "../../../../test/home-factories";
+import { press } from "../../../../test/press";
 import { renderApp } from "../../../../test/render-app";
 import { buildNetworkFailure, buildPage, mockApi } from "../../../../test/server";
 import { CenterPicker } from "../components/center-picker";
@@ -37,6 +39,7 @@ function getCardTitles() {
 beforeEach(() => {
   jest.clearAllMocks();
   setDevicePosition(null);
+  mockApi("GET /home", buildHome());
   mockApi("GET /centers", buildPage([UPTOWN, ROCKAWAY]));
 });
 
@@ -120,6 +123,41 @@ test.each([
   await userEvent.press(await screen.findByRole("button", { name }));
 
   expect(openUrl).toHaveBeenCalledWith(expect.stringContaining(expectedUrlPart));
+});
+
+test("a client books the visit that is due at the selected center", async () => {
+  await renderApp(<FinderScreen />);
+  await userEvent.press(await screen.findByText("2 · Uptown"));
+
+  await press("Book a visit at Uptown");
+
+  expect(screen).toHavePathname("/book-visit");
+  expect(screen).toHaveSearchParams(
+    expect.objectContaining({ accountId: "account-1", kind: "calibration", centerId: "center-1" }),
+  );
+});
+
+test("a center without open times offers no booking", async () => {
+  await renderApp(<FinderScreen />);
+  await userEvent.press(await screen.findByText("2 · Uptown"));
+  await screen.findByText("Book a visit at Uptown");
+
+  await userEvent.press(screen.getByText("1 · Rockaway"));
+
+  expect(screen.queryByText(/^Book a visit/)).toBeNull();
+});
+
+test("after a final denial, the location button opens the phone's settings", async () => {
+  const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
+  jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue({
+    granted: false,
+    canAskAgain: false,
+  } as Location.LocationPermissionResponse);
+  await renderApp(<FinderScreen />);
+
+  await press("Use my location");
+
+  expect(openSettings).toHaveBeenCalledTimes(1);
 });
 
 test("a failed load can be retried", async () => {
