@@ -1,4 +1,5 @@
 import { expect, test } from "../support/gallery";
+import { API_URL } from "../support/server-urls";
 
 test("visits tab", async ({ app, capture, network, page, server, t }) => {
   const releaseOverview = await network.holdRequests("GET /appointments/overview");
@@ -23,6 +24,14 @@ test("visits tab", async ({ app, capture, network, page, server, t }) => {
   await page.getByRole("button", { name: t("visits:visit.reschedule") }).click();
   await page.getByRole("radio", { name: /^2:00/ }).click();
   await capture("reschedule");
+
+  await page.getByRole("button", { name: /2:00/ }).click();
+  await expect(page.getByRole("heading", { name: t("visits:booking.moved") })).toBeVisible();
+  await capture("reschedule-success");
+
+  await page.goto("/book-visit");
+  await expect(page.getByText(t("visits:booking.alreadyBooked"))).toBeVisible();
+  await capture("book-duplicate");
 });
 
 test("visit inside 24 hours", async ({ app, capture, network, page, server, t }) => {
@@ -63,6 +72,40 @@ test("booking", async ({ app, capture, network, page, server, t }) => {
   await page.getByRole("button", { name: /9:30/ }).click();
   await expect(page.getByRole("heading", { name: t("visits:booking.booked") })).toBeVisible();
   await capture("book-success");
+});
+
+test("choosing a center", async ({ app, capture, network, page, server, t }) => {
+  const releaseSlots = await network.holdRequests("GET /centers/*/slots");
+  await app.openSignedIn(await server.createScenario("visits"), "/book-visit");
+  const changeCenter = page.getByRole("button", { name: t("visits:booking.change") });
+  await expect(changeCenter).toBeVisible();
+  await capture("book-loading");
+  await releaseSlots();
+
+  await changeCenter.click();
+  await page.getByRole("textbox").fill("75201");
+  await page.getByRole("radio", { name: /Uptown/ }).click();
+  await capture("book-center");
+
+  await page.route(`${API_URL}/centers/*/slots`, (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
+  await page
+    .getByRole("button", { name: t("visits:booking.continueWith", { center: "Uptown" }) })
+    .click();
+  await expect(page.getByText(t("visits:picker.emptyTitle"))).toBeVisible();
+  await capture("book-no-times");
+});
+
+test("suspended account", async ({ app, capture, page, server, t }) => {
+  const options = { status: "suspended", daysUntilLockout: 1 };
+  await app.openSignedIn(await server.createScenario("visits", options), "/visits");
+  await expect(page.getByText(t("visits:list.suspended"))).toBeVisible();
+  await capture("visits-suspended");
+
+  await page.goto("/book-visit");
+  await expect(page.getByText(t("visits:booking.unavailableTitle"))).toBeVisible();
+  await capture("book-unavailable");
 });
 
 test("nothing to book, and errors", async ({ app, capture, network, page, server, t }) => {

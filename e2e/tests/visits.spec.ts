@@ -47,7 +47,7 @@ test("rescheduling moves the visit and confirms by email", async ({ app, page, s
   await page.getByRole("button", { name: "Done" }).click();
 
   await expect(page.getByText("Rescheduled", { exact: true })).toBeVisible();
-  await expect(page.getByText(/at 2:00\sPM C[SD]T/)).toBeVisible();
+  await expect(page.getByText(/at 2:00\sPM\sC[SD]T/)).toBeVisible();
   await expect
     .poll(async () => JSON.stringify(await server.getMessages(client.email)))
     .toContain("Your visit is now on");
@@ -91,7 +91,7 @@ test("a client books at another center", async ({ app, page, server }) => {
     .getByRole("radio", { name: /[AP]M$/, disabled: false })
     .first()
     .click();
-  await page.getByRole("button", { name: /^Book .* at .* M[SD]T/ }).click();
+  await page.getByRole("button", { name: /^Book .* at .*\sM[SD]T/ }).click();
 
   await expect(page.getByText("You're booked")).toBeVisible();
 });

@@ -12,10 +12,12 @@ from dev.factories.appointments import (
     create_visit_history,
     set_days_until_lockout,
 )
+from dev.factories.billing import create_fees
 from dev.factories.centers import create_center, create_slot
 from dev.factories.users import create_profile, create_user
 from dev.scenarios.clients import ScenarioClient, sign_in_client
 from milepost.account_lifecycle import service as lifecycle
+from milepost.accounts.models import AccountStatus
 from milepost.centers.models import ServiceCenter
 from milepost.core.clock import get_current_time, get_local_date
 from milepost.core.dependencies import WriteSession
@@ -29,6 +31,7 @@ CLOSED_DAY_OFFSETS = {7, 14, 21, 28}
 
 
 class VisitOptions(Schema):
+    status: AccountStatus = AccountStatus.active
     days_until_lockout: int = 12
     hours_until_visit: int | None = None
     """Without it, no visit is booked."""
@@ -67,7 +70,8 @@ async def create_client_with_visits(
     options = options or VisitOptions()
     user = await create_user(session)
     await create_profile(session, user)
-    account = await create_account(session, user)
+    account = await create_account(session, user, status=options.status)
+    await create_fees(session)
     set_days_until_lockout(account, options.days_until_lockout)
     # Far from the seeded centers, so that it does not lead their search results.
     center = await create_center(

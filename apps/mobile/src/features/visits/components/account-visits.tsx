@@ -11,17 +11,16 @@ import {
   EmptyState,
   HelpLine,
   IconTile,
-  KeyValueRow,
   ListRow,
   Section,
   Text,
 } from "@/shared/components";
-import { useFormatters } from "@/shared/lib/use-formatters";
 
 import { useVisitText } from "../lib/use-visit-text";
 import { getVisitNameKey, VISIT_ICONS } from "../lib/visit-kinds";
 import { LockoutBanner } from "./lockout-banner";
 import { OpenVisit } from "./open-visit";
+import { ServiceDates } from "./service-dates";
 
 function openBooking(accountId: string, kind: VisitKind, slotId?: string): void {
   router.navigate({ pathname: "/book-visit", params: { accountId, kind, slotId } });
@@ -35,7 +34,6 @@ interface AccountVisitsProps {
 /** Everything on the Visits tab above the past visits. */
 export function AccountVisits({ account, overview }: AccountVisitsProps): ReactElement {
   const { t } = useTranslation("visits");
-  const { formatDate } = useFormatters();
   const { openVisits, bookableKinds, offer } = overview;
   const { nextServiceOn, lockoutOn } = account;
   const neededKind = bookableKinds.find((kind) => kind !== "removal");
@@ -52,18 +50,14 @@ export function AccountVisits({ account, overview }: AccountVisitsProps): ReactE
           icon={CalendarDays}
           title={t("list.noVisitTitle")}
           message={t(account.status === "suspended" ? "list.suspended" : "list.nothingToBook")}
+          action={{ label: t("list.findCenter"), onPress: () => router.navigate("/centers") }}
         >
           <HelpLine />
         </EmptyState>
       )}
       {(nextServiceOn !== null || lockoutOn !== null || bookableKinds.includes("removal")) && (
         <Section title={t("list.serviceTitle")}>
-          {nextServiceOn ? (
-            <KeyValueRow label={t("list.nextService")} value={formatDate(nextServiceOn)} />
-          ) : null}
-          {lockoutOn ? (
-            <KeyValueRow label={t("list.lockout")} value={formatDate(lockoutOn)} />
-          ) : null}
+          <ServiceDates account={account} />
           {bookableKinds.includes("removal") && (
             <ListRow
               icon={VISIT_ICONS.removal}

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { type ApiError, useErrorMessage } from "@/shared/api/errors";
+import type { ApiError } from "@/shared/api/errors";
 import type {
   AccountRead,
   AppointmentRead,
@@ -11,19 +11,16 @@ import type {
   ReminderSettings,
   VisitKind,
 } from "@/shared/api/generated";
-import { Banner, Button, haptics, ListRow, OfflineLine, Screen, Text } from "@/shared/components";
-import { useCurrentMinute } from "@/shared/lib/use-current-minute";
-import { useIsOnline } from "@/shared/lib/use-is-online";
+import { Banner, haptics, ListRow, Screen } from "@/shared/components";
 
-import { useAvailableSlot } from "../lib/use-available-slot";
 import { useSubmitBooking } from "../lib/use-submit-booking";
 import { useVisitText } from "../lib/use-visit-text";
 import { getVisitNameKey } from "../lib/visit-kinds";
+import { BookingFooter } from "./booking-footer";
 import { CenterStep } from "./center-step";
 import { RemindersRow } from "./reminders-row";
 import { SlotPicker } from "./slot-picker";
-
-const CHANGE_CUTOFF_MS = 24 * 60 * 60 * 1000;
+import { VisitFeeRow } from "./visit-fee-row";
 
 interface BookingFormProps {
   account: AccountRead;
@@ -128,60 +125,21 @@ export function BookingForm({
         center={center}
         slotId={slotId}
         lockoutOn={account.lockoutOn}
+        isCenterNameHidden
         onChange={selectSlot}
       />
       {!movedVisit && (
-        <RemindersRow
-          value={reminders}
-          onSave={(settings) => {
-            setChosenReminders(settings);
-            return undefined;
-          }}
-        />
+        <View>
+          <RemindersRow
+            value={reminders}
+            onSave={(settings) => {
+              setChosenReminders(settings);
+              return undefined;
+            }}
+          />
+          <VisitFeeRow kind={kind} programType={account.programType} />
+        </View>
       )}
     </Screen>
-  );
-}
-
-interface BookingFooterProps {
-  center: CenterSummary;
-  slotId: string | undefined;
-  movedVisit: AppointmentRead | undefined;
-  error: ApiError | undefined;
-  onSubmit: (slotId: string) => Promise<void>;
-}
-
-function BookingFooter({
-  center,
-  slotId,
-  movedVisit,
-  error,
-  onSubmit,
-}: BookingFooterProps): ReactElement {
-  const { t } = useTranslation("visits");
-  const { formatVisitTime } = useVisitText();
-  const getErrorMessage = useErrorMessage();
-  const isOnline = useIsOnline();
-  const now = useCurrentMinute();
-  const isCurrentSlot = movedVisit !== undefined && slotId === movedVisit.slotId;
-  const slot = useAvailableSlot(center.id, isCurrentSlot ? undefined : slotId);
-  const prompt = t(isCurrentSlot ? "booking.currentTime" : "booking.pickTime");
-  const time = slot && formatVisitTime(slot.startsAt, center.timeZone);
-
-  return (
-    <>
-      {error && <Banner tone="danger" message={getErrorMessage(error)} />}
-      <OfflineLine message={t("booking.offline")} />
-      {slot && Date.parse(slot.startsAt) - now < CHANGE_CUTOFF_MS && (
-        <Text variant="label" tone="secondary" className="text-center">
-          {t("booking.finalNotice")}
-        </Text>
-      )}
-      <Button
-        label={time ? t(movedVisit ? "booking.move" : "booking.book", { time }) : prompt}
-        isDisabled={!slot || !isOnline}
-        onPress={() => slot && onSubmit(slot.id)}
-      />
-    </>
   );
 }

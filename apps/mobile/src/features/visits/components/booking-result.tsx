@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { PushPrompt } from "@/features/inbox";
 import type { AppointmentRead } from "@/shared/api/generated";
-import { Button, goBack, ResultView, Screen } from "@/shared/components";
+import { Button, goBack, ResultView, Screen, Text } from "@/shared/components";
 import { useCurrentMinute } from "@/shared/lib/use-current-minute";
 
 import { isChangeable } from "../lib/visit-status";
@@ -25,6 +25,11 @@ export function BookingResult({ visit }: { visit: AppointmentRead }): ReactEleme
         }
       >
         <VisitDetails visit={visit} />
+        {visit.status === "rescheduled" && (
+          <Text variant="label" tone="secondary">
+            {t("booking.calendarNotice")}
+          </Text>
+        )}
         <PushPrompt />
       </ResultView>
     </Screen>

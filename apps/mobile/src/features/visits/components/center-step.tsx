@@ -1,16 +1,10 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { CenterPicker } from "@/features/centers";
-import type { CenterService, CenterSummary, VisitKind } from "@/shared/api/generated";
+import { CenterPicker, SERVICE_BY_VISIT_KIND } from "@/features/centers";
+import type { CenterSummary, VisitKind } from "@/shared/api/generated";
 import { Button, PageHeading, Screen } from "@/shared/components";
 import { useFocusedAndroidBack } from "@/shared/lib/use-android-back";
-
-const SERVICE_BY_KIND: Record<VisitKind, CenterService> = {
-  install: "install",
-  calibration: "calibrate",
-  removal: "remove",
-};
 
 interface CenterStepProps {
   title: string;
@@ -54,7 +48,7 @@ export function CenterStep({
     >
       <PageHeading title={t("booking.chooseCenter")} />
       <CenterPicker
-        service={SERVICE_BY_KIND[kind]}
+        service={SERVICE_BY_VISIT_KIND[kind]}
         initialZipCode={currentCenter?.addressText.match(/\b\d{5}(?=(-\d{4})?$)/)?.[0]}
         selectedId={center?.id}
         onSelect={setCenter}

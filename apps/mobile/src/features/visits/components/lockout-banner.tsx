@@ -7,12 +7,19 @@ import { Banner, HelpLine } from "@/shared/components";
 import { useCurrentMinute } from "@/shared/lib/use-current-minute";
 import { useFormatters } from "@/shared/lib/use-formatters";
 
-import { getLockoutRisk } from "../lib/lockout";
+import { getLockoutRisk, type LockoutRisk } from "../lib/lockout";
 
 interface LockoutBannerProps {
   account: AccountRead;
   openVisits: readonly AppointmentRead[];
   onPress?: () => void;
+}
+
+function getAdviceKey({ daysLeft, hasLateVisit }: LockoutRisk, isSuspended: boolean) {
+  const isOverdue = daysLeft < 0;
+  if (hasLateVisit) return isOverdue ? "lockout.keepVisit" : "lockout.moveBy";
+  if (isSuspended) return isOverdue ? "lockout.callNow" : "lockout.callBy";
+  return isOverdue ? "lockout.bookNow" : "lockout.bookBy";
 }
 
 /** Renders nothing unless the account risks a lockout. */
@@ -26,9 +33,8 @@ export function LockoutBanner({
   const risk = getLockoutRisk(account, openVisits, useCurrentMinute());
   if (!risk) return null;
 
-  const { daysLeft, hasLateVisit, lockoutOn } = risk;
-  const messageKey = hasLateVisit ? "lockout.moveBy" : "lockout.bookBy";
-  const overdueMessageKey = hasLateVisit ? "lockout.keepVisit" : "lockout.bookNow";
+  const { daysLeft, lockoutOn } = risk;
+  const isSuspended = account.status === "suspended";
   const urgentTitle = t(daysLeft === 0 ? "lockout.today" : "lockout.passed");
   return (
     <>
@@ -36,12 +42,13 @@ export function LockoutBanner({
         icon={TriangleAlert}
         tone={daysLeft > 1 ? "warning" : "danger"}
         title={daysLeft > 0 ? t("lockout.inDays", { count: daysLeft }) : urgentTitle}
-        message={t(daysLeft >= 0 ? messageKey : overdueMessageKey, {
+        message={t(getAdviceKey(risk, isSuspended), {
           date: formatDate(lockoutOn, "short"),
         })}
         onPress={onPress}
       />
-      {daysLeft <= 0 && <HelpLine />}
+      {/* Wherever an account shows as suspended, the help number already shows. */}
+      {daysLeft <= 0 && !isSuspended && <HelpLine />}
     </>
   );
 }

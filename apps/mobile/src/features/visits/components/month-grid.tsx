@@ -104,8 +104,7 @@ function DayCell({ date, slots, isSelected, isLate, onSelect }: DayCellProps): R
     isFull && t("picker.dayFull"),
     isMarked && t("picker.dayAfterLockout"),
   ];
-  const openTone = isLate ? "warning" : "default";
-  const idleTone = isOpen ? openTone : "secondary";
+  const idleTone = isOpen ? "default" : "secondary";
 
   return (
     <Touchable
@@ -123,7 +122,7 @@ function DayCell({ date, slots, isSelected, isLate, onSelect }: DayCellProps): R
         className={`h-11 w-11 items-center justify-center overflow-hidden rounded-full ${isSelected ? "bg-primary" : ""}`}
       >
         <Text
-          variant={isOpen ? "bodyStrong" : "body"}
+          variant={isOpen && !isLate ? "bodyStrong" : "body"}
           tone={isSelected ? "onPrimary" : idleTone}
           className={isFull ? "line-through" : ""}
           maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -1,6 +1,5 @@
-import { router } from "expo-router";
-import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import CalendarX from "lucide-react-native/icons/calendar-x";
+import Phone from "lucide-react-native/icons/phone";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -9,14 +8,15 @@ import {
   type AppointmentRead,
   useUpdateAppointmentRemindersMutation,
 } from "@/shared/api/generated";
-import { Banner, Button, ListRow } from "@/shared/components";
+import { ListRow } from "@/shared/components";
+import { callPhone, formatPhone } from "@/shared/lib/phone";
 import { useCurrentMinute } from "@/shared/lib/use-current-minute";
 import { useIsOnline } from "@/shared/lib/use-is-online";
 
 import { useCancelVisit } from "../lib/use-cancel-visit";
 import { isChangeable } from "../lib/visit-status";
-import { CallCenterButton } from "./call-center-button";
 import { RemindersRow } from "./reminders-row";
+import { RescheduleAction } from "./reschedule-action";
 import { VisitDetails } from "./visit-details";
 
 interface OpenVisitProps {
@@ -27,6 +27,7 @@ interface OpenVisitProps {
 export function OpenVisit({ visit, account }: OpenVisitProps): ReactElement {
   const { t } = useTranslation("visits");
   const isOnline = useIsOnline();
+  const canChange = isChangeable(visit, useCurrentMinute());
   const cancelVisit = useCancelVisit(visit, account);
   const [updateReminders] = useUpdateAppointmentRemindersMutation();
 
@@ -38,46 +39,21 @@ export function OpenVisit({ visit, account }: OpenVisitProps): ReactElement {
           updateReminders({ appointmentId: visit.id, reminderSettings })
         }
       />
+      {canChange && (
+        <ListRow
+          icon={Phone}
+          title={t("visit.call", { center: visit.center.name })}
+          subtitle={formatPhone(visit.center.phone)}
+          onPress={() => callPhone(visit.center.phone)}
+        />
+      )}
       <ListRow
         icon={CalendarX}
         title={t("visit.cancel")}
-        subtitle={t(isOnline ? "visit.cancelHint" : "cancel.offline")}
+        subtitle={t(canChange && isOnline ? "visit.cancelHint" : "visit.cancelByPhoneHint")}
         isDestructive
-        isDisabled={!isOnline}
         onPress={cancelVisit}
       />
     </VisitDetails>
-  );
-}
-
-/** Inside 24 hours, the center's phone number takes the place of the button. */
-export function RescheduleAction({ visit }: { visit: AppointmentRead }): ReactElement {
-  const { t } = useTranslation("visits");
-  const now = useCurrentMinute();
-  const { id, accountId, center, startsAt } = visit;
-
-  if (isChangeable(visit, now)) {
-    return (
-      <Button
-        variant="secondary"
-        icon={CalendarClock}
-        label={t("visit.reschedule")}
-        onPress={() => {
-          router.navigate({ pathname: "/book-visit", params: { accountId, appointmentId: id } });
-        }}
-      />
-    );
-  }
-
-  const phase = now < Date.parse(startsAt) ? "soon" : "started";
-  return (
-    <>
-      <Banner
-        tone="warning"
-        title={t(`visit.${phase}Title`)}
-        message={t(`visit.${phase}Message`, { center: center.name })}
-      />
-      <CallCenterButton phone={center.phone} />
-    </>
   );
 }

@@ -10,6 +10,7 @@ import type { PlainDate } from "@/shared/lib/plain-date";
 import { useCurrentMinute } from "@/shared/lib/use-current-minute";
 import { useFormatters } from "@/shared/lib/use-formatters";
 
+import { capitalize } from "../lib/capitalize";
 import { groupSlotsByDate, isAfterLockout } from "../lib/slot-calendar";
 import { CallCenterButton } from "./call-center-button";
 import { MonthGrid } from "./month-grid";
@@ -21,6 +22,8 @@ interface SlotPickerProps {
   /** Called with undefined when the client turns to another day. */
   onChange: (slotId: string | undefined) => void;
   lockoutOn?: PlainDate | null;
+  /** For a screen that names the center itself. */
+  isCenterNameHidden?: boolean;
 }
 
 /** The center's next 30 days and the times of one day. It goes inside a scrolling `Screen`. */
@@ -44,17 +47,13 @@ export function SlotPickerSkeleton(): ReactElement {
   );
 }
 
-/** Spanish writes weekdays in lower case, except at the start of a heading. */
-function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
 function SlotCalendar({
   slots,
   center,
   slotId,
   onChange,
   lockoutOn,
+  isCenterNameHidden = false,
 }: SlotPickerProps & { slots: SlotRead[] }): ReactElement {
   const { t } = useTranslation("visits");
   const { formatDate, formatTimeZone } = useFormatters();
@@ -84,7 +83,9 @@ function SlotCalendar({
   return (
     <View className="gap-3">
       <Text variant="label" tone="secondary">
-        {[name, formatTimeZone(timeZone), duration].join(" · ")}
+        {[!isCenterNameHidden && name, formatTimeZone(timeZone), duration]
+          .filter(Boolean)
+          .join(" · ")}
       </Text>
       <MonthGrid
         today={today}

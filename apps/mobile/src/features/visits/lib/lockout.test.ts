@@ -23,3 +23,12 @@ test.each([
 
   expect(getLockoutRisk(account, [buildVisit({ startsAt })], NOW)?.daysLeft).toBe(expected);
 });
+
+test.each([
+  { status: "suspended", expected: 5 },
+  { status: "closed", expected: undefined },
+] as const)("a $status account gives daysLeft $expected", ({ status, expected }) => {
+  const account = buildAccount({ status, lockoutOn: "2027-01-15" });
+
+  expect(getLockoutRisk(account, [], NOW)?.daysLeft).toBe(expected);
+});

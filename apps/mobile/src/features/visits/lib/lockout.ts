@@ -6,7 +6,7 @@ import { isAfterLockout } from "./slot-calendar";
 
 const WARNING_DAY_COUNT = 7;
 
-interface LockoutRisk {
+export interface LockoutRisk {
   lockoutOn: PlainDate;
   /** Negative once `lockoutOn` has passed. */
   daysLeft: number;
@@ -20,7 +20,7 @@ export function getLockoutRisk(
   openVisits: readonly AppointmentRead[],
   now: number,
 ): LockoutRisk | undefined {
-  if (!lockoutOn || status !== "active") return undefined;
+  if (!lockoutOn || (status !== "active" && status !== "suspended")) return undefined;
   const today = getDateInZone(now, timeZone);
   const daysLeft = countDaysBetween(today, lockoutOn);
   const visitDates = openVisits

@@ -5,12 +5,13 @@ import type { AccountRead, AppointmentRead } from "@/shared/api/generated";
 import { useConfirm, useToast } from "@/shared/components";
 import { callPhone, formatPhone } from "@/shared/lib/phone";
 import { useFormatters } from "@/shared/lib/use-formatters";
+import { useIsOnline } from "@/shared/lib/use-is-online";
 
 import { useCancelAppointmentMutation } from "../api";
 import { useVisitText } from "./use-visit-text";
 import { isChangeable } from "./visit-status";
 
-/** Asks before cancelling `visit`. Inside 24 hours it refuses, and offers to call the center. */
+/** Asks before cancelling `visit`. Offline or inside 24 hours, it offers to call the center. */
 export function useCancelVisit(
   visit: AppointmentRead,
   { lockoutOn }: AccountRead,
@@ -19,15 +20,16 @@ export function useCancelVisit(
   const { formatDate } = useFormatters();
   const { formatVisitTime } = useVisitText();
   const confirm = useConfirm();
+  const isOnline = useIsOnline();
   const toast = useToast();
   const [cancelAppointment] = useCancelAppointmentMutation();
   const { center } = visit;
 
-  async function offerCall(): Promise<void> {
+  async function offerCall(reason: "tooLate" | "offline"): Promise<void> {
     const phone = formatPhone(center.phone);
     const shouldCall = await confirm({
       title: t("cancel.refusedTitle"),
-      message: t("cancel.refusedMessage", { center: center.name }),
+      message: t(`cancel.refusals.${reason}`, { center: center.name }),
       confirmLabel: t("cancel.call", { phone }),
       cancelLabel: t("common:actions.close"),
     });
@@ -49,11 +51,12 @@ export function useCancelVisit(
   }
 
   async function cancelVisit(): Promise<void> {
-    if (!isChangeable(visit, Date.now())) return offerCall();
+    if (!isChangeable(visit, Date.now())) return offerCall("tooLate");
+    if (!isOnline) return offerCall("offline");
     if (!(await confirmCancellation())) return;
 
     const { error } = await cancelAppointment({ appointmentId: visit.id });
-    if (getErrorCode(error) === "too_late_to_change") return offerCall();
+    if (getErrorCode(error) === "too_late_to_change") return offerCall("tooLate");
     if (error) toast.showRequestError(error);
     else toast.showSuccess(t("cancel.done"));
   }

@@ -6,7 +6,10 @@ import { countDaysBetween } from "@/shared/lib/plain-date";
 import { useCurrentMinute } from "@/shared/lib/use-current-minute";
 import { useFormatters } from "@/shared/lib/use-formatters";
 
+import { capitalize } from "./capitalize";
 import { getVisitNameKey, type VisitType } from "./visit-kinds";
+
+const NO_BREAK_SPACE = "\u00a0";
 
 interface VisitText {
   /** "Calibration"; the first visit is "Installation", "Pickup" or "Intake". */
@@ -28,10 +31,14 @@ export function useVisitText(): VisitText {
     formatVisitTime(startsAt, timeZone) {
       const today = getDateInZone(now, timeZone);
       const dayCount = countDaysBetween(today, getDateInZone(startsAt, timeZone));
-      const time = formatInstant(startsAt, "timeWithZone", timeZone);
+      const time = formatInstant(startsAt, "timeWithZone", timeZone).replaceAll(
+        " ",
+        NO_BREAK_SPACE,
+      );
       if (dayCount === 0) return t("time.today", { time });
       if (dayCount === 1) return t("time.tomorrow", { time });
-      return t("time.later", { date: formatInstant(startsAt, "shortWeekday", timeZone), time });
+      const date = capitalize(formatInstant(startsAt, "shortWeekday", timeZone));
+      return t("time.later", { date, time });
     },
 
     describeReminders({ reminderChannels, reminderLeads }) {

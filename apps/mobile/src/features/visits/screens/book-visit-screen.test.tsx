@@ -9,6 +9,7 @@ import { BookVisitScreen } from "./book-visit-screen";
 const OFFER_PARAMS = { accountId: "account-1", centerId: "center-1", slotId: "slot-1" };
 
 beforeEach(() => {
+  mockApi("GET /fees", buildPage([{ programType: "interlock", calibrationCents: 2500 }]));
   mockApi("GET /appointments/overview", buildVisitOverview());
   mockApi("GET /centers/:id", buildCenter());
   mockApi("GET /centers/:id/slots", buildPage([buildSlot()]));
@@ -36,6 +37,12 @@ test("an offered slot is booked in one tap, with the usual reminders", async () 
     reminderChannels: ["email"],
     reminderLeads: [24, 2],
   });
+});
+
+test("the visit's fee is shown before booking", async () => {
+  await renderBooking();
+
+  expect(await screen.findByText("$25.00")).toBeOnTheScreen();
 });
 
 test("a slot that was just taken is explained and deselected", async () => {

@@ -14,7 +14,7 @@ import { Banner, EmptyState, HelpLine, QueryState, Screen } from "@/shared/compo
 
 import { BookingForm } from "../components/booking-form";
 import { BookingResult } from "../components/booking-result";
-import { RescheduleAction } from "../components/open-visit";
+import { RescheduleAction } from "../components/reschedule-action";
 import { SlotPickerSkeleton } from "../components/slot-picker";
 import { VisitDetails } from "../components/visit-details";
 import { type BookingParams, resolveBookingTarget } from "../lib/booking-target";

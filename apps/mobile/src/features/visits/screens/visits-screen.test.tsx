@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import type { AppointmentRead } from "@/shared/api/generated";
 
@@ -38,6 +38,16 @@ test("the server's 24-hour refusal also shows the center's phone", async () => {
 
   await press(/Cancel visit/);
   await press("Yes, cancel it");
+
+  expect(await screen.findByRole("button", { name: "Call (214) 555-0160" })).toBeOnTheScreen();
+});
+
+test("cancelling offline offers the center's phone", async () => {
+  const { adapters } = await renderVisits(buildVisit());
+  await screen.findByText("Booked");
+  act(() => adapters.network.setOnline(false));
+
+  await press(/Cancel visit/);
 
   expect(await screen.findByRole("button", { name: "Call (214) 555-0160" })).toBeOnTheScreen();
 });

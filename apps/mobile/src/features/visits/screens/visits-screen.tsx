@@ -9,18 +9,12 @@ import { NoAccountState } from "@/shared/accounts/no-account-state";
 import { useGetVisitOverviewQuery } from "@/shared/api/generated";
 import { buildPagingProps, getKeysetItems } from "@/shared/api/keyset";
 import { useSelectedAccount } from "@/shared/api/use-accounts";
-import {
-  ListScreen,
-  OfflineLine,
-  QueryState,
-  Section,
-  Skeleton,
-  SkeletonGroup,
-} from "@/shared/components";
+import { ListScreen, OfflineLine, QueryState, Section } from "@/shared/components";
 
 import { useVisitPagesInfiniteQuery } from "../api";
 import { AccountVisits } from "../components/account-visits";
 import { PastVisitRow } from "../components/past-visit-row";
+import { VisitsSkeleton } from "../components/visits-skeleton";
 import { useVisitText } from "../lib/use-visit-text";
 
 export function VisitsScreen(): ReactElement {
@@ -76,15 +70,4 @@ function useLinkedAccount(selectAccount: (accountId: string) => void): void {
     selectAccount(accountId);
     router.setParams({ accountId: undefined });
   }, [accountId, selectAccount]);
-}
-
-function VisitsSkeleton(): ReactElement {
-  return (
-    <SkeletonGroup className="gap-4">
-      <Skeleton className="h-44" />
-      <Skeleton className="h-12" />
-      <Skeleton className="h-12" />
-      <Skeleton className="h-12" />
-    </SkeletonGroup>
-  );
 }
