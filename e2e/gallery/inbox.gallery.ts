@@ -23,10 +23,25 @@ test("inbox", async ({ app, capture, network, page, server, t }) => {
   await expect(alertRow).toBeVisible();
   await capture("inbox");
 
+  await page.getByRole("button", { name: "Visit complete" }).click();
+  await expect(page.getByRole("button", { name: t("inbox:openLink.appointments") })).toBeVisible();
+  await capture("notification");
+  await page.getByRole("button", { name: t("common:actions.back") }).click();
+
   await network.goOffline();
+  await expect(alertRow).toBeVisible();
+  await capture("inbox-offline");
   await alertRow.click();
   await expect(page).toHaveURL(/inbox\/./);
   await capture("alert");
+});
+
+test("inbox loading", async ({ app, capture, network, page, server }) => {
+  const releaseInbox = await network.holdRequests("GET /notifications");
+  await app.openSignedIn(await server.createScenario("client"), "/inbox");
+  await expect(page.getByRole("progressbar").first()).toBeVisible();
+  await capture("inbox-loading");
+  await releaseInbox();
 });
 
 test("preferences", async ({ app, capture, network, page, server, t }) => {

@@ -69,7 +69,8 @@ async def create_inbox_history(session: AsyncSession, user: User) -> None:
         user,
         category=Category.appointments,
         title="Visit complete",
-        body="Your visit is complete. Thank you.",
+        body="Your visit is complete. Thank you.\n\nCalibration at Uptown\n"
+        "4100 McKinney Ave, Dallas, TX 75204\n(214) 555-0160",
         link="/visits",
         created_at=now - timedelta(hours=2),
     )

@@ -8,7 +8,7 @@ import type { InboxItem } from "@/shared/api/generated";
 import { ListRow, Text } from "@/shared/components";
 import { useFormatters } from "@/shared/lib/use-formatters";
 
-import { getAppearance, hasEnded } from "../lib/inbox-items";
+import { getAppearance, getFirstParagraph, hasDirectLink, hasEnded } from "../lib/inbox-items";
 
 interface InboxRowProps {
   item: InboxItem;
@@ -20,6 +20,8 @@ export function InboxRow({ item, onOpen }: InboxRowProps): ReactElement {
   const { formatInstant } = useFormatters();
   const { createdAt, kind } = item;
 
+  const { icon, tone } = getAppearance(item);
+  const isReadNotification = kind === "account" && !item.isUnread;
   const details = [
     kind !== "account" && t(`kinds.${kind}`),
     hasEnded(item) && t("alert.ended"),
@@ -30,15 +32,15 @@ export function InboxRow({ item, onOpen }: InboxRowProps): ReactElement {
 
   return (
     <ListRow
-      {...getAppearance(item)}
+      icon={icon}
+      tone={isReadNotification ? "neutral" : tone}
       title={item.title}
       isUnread={item.isUnread}
       onPress={() => onOpen(item)}
     >
       <View className="-mt-1 gap-1">
-        {/* An item with a link has no detail screen, so its whole body is shown here. */}
-        <Text variant="label" tone="secondary" numberOfLines={item.link ? undefined : 2}>
-          {item.body}
+        <Text variant="label" tone="secondary" numberOfLines={hasDirectLink(item) ? undefined : 2}>
+          {getFirstParagraph(item)}
         </Text>
         <Text variant="meta" tone="secondary">
           {details.filter(Boolean).join(" · ")}

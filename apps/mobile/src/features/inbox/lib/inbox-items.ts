@@ -31,6 +31,15 @@ export function getAppearance(item: InboxItem): Appearance {
   return hasEnded(item) ? { ...appearance, tone: "neutral" } : appearance;
 }
 
+export function getFirstParagraph({ body }: InboxItem): string {
+  return body.split("\n\n", 1).join("");
+}
+
+/** Whether the row shows all of `item`, so that pressing it can skip the detail for its link. */
+export function hasDirectLink(item: InboxItem): boolean {
+  return item.link !== null && getFirstParagraph(item) === item.body;
+}
+
 export function openItemDetail({ id }: InboxItem): void {
   router.navigate({ pathname: "/inbox/[itemId]", params: { itemId: id } });
 }

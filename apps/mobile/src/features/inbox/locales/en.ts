@@ -15,6 +15,7 @@ export const en = {
     service_alert: "Service alert",
     emergency_alert: "Emergency alert",
   },
+  openLink: { billing: "View details", appointments: "View visits", account: "View details" },
   alert: {
     activeUntil: "In effect until {{time}}",
     ended: "Ended",
@@ -65,6 +66,6 @@ export const en = {
       confirm: "I agree",
     },
     footnote:
-      "Lock screens, texts and calls never name your program. Reply STOP to any text to end texts and calls. Sign-in codes, security and autopay notices are always sent.",
+      "Lock screens, texts and calls never name your program. Reply STOP to any text to end texts and calls. Except for visit reminders, we call only from 9 AM to 8 PM. We always send sign-in codes, security and autopay notices, lockout warnings and changes we make to a visit.",
   },
 };

@@ -5,7 +5,7 @@ export const es: typeof en = {
   unreadLabel: "Buzón, {{unreadCount}} sin leer",
   unreadCount_one: "{{count}} sin leer",
   unreadCount_other: "{{count}} sin leer",
-  markAllRead: "Marcar todo leído",
+  markAllRead: "Marcar como leídos",
   today: "Hoy, {{time}}",
   empty: {
     title: "Está al día",
@@ -17,6 +17,7 @@ export const es: typeof en = {
     service_alert: "Aviso de servicio",
     emergency_alert: "Alerta de emergencia",
   },
+  openLink: { billing: "Ver detalles", appointments: "Ver citas", account: "Ver detalles" },
   alert: {
     activeUntil: "Vigente hasta: {{time}}",
     ended: "Finalizó",
@@ -50,12 +51,12 @@ export const es: typeof en = {
     },
     channels: { push: "Notificación", email: "Correo", sms: "Mensaje de texto", voice: "Llamada" },
     switchLabel: "{{category}}: {{channel}}",
-    missingPhone: "Agregue un teléfono para recibir textos y llamadas.",
+    missingPhone: "Agregue un teléfono para recibir mensajes de texto y llamadas.",
     missingEmail: "Agregue un correo electrónico para recibir correos.",
     openProfile: "Ir al Perfil",
     consent: {
       sms: {
-        title: "¿Recibir textos?",
+        title: "¿Recibir mensajes de texto?",
         message:
           "Acepta recibir mensajes de texto automáticos de Milepost en el {{phone}} sobre su cuenta. La frecuencia varía y pueden aplicarse tarifas de mensajes y datos. Es opcional. Responda ALTO cuando quiera.",
       },
@@ -67,6 +68,6 @@ export const es: typeof en = {
       confirm: "Acepto",
     },
     footnote:
-      "La pantalla bloqueada, los textos y las llamadas nunca nombran su programa. Responda ALTO a cualquier texto para no recibir más textos ni llamadas. Los códigos de acceso y los avisos de seguridad y de pago automático siempre se envían.",
+      "La pantalla bloqueada, los textos y las llamadas nunca nombran su programa. Responda ALTO a cualquier texto para no recibir más textos ni llamadas. Salvo los recordatorios de citas, solo llamamos de 9 a.m. a 8 p.m. Siempre enviamos los códigos de acceso, los avisos de seguridad, de pago automático y de bloqueo, y los cambios que hagamos a una cita.",
   },
 };

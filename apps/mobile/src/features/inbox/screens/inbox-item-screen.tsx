@@ -4,11 +4,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { type InboxItem, useGetNotificationQuery } from "@/shared/api/generated";
-import { Badge, HelpLine, IconTile, QueryState, Screen, Text } from "@/shared/components";
+import { Badge, Button, HelpLine, IconTile, QueryState, Screen, Text } from "@/shared/components";
 import { useFormatters } from "@/shared/lib/use-formatters";
+import { useAppDispatch } from "@/shared/store/hooks";
 
 import { useCachedInboxItem, useMarkNotificationReadMutation } from "../lib/inbox-api";
 import { getAppearance, hasEnded } from "../lib/inbox-items";
+import { openLink } from "../lib/open-link";
 
 function ItemContent({ item }: { item: InboxItem }): ReactElement {
   const { t } = useTranslation("inbox");
@@ -17,9 +19,9 @@ function ItemContent({ item }: { item: InboxItem }): ReactElement {
 
   return (
     <>
-      <View className="items-center gap-2 border-b border-divider pb-6 pt-4">
-        <IconTile {...appearance} shape="circle" size="lg" />
-        <Text variant="title" className="mt-2 text-center">
+      <View className="items-start gap-2 border-b border-divider pb-5 pt-2">
+        <IconTile {...appearance} />
+        <Text variant="title" className="mt-2">
           {item.title}
         </Text>
         <Text variant="label" tone="secondary">
@@ -41,6 +43,23 @@ function ItemContent({ item }: { item: InboxItem }): ReactElement {
   );
 }
 
+function ItemFooter({ item }: { item: InboxItem }): ReactElement {
+  const { t } = useTranslation("inbox");
+  const dispatch = useAppDispatch();
+
+  return (
+    <>
+      {item.link ? (
+        <Button
+          label={t(`openLink.${item.category ?? "account"}`)}
+          onPress={() => dispatch(openLink(item.link))}
+        />
+      ) : null}
+      <HelpLine />
+    </>
+  );
+}
+
 export function InboxItemScreen(): ReactElement {
   const { t } = useTranslation("inbox");
   const { itemId } = useLocalSearchParams<{ itemId: string }>();
@@ -55,7 +74,7 @@ export function InboxItemScreen(): ReactElement {
   }, [isUnread, itemId, markRead]);
 
   return (
-    <Screen title={item && t(`kinds.${item.kind}`)} footer={item && <HelpLine />}>
+    <Screen title={item && t(`kinds.${item.kind}`)} footer={item && <ItemFooter item={item} />}>
       <QueryState query={{ ...query, currentData: item }}>
         {(loadedItem) => <ItemContent item={loadedItem} />}
       </QueryState>

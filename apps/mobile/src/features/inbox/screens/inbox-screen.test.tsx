@@ -37,6 +37,24 @@ test("opening an unread notification refetches what mounted screens show", async
   await waitFor(() => expect(accountRequests).toHaveLength(2));
 });
 
+test("a notification of several paragraphs lists the first and opens its detail", async () => {
+  mockInbox([buildNotification({ body: "We received $120.00.\n\nConfirmation: A1" })]);
+  await renderApp(<InboxScreen />);
+
+  await userEvent.press(await screen.findByText("We received $120.00."));
+
+  expect(screen).toHavePathname("/inbox/notification-1");
+});
+
+test("a notification's detail leads to its link", async () => {
+  mockApi("GET /notifications/:id", buildNotification({ isUnread: false }));
+  await renderApp(<InboxItemScreen />, { params: { itemId: "notification-1" } });
+
+  await userEvent.press(await screen.findByRole("button", { name: "View details" }));
+
+  expect(screen).toHavePathname("/payments");
+});
+
 test("an alert opens its detail", async () => {
   mockInbox([buildAlert()]);
   await renderApp(<InboxScreen />);

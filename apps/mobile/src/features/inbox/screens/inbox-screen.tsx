@@ -25,7 +25,7 @@ import {
   useMarkNotificationReadMutation,
   useUnreadCount,
 } from "../lib/inbox-api";
-import { openItemDetail } from "../lib/inbox-items";
+import { hasDirectLink, openItemDetail } from "../lib/inbox-items";
 import { invalidateClientData } from "../lib/invalidate-client-data";
 import { openLink } from "../lib/open-link";
 
@@ -60,11 +60,9 @@ export function InboxScreen(): ReactElement {
   const [markRead] = useMarkNotificationReadMutation();
 
   function openItem(item: InboxItem): void {
-    if (!item.link) return openItemDetail(item);
-    if (item.isUnread) {
-      void markRead({ notificationId: item.id });
-      dispatch(invalidateClientData());
-    }
+    if (item.link && item.isUnread) dispatch(invalidateClientData());
+    if (!hasDirectLink(item)) return openItemDetail(item);
+    if (item.isUnread) void markRead({ notificationId: item.id });
     dispatch(openLink(item.link));
   }
 

@@ -13,6 +13,7 @@ import { notesApi } from "../lib/notes-api";
 import { buildThread } from "../lib/thread";
 import { NoteComposer } from "./note-composer";
 import { SentNoteBubble } from "./sent-note-bubble";
+import { ThreadSkeleton } from "./thread-skeleton";
 import { UnsentNoteBubble } from "./unsent-note-bubble";
 
 // A reply also shows up on a phone that gets no pushes.
@@ -51,16 +52,11 @@ export function NoteThread({ accountId }: NoteThreadProps): ReactElement {
       }
       listHeader={entries.length > 0 && <PushPrompt />}
       empty={
-        <QueryState query={query}>
+        <QueryState query={query} skeleton={<ThreadSkeleton />}>
           {() => (
-            <>
-              <EmptyState
-                icon={NotebookPen}
-                title={t("empty.title")}
-                message={t("empty.message")}
-              />
+            <EmptyState icon={NotebookPen} title={t("empty.title")} message={t("empty.message")}>
               <HelpLine />
-            </>
+            </EmptyState>
           )}
         </QueryState>
       }
