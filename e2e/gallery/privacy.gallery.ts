@@ -27,6 +27,13 @@ test("privacy", async ({ app, capture, page, server, t }) => {
   await capture("app-lock");
 });
 
+test("deletion confirmation", async ({ app, capture, page, server, t }) => {
+  await app.openSignedIn(await server.createScenario("client"), "/delete-account");
+  await page.getByRole("button", { name: t("privacy:deletion.request") }).click();
+  await expect(page.getByText(t("privacy:deletion.confirmTitle"))).toBeVisible();
+  await capture("delete-account-confirm");
+});
+
 test("program record", async ({ app, capture, network, page, server, t }) => {
   await app.openSignedIn(await server.createScenario("client"), "/program-record");
   await expect(page.getByText(t("privacy:record.heading"))).toBeVisible();

@@ -29,6 +29,7 @@ export default function RootLayout(): ReactElement {
             <Stack.Screen name="(client)" options={{ animation: "fade" }} />
           </Stack.Protected>
           <Stack.Screen name="centers" />
+          <Stack.Screen name="privacy-notice" />
         </Stack.Protected>
       </Stack>
       <LinkResumer />

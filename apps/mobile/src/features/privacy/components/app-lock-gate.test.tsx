@@ -9,7 +9,7 @@ import { showSystemScreen } from "@/shared/lib/system-screens";
 import { createFakeAdapters } from "../../../../test/fakes/fake-adapters";
 import { press } from "../../../../test/press";
 import { renderApp } from "../../../../test/render-app";
-import { SYSTEM_SCREEN_GRACE_MS } from "../lib/watch-absences";
+import { SYSTEM_SCREEN_GRACE_MS } from "../lib/watch-backgrounding";
 import { AppLockGate } from "./app-lock-gate";
 
 const listeners = new Set<(status: AppStateStatus) => void>();

@@ -6,7 +6,7 @@ import type { BiometricsResult } from "@/shared/adapters/biometrics";
 import { useIsSignedIn } from "@/shared/store/hooks";
 import { useDevicePreferences } from "@/shared/store/use-device-preferences";
 
-import { watchAbsences } from "./watch-absences";
+import { watchBackgrounding } from "./watch-backgrounding";
 
 interface AppLock {
   isLocked: boolean;
@@ -18,9 +18,9 @@ export function useAppLock(): AppLock {
   const { t } = useTranslation("privacy");
   const { biometrics } = useAdapters();
   const { isAppLockEnabled, setPreferences } = useDevicePreferences();
-  const isArmed = useIsSignedIn() && isAppLockEnabled;
-  const [isLocked, setIsLocked] = useState(isArmed);
-  if (isLocked && !isArmed) setIsLocked(false);
+  const isLockActive = useIsSignedIn() && isAppLockEnabled;
+  const [isLocked, setIsLocked] = useState(isLockActive);
+  if (isLocked && !isLockActive) setIsLocked(false);
 
   function applyResult(result: BiometricsResult): void {
     if (result === "confirmed") setIsLocked(false);
@@ -40,9 +40,12 @@ export function useAppLock(): AppLock {
 
   useEffect(() => promptIfLocked(), []);
   useEffect(() => {
-    if (!isArmed) return;
-    return watchAbsences({ onLeave: () => setIsLocked(true), onReturn: () => lockAndPrompt() });
-  }, [isArmed]);
+    if (!isLockActive) return;
+    return watchBackgrounding({
+      onLeave: () => setIsLocked(true),
+      onReturn: () => lockAndPrompt(),
+    });
+  }, [isLockActive]);
 
   return { isLocked, unlock };
 }

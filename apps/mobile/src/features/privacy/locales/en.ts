@@ -26,6 +26,7 @@ export const en = {
     signedInOn: "Signed in {{date}}",
     lastUsedOn: "Last used {{date}}",
     advice: "Don't recognize a device? Sign it out, then change your password.",
+    changePassword: "Change password",
     onlyDevice: "You're not signed in anywhere else.",
     signOutOthers: "Sign out all other devices",
     confirmOne: "Sign out {{name}}?",
@@ -56,13 +57,14 @@ export const en = {
     includeNotesHint: "With our staff's replies",
     disclaimer: "This is not a breath-test compliance report. It contains no test results.",
     share: "Share or save PDF",
-    emptyTitle: "No record yet",
-    emptyMessage: "Your record starts once you enroll or link an account.",
   },
   deletion: {
     title: "Delete my account",
-    intro:
-      "You have 30 days to change your mind. Save your program record first if you may need it.",
+    intro: "You have 30 days to change your mind.",
+    saveRecord: {
+      title: "Save your program record first",
+      detail: "A court or attorney may ask for it later.",
+    },
     now: "Right away",
     signOut: {
       title: "Every device is signed out",

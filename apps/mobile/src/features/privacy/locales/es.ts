@@ -12,7 +12,7 @@ export const es: typeof en = {
       "Primero cree un código en la configuración de su teléfono y luego active el bloqueo.",
     prompt: "Abrir Milepost",
     confirmPrompt: "Confirme que es usted",
-    locked: "Milepost está bloqueada",
+    locked: "La app está bloqueada",
     description: "Use su rostro, su huella o el código de su teléfono para abrirla.",
     unlock: "Abrir Milepost",
   },
@@ -29,6 +29,7 @@ export const es: typeof en = {
     signedInOn: "Inicio: {{date}}",
     lastUsedOn: "Último uso: {{date}}",
     advice: "¿No reconoce un dispositivo? Cierre su sesión y cambie su contraseña.",
+    changePassword: "Cambiar contraseña",
     onlyDevice: "No tiene otra sesión abierta.",
     signOutOthers: "Cerrar las demás sesiones",
     confirmOne: "¿Cerrar la sesión en {{name}}?",
@@ -47,7 +48,7 @@ export const es: typeof en = {
       "Lo que pagó, las citas a las que asistió y los documentos que envió, para un tribunal, su oficial de libertad condicional o su abogado.",
     period: "Período",
     periods: {
-      all: "Todo el programa",
+      all: "Todo",
       last30Days: "Últimos 30 días",
       last90Days: "Últimos 90 días",
       custom: "Elegir fechas",
@@ -60,13 +61,14 @@ export const es: typeof en = {
     disclaimer:
       "No es un informe de cumplimiento de pruebas de aliento. No contiene resultados de pruebas.",
     share: "Compartir o guardar PDF",
-    emptyTitle: "Aún no hay constancia",
-    emptyMessage: "Su constancia empieza cuando se inscribe o vincula una cuenta.",
   },
   deletion: {
     title: "Eliminar mi cuenta",
-    intro:
-      "Tiene 30 días para cambiar de opinión. Guarde antes su constancia del programa si pudiera necesitarla.",
+    intro: "Tiene 30 días para cambiar de opinión.",
+    saveRecord: {
+      title: "Guarde antes su constancia",
+      detail: "Un tribunal o su abogado podrían pedírsela.",
+    },
     now: "De inmediato",
     signOut: {
       title: "Se cierran todas las sesiones",
@@ -85,7 +87,7 @@ export const es: typeof en = {
     account: "Cuenta {{number}}",
     reasons: {
       supervision:
-        "Está bajo supervisión, así que la ley nos exige conservar sus datos, citas, formularios, notas y documentos hasta que se cierre. Sus citas y pagos siguen vigentes.",
+        "Está bajo supervisión, así que la ley nos exige conservar sus datos, citas, formularios, notas y documentos hasta que se cierre. Aún debe cumplir con sus citas y pagos.",
       unsettled_balance:
         "Tiene saldo pendiente o a favor. Conservamos sus registros hasta que se liquide.",
     },

@@ -1,3 +1,5 @@
+import { router } from "expo-router";
+import FileBadge from "lucide-react-native/icons/file-badge";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -9,6 +11,7 @@ import {
 import {
   Banner,
   Button,
+  ListRow,
   OfflineLine,
   QueryState,
   Screen,
@@ -46,6 +49,13 @@ export function DeleteAccountScreen(): ReactElement {
             ) : (
               <Text tone="secondary">{t("deletion.intro")}</Text>
             )}
+            <ListRow
+              icon={FileBadge}
+              tone="primary"
+              title={t("deletion.saveRecord.title")}
+              subtitle={t("deletion.saveRecord.detail")}
+              onPress={() => router.navigate("/program-record")}
+            />
             <DeletionEffects summary={summary} />
           </>
         )}

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -104,6 +105,13 @@ export function DevicesScreen(): ReactElement {
             <Text variant="label" tone="secondary">
               {t(hasOtherDevices ? "devices.advice" : "devices.onlyDevice")}
             </Text>
+            {hasOtherDevices && (
+              <Button
+                variant="text"
+                label={t("devices.changePassword")}
+                onPress={() => router.navigate("/profile/password")}
+              />
+            )}
           </>
         )}
       </QueryState>

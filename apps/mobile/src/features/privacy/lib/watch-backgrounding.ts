@@ -4,7 +4,7 @@ import { isSystemScreenOpen } from "@/shared/lib/system-screens";
 
 export const SYSTEM_SCREEN_GRACE_MS = 5 * 60_000;
 
-interface AbsenceListeners {
+interface BackgroundingListeners {
   onLeave: () => void;
   onReturn: () => void;
 }
@@ -13,7 +13,7 @@ interface AbsenceListeners {
  * Reports each time that the user leaves the app and comes back, and returns a function that
  * stops. Time on a system screen counts as leaving only once it exceeds the grace period.
  */
-export function watchAbsences({ onLeave, onReturn }: AbsenceListeners): () => void {
+export function watchBackgrounding({ onLeave, onReturn }: BackgroundingListeners): () => void {
   let graceEndsAt: number | null = null;
 
   const subscription = AppState.addEventListener("change", (status) => {
