@@ -23,7 +23,9 @@ def build_choice(key: str, label: str, label_es: str, **options: tuple[str, str]
     return build_field(key, "choice", label, label_es, options=option_list)
 
 
-PHONE = build_field("phone", "phone", "Best phone to reach you", "Mejor teléfono", prefill="phone")
+PHONE = build_field(
+    "phone", "phone", "Best phone to reach you", "Teléfono de contacto", prefill="phone"
+)
 NOTES = build_field(
     "notes", "long_text", "Anything we should know", "Algo que debamos saber", required=False
 )
@@ -34,7 +36,7 @@ AGREEMENT: dict[str, Any] = {
     "monthly fee. We report your results to the court or agency that supervises you.",
     "body_es": "Términos de ejemplo. Usted acepta hacer cada prueba personalmente, asistir a sus "
     "citas y pagar la cuota mensual. Informamos sus resultados al tribunal o a la agencia que "
-    "le supervisa.",
+    "lo supervisa.",
     "fields": [
         build_field("legal_name", "text", "Legal name", "Nombre legal", prefill="legal_name"),
         build_field("dob", "date", "Date of birth", "Fecha de nacimiento", prefill="dob"),

@@ -6,7 +6,7 @@ from sqlmodel import select
 
 from dev.factories.documents import build_sample_image, create_document
 from milepost.documents import errors, staff
-from milepost.documents.files import render_preview
+from milepost.documents.previews import render_preview
 from milepost.documents.schemas import DocumentTypeDraft
 from milepost.documents.service import list_document_types
 from milepost.notifications.models import Notification
@@ -18,12 +18,19 @@ def encode_image(image, image_format, **options):
     return output.getvalue()
 
 
-async def test_accepting_notifies_the_client(session, account):
+async def test_accepting_sets_the_status(session, account):
     document = await create_document(session, account)
 
     await staff.accept_document(session, document.id)
 
     assert document.status == "accepted"
+
+
+async def test_accepting_notifies_the_client(session, account):
+    document = await create_document(session, account)
+
+    await staff.accept_document(session, document.id)
+
     assert document.reference in (await session.exec(select(Notification))).one().body
 
 

@@ -148,6 +148,20 @@ async def test_store_outage_leaves_no_document(upload, session, runtime, monkeyp
     assert await count_documents(session) == 0
 
 
+async def test_retries_during_a_store_outage_do_not_count_toward_the_limit(
+    upload, runtime, monkeypatch
+):
+    content = build_pdf()
+    with monkeypatch.context() as outage:
+        outage.setattr(
+            runtime.gateways.files, "put", AsyncMock(side_effect=GatewayUnavailableError)
+        )
+        for _ in range(UPLOAD_LIMIT.max_attempts):
+            await upload(content)
+
+    assert (await upload(content)).status_code == 201
+
+
 async def test_stalled_store_leaves_connections_for_other_writes(upload, runtime, monkeypatch):
     store_recovered = asyncio.Event()
     monkeypatch.setattr(runtime.gateways.files, "put", lambda *_: store_recovered.wait())

@@ -71,14 +71,23 @@ async def test_submit_reports_every_invalid_field(form, submit):
     assert set(response.json()["fields"]) == {"answers.name", "answers.signature"}
 
 
-async def test_required_form_is_missing_until_submitted(session, account, form, save_draft, submit):
-    await create_form(session, title="Survey", is_required=False)
+async def test_required_form_with_only_a_draft_is_missing(session, account, form, save_draft):
     await save_draft(form, ANSWERS)
+
     assert await list_missing_forms(session, account) == [form]
+
+
+async def test_submitted_form_is_not_missing(session, account, form, save_draft, submit):
+    await save_draft(form, ANSWERS)
 
     await submit(form)
 
-    session.expunge_all()
+    assert await list_missing_forms(session, account) == []
+
+
+async def test_optional_form_is_not_missing(session, account):
+    await create_form(session, title="Survey", is_required=False)
+
     assert await list_missing_forms(session, account) == []
 
 

@@ -9,8 +9,8 @@ from milepost.training.service import merge_ranges
 
 
 @pytest.fixture
-async def watch(session, client):
-    """`await watch(start_sec, end_sec)` reports that range of a 100-second video."""
+async def report_progress(session, client):
+    """`await report_progress(start_sec, end_sec)` reports that range of a 100-second video."""
     video = await create_video(session)
 
     async def report(start_sec, end_sec):
@@ -24,40 +24,40 @@ async def watch(session, client):
 
 
 @pytest.mark.parametrize(("watched_sec", "is_completed"), [(89, False), (90, True)])
-async def test_video_completes_at_90_percent(watch, watched_sec, is_completed):
-    assert (await watch(0, watched_sec))["completed"] is is_completed
+async def test_video_completes_at_90_percent(report_progress, watched_sec, is_completed):
+    assert (await report_progress(0, watched_sec))["completed"] is is_completed
 
 
-async def test_seeking_to_the_end_completes_nothing(watch):
-    progress = await watch(98, 100)
+async def test_seeking_to_the_end_completes_nothing(report_progress):
+    progress = await report_progress(98, 100)
 
     assert (progress["watchedSec"], progress["completed"]) == (2, False)
 
 
-async def test_rewatching_moves_the_position_but_not_the_count(watch):
-    await watch(0, 60)
+async def test_rewatching_moves_the_position_but_not_the_count(report_progress):
+    await report_progress(0, 60)
 
-    progress = await watch(0, 40)
+    progress = await report_progress(0, 40)
 
     assert (progress["watchedSec"], progress["positionSec"]) == (60, 40)
 
 
-async def test_seconds_past_the_end_do_not_count(watch):
-    assert (await watch(50, 500))["watchedSec"] == 50
+async def test_seconds_past_the_end_do_not_count(report_progress):
+    assert (await report_progress(50, 500))["watchedSec"] == 50
 
 
-async def test_parallel_reports_add_up(watch):
-    await asyncio.gather(*(watch(start, start + 20) for start in range(0, 100, 20)))
+async def test_parallel_reports_add_up(report_progress):
+    await asyncio.gather(*(report_progress(start, start + 20) for start in range(0, 100, 20)))
 
-    assert (await watch(0, 0))["watchedSec"] == 100
+    assert (await report_progress(0, 0))["watchedSec"] == 100
 
 
 async def test_list_holds_the_published_videos_of_the_users_programs(
-    session, account, client, watch
+    session, account, client, report_progress
 ):
     await create_video(session, program_type="mobile")
     await create_video(session, is_published=False)
-    await watch(0, 30)
+    await report_progress(0, 30)
 
     videos = (await client.get("/training")).json()["items"]
 

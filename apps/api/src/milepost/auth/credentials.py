@@ -84,7 +84,7 @@ async def change_contact(
 
 
 async def recover_sign_in(session: AsyncSession, user: User, contact: Contact) -> None:
-    """Make `contact` the only way in for a client who lost the others. For staff."""
+    """Make `contact` the only sign-in credential of a client who lost the others. For staff."""
     await replace_contact(session, user, contact)
     user.email, user.phone, user.password_hash = contact.email, contact.phone, None
     await end_user_sessions(session, user_id=user.id)

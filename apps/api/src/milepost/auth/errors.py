@@ -6,7 +6,7 @@ class WrongCredentialsError(AppError):
     code = "wrong_credentials"
     message = Text(
         en="That email and password do not match. Try again, or reset your password.",
-        es="El correo y la contraseña no coinciden. Reintente o restablezca su contraseña.",
+        es="El correo y la contraseña no coinciden. Revíselos o restablezca su contraseña.",
     )
 
 
@@ -46,7 +46,7 @@ class UserNotFoundError(ConflictError):
     code = "user_not_found"
     message = Text(
         en="This is new to us. Have you signed in another way before?",
-        es="No tenemos este dato. ¿Ha iniciado sesión antes de otra forma?",
+        es="No tenemos registro de ese dato. ¿Ha iniciado sesión antes de otra forma?",
     )
 
 
@@ -80,5 +80,5 @@ class ContactInUseError(ConflictError):
     code = "contact_in_use"
     message = Text(
         en="That already belongs to another sign-in. Sign in with it, or call us for help.",
-        es="Ya pertenece a otro inicio de sesión. Úselo para entrar o llámenos.",
+        es="Ese dato ya está registrado con otro acceso. Úselo para iniciar sesión o llámenos.",
     )

@@ -41,8 +41,8 @@ class UnknownDocumentTypeError(UnprocessableError):
     code = "unknown_document_type"
     field = "docType"
     message = Text(
-        en="Your program does not ask for that document. Send it as another document.",
-        es="Su programa no pide ese documento. Envíelo como otro documento.",
+        en="Your program does not ask for that document. Send it as “Other document”.",
+        es="Su programa no pide ese documento. Envíelo como «Otro documento».",
     )
 
 

@@ -3,16 +3,15 @@
 import struct
 from dataclasses import dataclass
 from hashlib import sha256
-from io import SEEK_END, BytesIO
+from io import SEEK_END
 from typing import IO
 
 from anyio import CapacityLimiter, to_thread
-from PIL import Image, ImageOps, UnidentifiedImageError
+from PIL import Image, UnidentifiedImageError
 from pillow_heif import register_heif_opener
 from pypdf import PasswordType, PdfReader
 
 from milepost.core.errors import AppError, BodyTooLargeError
-from milepost.core.helper_process import run_in_helper_process
 from milepost.documents.errors import (
     PasswordProtectedFileError,
     TooManyPixelsError,
@@ -24,7 +23,6 @@ register_heif_opener()
 
 MAX_FILE_BYTES = 10 * 1024 * 1024
 MAX_MEGAPIXELS = 52
-PREVIEW_SIZE = (2000, 2000)
 READ_CHUNK_BYTES = 64 * 1024
 PDF_HEADER_WINDOW_BYTES = 1024
 
@@ -54,18 +52,10 @@ class InspectedFile:
 
 async def inspect_file(content: IO[bytes]) -> InspectedFile:
     """Describe `content`, or raise the reason that staff could not use it."""
-    return await to_thread.run_sync(_inspect_file, content, limiter=INSPECTION_LIMITER)
+    return await to_thread.run_sync(measure_and_identify_file, content, limiter=INSPECTION_LIMITER)
 
 
-async def render_preview(image_content: bytes) -> bytes:
-    """Return the image as an upright JPEG without metadata."""
-    try:
-        return await run_in_helper_process(convert_to_preview, image_content)
-    except (OSError, ValueError, EOFError) as error:
-        raise UnreadableFileError from error
-
-
-def _inspect_file(content: IO[bytes]) -> InspectedFile:
+def measure_and_identify_file(content: IO[bytes]) -> InspectedFile:
     content.seek(0)
     digest = sha256()
     while chunk := content.read(READ_CHUNK_BYTES):
@@ -73,6 +63,10 @@ def _inspect_file(content: IO[bytes]) -> InspectedFile:
     size_bytes = content.tell()
     if size_bytes > MAX_FILE_BYTES:
         raise BodyTooLargeError
+    return InspectedFile(content, detect_mime(content), size_bytes, digest.hexdigest())
+
+
+def detect_mime(content: IO[bytes]) -> str:
     try:
         mime = detect_image_mime(content) or detect_pdf_mime(content)
     except AppError:
@@ -84,7 +78,7 @@ def _inspect_file(content: IO[bytes]) -> InspectedFile:
         raise UnreadableFileError from error
     if mime is None:
         raise UnsupportedFileError
-    return InspectedFile(content, mime, size_bytes, digest.hexdigest())
+    return mime
 
 
 def detect_image_mime(content: IO[bytes]) -> str | None:
@@ -141,15 +135,3 @@ def detect_pdf_mime(content: IO[bytes]) -> str | None:
     if "/Pages" not in reader.root_object:
         raise UnreadableFileError
     return PDF_MIME
-
-
-def convert_to_preview(image_content: bytes) -> bytes:
-    with Image.open(BytesIO(image_content), formats=IMAGE_FORMATS) as image:
-        image.thumbnail(PREVIEW_SIZE)
-        upright_image = ImageOps.exif_transpose(image).convert("RGBA")
-    # JPEG has no transparency, and dark text on a transparent scan would vanish on black.
-    preview = Image.new("RGB", upright_image.size, "white")
-    preview.paste(upright_image, mask=upright_image)
-    output = BytesIO()
-    preview.save(output, "JPEG", quality=85)
-    return output.getvalue()

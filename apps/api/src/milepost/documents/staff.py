@@ -11,9 +11,10 @@ from milepost.documents.errors import (
     MissingRejectReasonError,
     ReservedDocumentTypeError,
 )
-from milepost.documents.files import PDF_MIME, render_preview
+from milepost.documents.files import PDF_MIME
 from milepost.documents.messages import build_accepted_notice, build_rejected_notice
 from milepost.documents.models import OTHER_DOC_TYPE, Document, DocumentStatus, DocumentType
+from milepost.documents.previews import render_preview
 from milepost.documents.schemas import DocumentTypeDraft
 from milepost.documents.service import find_document_type
 from milepost.gateways.storage import FileStore

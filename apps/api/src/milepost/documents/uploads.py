@@ -11,7 +11,7 @@ from milepost.core.i18n import Text, build_text
 from milepost.core.idempotency import claim_idempotency_key
 from milepost.core.jobs import Job, JobPriority, defer_job
 from milepost.core.ownership import get_owned
-from milepost.core.rate_limits import RateLimit, count_attempt
+from milepost.core.rate_limits import RateLimit, count_attempt, refund_attempt
 from milepost.core.references import build_reference
 from milepost.core.runtime import Runtime
 from milepost.documents.errors import UnknownDocumentTypeError
@@ -20,6 +20,7 @@ from milepost.documents.messages import OTHER_TITLE
 from milepost.documents.models import OTHER_DOC_TYPE, Document
 from milepost.documents.schemas import DocumentUpload
 from milepost.documents.service import AWAITS_REPLACEMENT, belongs_to_account, find_document_type
+from milepost.gateways.errors import GatewayUnavailableError
 
 UPLOAD_LIMIT = RateLimit("document_upload", max_attempts=60, window=timedelta(hours=1))
 # Each upload holds a database connection while it writes, so a slow store could take them all.
@@ -35,10 +36,15 @@ async def upload_document(
     """Open its own transaction, so that an upload waiting for the store delays no other write."""
     await count_attempt(runtime, UPLOAD_LIMIT, user_id)
     file = await inspect_file(upload.file.file)
-    async with STORAGE_LIMITER, runtime.database.begin() as session:
-        return await store_document(
-            session, runtime, user_id=user_id, key=key, upload=upload, file=file
-        )
+    try:
+        async with STORAGE_LIMITER, runtime.database.begin() as session:
+            return await store_document(
+                session, runtime, user_id=user_id, key=key, upload=upload, file=file
+            )
+    except GatewayUnavailableError:
+        # The app retries during an outage, which must not lock the client out after it.
+        await refund_attempt(runtime, UPLOAD_LIMIT, user_id)
+        raise
 
 
 async def store_document(

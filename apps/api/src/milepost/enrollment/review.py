@@ -30,8 +30,9 @@ async def list_missing_items(
         missing.append((EnrollmentStep.details, PROVED_PHONE))
     for form in await list_missing_forms(session, account):
         missing.append((EnrollmentStep.forms, build_text(form.title, form.title_es)))
-    for kind in await list_missing_document_types(session, account):
-        missing.append((EnrollmentStep.documents, build_text(kind.title, kind.title_es)))
+    for document_type in await list_missing_document_types(session, account):
+        title = build_text(document_type.title, document_type.title_es)
+        missing.append((EnrollmentStep.documents, title))
     return [MissingItem(step=step, label=label.translate(language)) for step, label in missing]
 
 

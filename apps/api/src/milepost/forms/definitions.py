@@ -90,8 +90,12 @@ class FieldDefinition(Schema):
         value_count = len({option.value for option in self.options})
         if self.type is FieldType.choice and value_count < max(2, len(self.options)):
             raise InvalidValueError(INVALID_OPTIONS)
-        is_deliberate = self.type in (FieldType.choice, FieldType.checkbox, FieldType.signature)
-        if is_deliberate and self.prefill is not None:
+        needs_client_input = self.type in (
+            FieldType.choice,
+            FieldType.checkbox,
+            FieldType.signature,
+        )
+        if needs_client_input and self.prefill is not None:
             raise InvalidValueError(INVALID_PREFILL)
         return self
 
