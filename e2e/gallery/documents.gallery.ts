@@ -42,9 +42,30 @@ test("upload", async ({ app, capture, network, page, server, t }) => {
   await capture("upload-failed");
   await restoreUploads();
 
-  await network.holdRequests("POST /documents");
+  const releaseUpload = await network.holdRequests("POST /documents");
   await page.getByRole("button", { name: t("documents:upload.retry") }).click();
   await capture("upload-progress");
+
+  await releaseUpload();
+  const uploadedRow = page.getByRole("button", { name: t("documents:status.uploaded") });
+  await expect(uploadedRow).toBeVisible();
+  await capture("upload-done");
+  await uploadedRow.click();
+  await capture("document-in-review");
+});
+
+test("refused upload", async ({ app, capture, page, server, t }) => {
+  const pdf = buildPdf();
+  await app.openSignedIn(await server.createScenario("client"), "/documents");
+  await page.getByRole("button", { name: t("documents:add") }).click();
+  await page.getByRole("button", { name: t("documents:otherType") }).click();
+  await chooseFile(page, t, { ...pdf, buffer: pdf.buffer.subarray(0, 100_000) });
+  await expect(page.getByText(pdf.name)).toBeVisible();
+  await capture("upload-preview-pdf");
+
+  await confirmUpload(page, t);
+  await expect(page.getByRole("button", { name: t("documents:upload.remove") })).toBeVisible();
+  await capture("upload-refused");
 });
 
 test("error", async ({ app, capture, network, page, server, t }) => {

@@ -17,13 +17,15 @@ export const previewUploadFiles: UploadFiles = {
     await cache.put(`/${fileName}`, await fetch(sourceUri));
   },
 
-  async getUri(userId, fileName) {
+  async open(userId, fileName, readFile) {
     const response = await caches.match(`/${fileName}`, { cacheName: getCacheName(userId) });
-    return response ? URL.createObjectURL(await response.blob()) : null;
+    return response ? readFile(URL.createObjectURL(await response.blob())) : null;
   },
 
   async remove(userId, fileName) {
     if (fileName) await (await caches.open(getCacheName(userId))).delete(`/${fileName}`);
     else await caches.delete(getCacheName(userId));
   },
+
+  removePickerCopy: (uri) => URL.revokeObjectURL(uri),
 };

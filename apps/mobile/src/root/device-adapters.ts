@@ -11,23 +11,24 @@ import { deviceFileUploader } from "@/shared/adapters/file-uploader";
 import { deviceNetwork } from "@/shared/adapters/network";
 import type { PushGateway } from "@/shared/adapters/push-gateway";
 import { deviceSecureStore } from "@/shared/adapters/secure-store";
-import { deviceUploadFiles } from "@/shared/adapters/upload-files";
+import { createDeviceUploadFiles } from "@/shared/adapters/upload-files";
 
 /** `pushGateway` is passed in because importing expo-notifications throws in Expo Go on Android. */
 export function createDeviceAdapters(pushGateway: PushGateway): Adapters {
+  const encryption = createEncryption(deviceSecureStore);
   return {
     ageSignal: deviceAgeSignal,
     appSwitcher: deviceAppSwitcher,
     billing: savedCardBilling,
     biometrics: deviceBiometrics,
     calendar: deviceCalendar,
-    encryption: createEncryption(deviceSecureStore),
+    encryption,
     filePicker: deviceFilePicker,
     fileSharing: createDeviceFileSharing(),
     fileUploader: deviceFileUploader,
     network: deviceNetwork,
     pushGateway,
     secureStore: deviceSecureStore,
-    uploadFiles: deviceUploadFiles,
+    uploadFiles: createDeviceUploadFiles(encryption),
   };
 }

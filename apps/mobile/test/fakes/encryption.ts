@@ -7,4 +7,6 @@ function reverseText(text: string): string {
 export const fakeEncryption: Encryption = {
   encrypt: async (plaintext) => reverseText(plaintext),
   decrypt: async (ciphertext) => reverseText(ciphertext),
+  encryptBytes: async (plaintext) => plaintext.slice().reverse(),
+  decryptBytes: async (ciphertext) => ciphertext.slice().reverse(),
 };

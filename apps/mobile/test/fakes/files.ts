@@ -38,9 +38,11 @@ export function createFakeFileAdapters() {
       disk.set(getSavedUri(userId, fileName), readFile(sourceUri));
       disk.delete(sourceUri);
     },
-    async getUri(userId, fileName) {
-      return disk.has(getSavedUri(userId, fileName)) ? getSavedUri(userId, fileName) : null;
+    async open(userId, fileName, onOpen) {
+      const uri = getSavedUri(userId, fileName);
+      return disk.has(uri) ? onOpen(uri) : null;
     },
+    removePickerCopy: (uri) => void disk.delete(uri),
     async remove(userId, fileName) {
       for (const uri of disk.keys()) {
         if (uri.startsWith(getSavedUri(userId, fileName))) disk.delete(uri);

@@ -26,7 +26,10 @@ jest.mock("expo-crypto", () => {
       const iv = randomBytes(12);
       const cipher = createCipheriv("aes-256-gcm", key.bytes, iv);
       const parts = [iv, cipher.update(plaintext), cipher.final(), cipher.getAuthTag()];
-      return { combined: async (encoding: string) => Buffer.concat(parts).toString(encoding) };
+      const sealed = Buffer.concat(parts);
+      return {
+        combined: async (encoding?: string) => (encoding ? sealed.toString(encoding) : sealed),
+      };
     },
     async aesDecryptAsync({ bytes: sealed }: { bytes: Uint8Array }, key: { bytes: Uint8Array }) {
       const decipher = createDecipheriv("aes-256-gcm", key.bytes, sealed.subarray(0, 12));
@@ -42,6 +45,13 @@ test("text is read back after a restart", async () => {
   const ciphertext = await createEncryption(secureStore).encrypt("Señor 🚗");
 
   expect(await createEncryption(secureStore).decrypt(ciphertext)).toBe("Señor 🚗");
+});
+
+test("bytes are read back without padding after a restart", async () => {
+  const secureStore = createFakeSecureStore();
+  const ciphertext = await createEncryption(secureStore).encryptBytes(Uint8Array.of(0, 255, 7));
+
+  expect([...(await createEncryption(secureStore).decryptBytes(ciphertext))]).toEqual([0, 255, 7]);
 });
 
 test("parallel first uses share one key", async () => {

@@ -6,6 +6,9 @@ export interface Encryption {
   encrypt: (plaintext: string) => Promise<string>;
   /** Resolves to null if `ciphertext` was altered or was encrypted with another key. */
   decrypt: (ciphertext: string) => Promise<string | null>;
+  encryptBytes: (plaintext: Uint8Array) => Promise<Uint8Array>;
+  /** Rejects if `ciphertext` cannot be decrypted. */
+  decryptBytes: (ciphertext: Uint8Array) => Promise<Uint8Array>;
 }
 
 const KEY_NAME = "storageKey";
@@ -13,6 +16,13 @@ const KEY_NAME = "storageKey";
 function decodeBase64(text: string): Uint8Array {
   const binaryText = atob(text);
   return new Uint8Array(binaryText.length).map((_, index) => binaryText.charCodeAt(index));
+}
+
+async function decryptWithKey(ciphertext: Uint8Array, key: AESEncryptionKey): Promise<Uint8Array> {
+  const sealedData = AESSealedData.fromCombined(ciphertext);
+  const bytes = await aesDecryptAsync(sealedData, key);
+  // Android returns its whole output buffer, which can be longer than the plaintext.
+  return bytes.subarray(0, sealedData.combinedSize - sealedData.ivSize - sealedData.tagSize);
 }
 
 async function loadOrCreateKey(secureStore: SecureStore): Promise<AESEncryptionKey> {
@@ -47,14 +57,15 @@ export function createEncryption(secureStore: SecureStore): Encryption {
       const key = await getKey();
       try {
         // `fromCombined` is typed to take base64 text, but on Android it takes only bytes.
-        const sealedData = AESSealedData.fromCombined(decodeBase64(ciphertext));
-        const bytes = await aesDecryptAsync(sealedData, key);
-        // Android returns its whole output buffer, which can be longer than the plaintext.
-        const length = sealedData.combinedSize - sealedData.ivSize - sealedData.tagSize;
-        return new TextDecoder().decode(bytes.subarray(0, length));
+        return new TextDecoder().decode(await decryptWithKey(decodeBase64(ciphertext), key));
       } catch {
         return null;
       }
     },
+
+    encryptBytes: async (plaintext) =>
+      (await aesEncryptAsync(plaintext, await getKey())).combined(),
+
+    decryptBytes: async (ciphertext) => decryptWithKey(ciphertext, await getKey()),
   };
 }

@@ -14,7 +14,7 @@ export type FileSource = "camera" | "library" | "files";
 
 /** It has no size or type, because pickers report those wrongly or not at all. */
 export type PickResult =
-  { status: "picked"; uri: string } | { status: "canceled" } | { status: "denied" };
+  { status: "picked"; uri: string; name?: string } | { status: "canceled" } | { status: "denied" };
 
 export interface FilePicker {
   pick: (source: FileSource) => Promise<PickResult>;
@@ -26,8 +26,9 @@ export interface FilePicker {
 
 const JPEG_QUALITY = 0.8;
 
-function toPickResult({ assets }: { assets: { uri: string }[] | null }): PickResult {
-  return assets?.[0] ? { status: "picked", uri: assets[0].uri } : { status: "canceled" };
+function toPickResult({ assets }: { assets: { uri: string; name?: string }[] | null }): PickResult {
+  const asset = assets?.[0];
+  return asset ? { status: "picked", uri: asset.uri, name: asset.name } : { status: "canceled" };
 }
 
 async function openPicker(source: FileSource): Promise<PickResult> {

@@ -48,3 +48,4 @@ export { Skeleton, SkeletonGroup, SkeletonRows } from "./states/skeleton";
 export type { Tone } from "./tones";
 export type { IconComponent } from "./types";
 export { useIsLargeText } from "./use-is-large-text";
+export { useAnnouncement } from "./use-announcement";

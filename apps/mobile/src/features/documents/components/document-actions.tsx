@@ -9,7 +9,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { ChecklistItem } from "@/shared/api/generated";
-import { ActionSheet, Button } from "@/shared/components";
+import { ActionSheet, Button, Text } from "@/shared/components";
 import { useIsOnline } from "@/shared/lib/use-is-online";
 
 import type { UploadTarget } from "../lib/pending-uploads";
@@ -44,6 +44,11 @@ export function DocumentActions({
         isDisabled={!isOnline}
         onPress={() => setIsChoosingType(true)}
       />
+      {!isOnline && (
+        <Text variant="label" tone="secondary" className="text-center">
+          {t("needsConnection")}
+        </Text>
+      )}
       <View className="flex-row flex-wrap gap-3">
         {LINKS.map(({ name, icon, pathname }) => (
           <View key={name} className="grow">

@@ -28,7 +28,7 @@ export function DocumentChecklist({ accountId }: { accountId: string }): ReactEl
   const describeFile = useFileDescription();
   const [openDocument, setOpenDocument] = useState<DocumentRead>();
 
-  function renderItem(item: ChecklistItem) {
+  function renderItem(item: ChecklistItem): ReactElement | ReactElement[] {
     const { docType, title, document } = item;
     const uploads = pendingUploads.filter(({ target }) => target.docType === docType);
     if (uploads.length > 0) {

@@ -36,7 +36,7 @@ export function DocumentSheet({ document, onClose, onUpload }: DocumentSheetProp
   const isOnline = useIsOnline();
   const target = buildFollowUpTarget(document);
 
-  async function saveCopy() {
+  async function saveCopy(): Promise<void> {
     const { error } = await shareFile({
       path: `/documents/${document.id}/file`,
       fileName: buildFileName(document.reference, document.mime),

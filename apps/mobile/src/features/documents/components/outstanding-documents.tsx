@@ -1,7 +1,6 @@
 import FileX from "lucide-react-native/icons/file-x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import type { AccountRead, ChecklistItem, DocumentRead } from "@/shared/api/generated";
 import { Banner, Section } from "@/shared/components";
@@ -58,11 +57,11 @@ export function OutstandingDocuments({
         />
       ))}
       {uploads.length > 0 && (
-        <View>
+        <Section title={t("unsent")}>
           {uploads.map((upload) => (
             <PendingUploadRow key={upload.id} upload={upload} onChooseAnother={onUpload} />
           ))}
-        </View>
+        </Section>
       )}
       {missingItems.length > 0 && (
         <Section title={t("needed")}>

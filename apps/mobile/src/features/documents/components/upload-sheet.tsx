@@ -96,7 +96,10 @@ function SourceStep({ flow, step: { target, problem } }: StepProps<"source">): R
   );
 }
 
-function PreviewStep({ flow, step: { target, file } }: StepProps<"preview">): ReactElement {
+function PreviewStep({
+  flow,
+  step: { target, file, pickedName },
+}: StepProps<"preview">): ReactElement {
   const { t } = useTranslation("documents");
   const isOnline = useIsOnline();
   const description = useFileDescription()(file.mimeType, file.sizeBytes);
@@ -104,13 +107,19 @@ function PreviewStep({ flow, step: { target, file } }: StepProps<"preview">): Re
 
   return (
     <View className="gap-3">
-      <Text tone="secondary">{isPdf ? description : t("preview.hint")}</Text>
-      <View
-        className={`items-center justify-center overflow-hidden rounded-lg bg-muted ${isPdf ? "h-36" : "h-72"}`}
-      >
-        {isPdf ? (
+      <Text tone="secondary">{t(isPdf ? "preview.pdfHint" : "preview.hint")}</Text>
+      {isPdf ? (
+        <View accessible className="items-center gap-1 rounded-lg bg-muted p-5">
           <IconTile icon={FileText} tone="primary" size="lg" />
-        ) : (
+          <Text variant="bodyStrong" className="mt-2 text-center" numberOfLines={2}>
+            {pickedName ?? target.title}
+          </Text>
+          <Text variant="label" tone="secondary">
+            {description}
+          </Text>
+        </View>
+      ) : (
+        <View className="h-72 overflow-hidden rounded-lg bg-muted">
           <Image
             source={file.uri}
             accessible
@@ -119,8 +128,8 @@ function PreviewStep({ flow, step: { target, file } }: StepProps<"preview">): Re
             cachePolicy="none"
             style={StyleSheet.absoluteFill}
           />
-        )}
-      </View>
+        </View>
+      )}
       <OfflineLine message={t("offline")} />
       <View className="gap-1">
         <Button

@@ -1,17 +1,16 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { z } from "zod";
 
-import { type ApiResult, getErrorCode, isFinalRefusal, refusalSchema } from "@/shared/api/errors";
-import { uploadFile } from "@/shared/api/file-transfer";
+import { refusalSchema } from "@/shared/api/errors";
 import type { DocumentRead } from "@/shared/api/generated";
 import { createIdempotencyKey } from "@/shared/api/idempotency";
 import { draftCleared, draftSaved } from "@/shared/store/drafts-slice";
 import type { AppThunk, RootState } from "@/shared/store/types";
-import { attemptChanged, attemptRemoved } from "@/shared/store/upload-attempts-slice";
+import { attemptRemoved } from "@/shared/store/upload-attempts-slice";
 
 import { buildFileName } from "./file-types";
 import type { PreparedFile } from "./prepare-file";
-import { addDocumentToCache, awaitsReplacement } from "./queries";
+import { awaitsReplacement } from "./queries";
 
 const DRAFT_KEY = "documents:uploads";
 
@@ -64,7 +63,8 @@ export const queueUpload =
     const upload = { id, userId, target, mimeType, fileName: buildFileName(id, mimeType) };
     await adapters.uploadFiles.save(userId, upload.fileName, uri);
     dispatch(updatePendingUploads((uploads) => [...uploads, upload]));
-    await userStorage.flush();
+    // On a full disk the record exists only in memory, so sending at once is all the more urgent.
+    await userStorage.flush().catch(() => undefined);
     return upload;
   };
 
@@ -73,8 +73,12 @@ export const removeUpload =
   async (dispatch, _getState, { adapters, userStorage }) => {
     dispatch(updatePendingUploads((uploads) => uploads.filter((upload) => upload.id !== id)));
     dispatch(attemptRemoved(id));
-    // A record that outlived its file would report a finished upload as failed.
-    await userStorage.flush();
+    try {
+      await userStorage.flush();
+    } catch {
+      // A record that outlived its file would report a finished upload as failed.
+      return;
+    }
     await adapters.uploadFiles.remove(userId, fileName);
   };
 
@@ -86,58 +90,7 @@ export const removeAccountUploads =
     }
   };
 
-const refuseUpload = (id: string, refusal: PendingUpload["refusal"]): AppThunk<void> =>
+export const refuseUpload = (id: string, refusal: PendingUpload["refusal"]): AppThunk<void> =>
   updatePendingUploads((uploads) =>
     uploads.map((upload) => (upload.id === id ? { ...upload, refusal } : upload)),
   );
-
-function postFile(
-  { id, mimeType, target: { accountId, docType, replacesId } }: PendingUpload,
-  fileUri: string,
-  onProgress: (fraction: number) => void,
-): AppThunk<Promise<ApiResult<DocumentRead>>> {
-  const fields = { accountId, docType, ...(replacesId && { replacesId }) };
-  return uploadFile({
-    path: "/documents",
-    idempotencyKey: id,
-    fileUri,
-    mimeType,
-    fields,
-    onProgress,
-  });
-}
-
-/** Makes one attempt, unless one is under way. Resolves to the document if it succeeded. */
-export const sendUpload =
-  (upload: PendingUpload): AppThunk<Promise<DocumentRead | undefined>> =>
-  async (dispatch, getState, { adapters }) => {
-    const { id, userId, fileName, target } = upload;
-    if (getState().uploadAttempts[id]?.status === "sending") return undefined;
-    const hasSameUser = () => getState().session.current?.userId === userId;
-    const reportProgress = (fraction: number) => {
-      if (hasSameUser()) dispatch(attemptChanged({ id, attempt: { status: "sending", fraction } }));
-    };
-
-    reportProgress(0);
-    const fileUri = await adapters.uploadFiles.getUri(userId, fileName);
-    if (fileUri === null) {
-      dispatch(refuseUpload(id, "fileMissing"));
-      return undefined;
-    }
-    const { data, error } = await dispatch(postFile(upload, fileUri, reportProgress));
-    if (!hasSameUser()) return undefined;
-
-    if (getErrorCode(error) === "not_found") {
-      // The account was discarded or unlinked, so no screen could show this upload again.
-      await dispatch(removeUpload(upload));
-      return undefined;
-    }
-    if (error) {
-      dispatch(attemptChanged({ id, attempt: { status: "failed", error } }));
-      if (isFinalRefusal(error)) dispatch(refuseUpload(id, error));
-      return undefined;
-    }
-    dispatch(addDocumentToCache(data, target.replacesId));
-    await dispatch(removeUpload(upload));
-    return data;
-  };

@@ -19,19 +19,21 @@ export async function prepareFile(
   pickedUri: string,
   { filePicker, uploadFiles }: Pick<Adapters, "filePicker" | "uploadFiles">,
 ): Promise<{ file: PreparedFile } | { problem: FileProblem }> {
-  async function describeFile(uri: string) {
+  async function inspectFile(uri: string) {
     const { sizeBytes, header } = await uploadFiles.inspect(uri);
     return { uri, sizeBytes, mimeType: detectMimeType(header) };
   }
 
-  const original = await describeFile(pickedUri);
+  const original = await inspectFile(pickedUri);
   // JPEG would blur the text of a screenshot and turn transparent areas black.
   const isSmallPng = original.mimeType === "image/png" && original.sizeBytes <= MAX_FILE_BYTES;
   const { uri, sizeBytes, mimeType } =
     original.mimeType === PDF_MIME || isSmallPng
       ? original
       : // Older Android versions cannot decode HEIC, which the server takes as it is.
-        await filePicker.resizePhoto(pickedUri, MAX_PHOTO_SIDE).then(describeFile, () => original);
+        await filePicker.resizePhoto(pickedUri, MAX_PHOTO_SIDE).then(inspectFile, () => original);
+
+  if (uri !== pickedUri) uploadFiles.removePickerCopy(pickedUri);
 
   if (sizeBytes > MAX_FILE_BYTES) return { problem: "tooLarge" };
   return mimeType ? { file: { uri, sizeBytes, mimeType } } : { problem: "unsupported" };

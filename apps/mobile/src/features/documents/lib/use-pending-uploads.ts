@@ -1,12 +1,10 @@
-import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
-import { AppState } from "react-native";
 
 import { useToast } from "@/shared/components";
-import { useIsOnline } from "@/shared/lib/use-is-online";
 import { useAppDispatch, useAppSelector } from "@/shared/store/hooks";
 
-import { type PendingUpload, selectPendingUploads, sendUpload } from "./pending-uploads";
+import { type PendingUpload, selectPendingUploads } from "./pending-uploads";
+import { sendUpload } from "./send-upload";
 
 export function usePendingUploads(accountId: string): PendingUpload[] {
   return useAppSelector(selectPendingUploads).filter(
@@ -14,34 +12,23 @@ export function usePendingUploads(accountId: string): PendingUpload[] {
   );
 }
 
-/** Returns a function that sends an upload and, on success, announces its reference. */
-export function useSendUpload(): (upload: PendingUpload) => Promise<void> {
+/**
+ * Returns a function that sends an upload and shows the outcome, on whichever screen is open by
+ * then. With `isAutomatic`, a failure that will be retried is not shown.
+ */
+export function useSendUpload({ isAutomatic = false } = {}): (
+  upload: PendingUpload,
+) => Promise<void> {
   const { t } = useTranslation("documents");
   const dispatch = useAppDispatch();
   const toast = useToast();
 
   return async (upload) => {
-    const document = await dispatch(sendUpload(upload));
-    if (document) toast.showSuccess(t("upload.done", { reference: document.reference }));
+    const outcome = await dispatch(sendUpload(upload));
+    if (outcome.status === "sent") {
+      toast.showSuccess(t("upload.done", { reference: outcome.document.reference }));
+    } else if (outcome.status === "refused" || (outcome.status === "failed" && !isAutomatic)) {
+      toast.showError(t("upload.notSent", { title: upload.target.title }));
+    }
   };
-}
-
-/** Resends interrupted uploads at launch, on reconnecting and on return to the foreground. */
-export function useUploadResumption(): void {
-  const isOnline = useIsOnline();
-  const uploads = useAppSelector(selectPendingUploads);
-  const send = useSendUpload();
-
-  const resumeUploads = useEffectEvent(() => {
-    for (const upload of uploads) if (!upload.refusal) void send(upload);
-  });
-
-  useEffect(() => {
-    if (!isOnline) return;
-    resumeUploads();
-    const subscription = AppState.addEventListener("change", (state) => {
-      if (state === "active") resumeUploads();
-    });
-    return () => subscription.remove();
-  }, [isOnline]);
 }

@@ -12,7 +12,7 @@ import { useSendUpload } from "./use-pending-uploads";
 export type UploadStep = { target: UploadTarget } & (
   | { name: "source"; problem?: FileProblem | "cameraDenied" }
   | { name: "preparing" }
-  | { name: "preview"; file: PreparedFile }
+  | { name: "preview"; file: PreparedFile; pickedName?: string }
 );
 
 export interface UploadFlow {
@@ -34,7 +34,7 @@ async function getStepAfterPick(
     if (result.status === "denied") return { name: "source", target, problem: "cameraDenied" };
     const prepared = await prepareFile(result.uri, adapters);
     return "file" in prepared
-      ? { name: "preview", target, file: prepared.file }
+      ? { name: "preview", target, file: prepared.file, pickedName: result.name }
       : { name: "source", target, problem: prepared.problem };
   } catch {
     return { name: "source", target, problem: "unreadable" };
@@ -45,7 +45,7 @@ async function getStepAfterPick(
 export function useUploadFlow(accountId: string): UploadFlow {
   const adapters = useAdapters();
   const dispatch = useAppDispatch();
-  const send = useSendUpload();
+  const sendUpload = useSendUpload();
   const [step, setStep] = useState<UploadStep | null>(null);
 
   useEffect(() => {
@@ -64,7 +64,7 @@ export function useUploadFlow(accountId: string): UploadFlow {
     },
     async confirm(target, file) {
       try {
-        void send(await dispatch(queueUpload(target, file)));
+        void sendUpload(await dispatch(queueUpload(target, file)));
         setStep(null);
       } catch {
         setStep({ name: "source", target, problem: "notSaved" });

@@ -75,7 +75,7 @@ function AccountDocuments({ account }: { account: AccountRead }): ReactElement {
         )}
         listHeader={
           <>
-            <OfflineLine message={t("offline")} />
+            <OfflineLine updatedAt={pagesQuery.fulfilledTimeStamp} />
             <AccountChips />
             <OutstandingDocuments
               account={account}
@@ -84,7 +84,7 @@ function AccountDocuments({ account }: { account: AccountRead }): ReactElement {
               onUpload={flow.start}
             />
             <DocumentActions accountId={account.id} checklist={checklist} onUpload={flow.start} />
-            {documents.length > 0 && <Section title={t("history")} />}
+            {(documents.length > 0 || pagesQuery.isLoading) && <Section title={t("history")} />}
           </>
         }
         empty={
