@@ -1,7 +1,7 @@
 import { expect, test } from "../support/gallery";
 import { signAgreement } from "../support/paperwork";
 
-test("forms", async ({ app, capture, page, server, t }) => {
+test("forms", async ({ app, capture, network, page, server, t }) => {
   const client = await server.createScenario("client");
   await app.openSignedIn(client, `/forms?accountId=${client.accountId}`);
   const agreementRow = page.getByRole("button", { name: /Program agreement|Acuerdo/ });
@@ -17,6 +17,9 @@ test("forms", async ({ app, capture, page, server, t }) => {
   await page.getByRole("button", { name: t("forms:submit") }).click();
   await expect(page.getByText(t("forms:validation.summary"))).toBeVisible();
   await capture("form-errors", { fullHeight: true });
+  await network.goOffline();
+  await capture("form-offline");
+  await network.goOnline();
   await backButton.click();
 
   await signAgreement(page, t);
@@ -24,4 +27,16 @@ test("forms", async ({ app, capture, page, server, t }) => {
   await capture("forms");
   await agreementRow.click();
   await capture("form-signed");
+});
+
+test("loading and error", async ({ app, capture, network, page, server, t }) => {
+  await network.failRequests("GET /forms");
+  const releaseRequests = await network.holdRequests("GET /forms");
+  await app.openSignedIn(await server.createScenario("client"), "/forms");
+  await expect(page.getByText(t("forms:intro"))).toBeVisible();
+  await capture("forms-loading");
+
+  await releaseRequests();
+  await expect(page.getByRole("button", { name: t("common:actions.retry") })).toBeVisible();
+  await capture("forms-error");
 });

@@ -24,3 +24,15 @@ test("training", async ({ app, capture, network, page, server, t }) => {
   await expect(page.getByText(t("training:playbackFailed"))).toBeVisible();
   await capture("video-error");
 });
+
+test("loading and error", async ({ app, capture, network, page, server, t }) => {
+  await network.failRequests("GET /training");
+  const releaseRequests = await network.holdRequests("GET /training");
+  await app.openSignedIn(await server.createScenario("client"), "/training");
+  await expect(page.getByText(t("training:intro"))).toBeVisible();
+  await capture("training-loading");
+
+  await releaseRequests();
+  await expect(page.getByRole("button", { name: t("common:actions.retry") })).toBeVisible();
+  await capture("training-error");
+});

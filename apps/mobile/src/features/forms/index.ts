@@ -1,5 +1,5 @@
 export { FormList } from "./components/form-list";
 export { useFormsComplete } from "./lib/queries";
-export { clearFormDrafts } from "./lib/use-form-draft";
-export { FormScreen } from "./screens/form-screen";
+export { clearFormDrafts, removeObsoleteFormDrafts } from "./lib/stored-drafts";
+export { FormFillerScreen } from "./screens/form-filler-screen";
 export { FormsScreen } from "./screens/forms-screen";

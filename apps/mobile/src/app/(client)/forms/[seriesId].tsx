@@ -1,1 +1,1 @@
-export { FormScreen as default } from "@/features/forms";
+export { FormFillerScreen as default } from "@/features/forms";

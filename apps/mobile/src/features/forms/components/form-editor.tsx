@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getErrorCode } from "@/shared/api/errors";
-import type { FormRead } from "@/shared/api/generated";
+import type { FormField, FormRead } from "@/shared/api/generated";
 import {
   Banner,
   Button,
@@ -19,6 +19,7 @@ import { type Answers, buildFormSchema, type FormValues, toInputValues } from ".
 import { useSubmitFormMutation } from "../lib/queries";
 import { useFormDraft } from "../lib/use-form-draft";
 import { AnswerField } from "./answer-field";
+import { SubmissionBanner } from "./submission-banner";
 
 interface FormEditorProps {
   accountId: string;
@@ -74,6 +75,12 @@ export function FormEditor({ accountId, definition }: FormEditorProps): ReactEle
   });
   useEffect(() => applyServerAnswers(definition), [definition]);
 
+  /** The return key skips no question, so it stops before a checkbox or a choice. */
+  function buildFocusHandler(field: FormField | undefined): (() => void) | undefined {
+    if (!field || field.type === "checkbox" || field.type === "choice") return undefined;
+    return () => form.setFocus(`answers.${field.key}`);
+  }
+
   const errorMessage = errors.root?.message ?? (errors.answers && t("validation.summary"));
   const hasSignature = definition.fields.some(({ type }) => type === "signature");
   return (
@@ -92,8 +99,14 @@ export function FormEditor({ accountId, definition }: FormEditorProps): ReactEle
       }
     >
       <PageHeading title={definition.title} description={definition.body ?? undefined} />
-      {definition.fields.map((field) => (
-        <AnswerField key={field.key} control={form.control} field={field} />
+      <SubmissionBanner definition={definition} />
+      {definition.fields.map((field, index) => (
+        <AnswerField
+          key={field.key}
+          control={form.control}
+          field={field}
+          onNext={buildFocusHandler(definition.fields[index + 1])}
+        />
       ))}
     </Screen>
   );

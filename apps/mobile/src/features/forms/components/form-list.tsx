@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { type FormRead, useListFormsQuery } from "@/shared/api/generated";
-import { Badge, ListRow, QueryState, SkeletonRows, Text } from "@/shared/components";
+import { Badge, EmptyState, ListRow, QueryState, SkeletonRows } from "@/shared/components";
 import { useFormatters } from "@/shared/lib/use-formatters";
 
 import { useLocalDraft } from "../lib/use-form-draft";
@@ -20,7 +20,9 @@ export function FormList({ accountId }: { accountId: string }): ReactElement {
     <QueryState query={query} skeleton={<SkeletonRows count={2} />}>
       {({ items }) => (
         <View>
-          {items.length === 0 && <Text tone="secondary">{t("noneRequired")}</Text>}
+          {items.length === 0 && (
+            <EmptyState icon={FilePen} title={t("empty.title")} message={t("empty.message")} />
+          )}
           {items.map((form) => (
             <FormRow key={form.seriesId} accountId={accountId} form={form} />
           ))}

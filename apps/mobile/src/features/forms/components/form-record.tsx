@@ -1,19 +1,17 @@
-import Check from "lucide-react-native/icons/check";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { FormField, FormRead } from "@/shared/api/generated";
-import { Banner, PageHeading, Screen, Text } from "@/shared/components";
-import { useFormatters } from "@/shared/lib/use-formatters";
+import { PageHeading, Screen, Text } from "@/shared/components";
 
 import { toInputValue } from "../lib/answers";
+import { SubmissionBanner } from "./submission-banner";
 
 /** A submitted form, in the version that the client signed. */
 export function FormRecord({ definition }: { definition: FormRead }): ReactElement {
   const { t } = useTranslation("forms");
-  const { formatInstant } = useFormatters();
-  const { title, body, version, submittedAt, fields, answers } = definition;
+  const { title, body, fields, answers } = definition;
 
   function describeAnswer(field: FormField): string {
     const answer = toInputValue(field, answers[field.key]);
@@ -25,16 +23,10 @@ export function FormRecord({ definition }: { definition: FormRead }): ReactEleme
   return (
     <Screen title={t("formTitle")}>
       <PageHeading title={title} description={body ?? undefined} />
-      {submittedAt ? (
-        <Banner
-          tone="success"
-          icon={Check}
-          message={t("record", { version, time: formatInstant(submittedAt, "dateTimeWithZone") })}
-        />
-      ) : null}
+      <SubmissionBanner definition={definition} />
       <View>
         {fields.map((field) => (
-          <View key={field.key} className="gap-0.5 border-b border-divider py-3">
+          <View key={field.key} accessible className="gap-0.5 border-b border-divider py-3">
             <Text variant="label" tone="secondary">
               {field.label}
             </Text>

@@ -1,17 +1,13 @@
 import { useEffect, useEffectEvent, useRef } from "react";
-import { z } from "zod";
 
 import { api } from "@/shared/api/generated";
-import { draftCleared } from "@/shared/store/drafts-slice";
-import { itemRemoved } from "@/shared/store/outbox-slice";
-import type { AppThunk } from "@/shared/store/types";
 import { useDraft } from "@/shared/store/use-draft";
 import { useOutbox } from "@/shared/store/use-outbox";
 
 import type { Answers } from "./answers";
+import { answersSchema, buildDraftKey } from "./stored-drafts";
 
 const SYNC_DELAY_MS = 1500;
-const answersSchema = z.record(z.string(), z.union([z.string(), z.boolean()]));
 
 interface FormDraft {
   /** Only the answers that the client changed, so that the others follow the profile. */
@@ -19,24 +15,6 @@ interface FormDraft {
   saveAnswer: (key: string, answer: Answers[string]) => void;
   discardDraft: () => void;
 }
-
-function buildDraftKey(accountId: string, formId: string): string {
-  return `form:${accountId}:${formId}`;
-}
-
-/** Removes the account's drafts from the phone. With `isSyncKept`, a queued one is still sent. */
-export const clearFormDrafts =
-  (accountId: string, { isSyncKept }: { isSyncKept: boolean }): AppThunk<void> =>
-  (dispatch, getState) => {
-    const { drafts, outbox } = getState();
-    const keyPrefix = buildDraftKey(accountId, "");
-    for (const key of Object.keys(drafts)) {
-      if (key.startsWith(keyPrefix)) dispatch(draftCleared(key));
-    }
-    for (const { id, refusal, replaceKey } of outbox) {
-      if (replaceKey?.startsWith(keyPrefix) && (refusal || !isSyncKept)) dispatch(itemRemoved(id));
-    }
-  };
 
 export function useLocalDraft(
   accountId: string,

@@ -1,7 +1,8 @@
 export const en = {
   title: "Forms",
   formTitle: "Form",
-  noneRequired: "Your program has no forms to fill in.",
+  intro: "Your answers are saved as you type, even offline.",
+  empty: { title: "No forms to fill in", message: "New ones will appear here." },
   questionCount_one: "{{count}} question",
   questionCount_other: "{{count}} questions",
   optionalForm: "Optional",
@@ -16,6 +17,7 @@ export const en = {
   changed: "This form was just updated. Please read it again.",
   offline: "Offline · your answers are saved. Connect to submit.",
   record: "You sent version {{version}} of this form on {{time}}.",
+  correctable: "You sent this form on {{time}}. To correct it, send it again.",
   answers: { yes: "Yes", no: "No", none: "No answer" },
   validation: {
     summary: "Check the marked answers.",

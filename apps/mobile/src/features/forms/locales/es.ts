@@ -3,7 +3,8 @@ import type { en } from "./en";
 export const es: typeof en = {
   title: "Formularios",
   formTitle: "Formulario",
-  noneRequired: "Su programa no tiene formularios por completar.",
+  intro: "Sus respuestas se guardan mientras escribe, incluso sin conexión.",
+  empty: { title: "No hay formularios por llenar", message: "Los nuevos aparecerán aquí." },
   questionCount_one: "{{count}} pregunta",
   questionCount_other: "{{count}} preguntas",
   optionalForm: "Opcional",
@@ -18,6 +19,7 @@ export const es: typeof en = {
   changed: "Este formulario acaba de cambiar. Léalo de nuevo.",
   offline: "Sin conexión · sus respuestas están guardadas. Conéctese para enviarlas.",
   record: "Envió la versión {{version}} de este formulario el {{time}}.",
+  correctable: "Envió este formulario el {{time}}. Para corregirlo, envíelo de nuevo.",
   answers: { yes: "Sí", no: "No", none: "Sin respuesta" },
   validation: {
     summary: "Revise las respuestas marcadas.",

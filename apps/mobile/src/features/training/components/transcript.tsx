@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import type { CaptionCue } from "@/shared/api/generated";
 import { Section, Text, Touchable } from "@/shared/components";
@@ -17,18 +18,20 @@ export function Transcript({ cues, activeCue, onSelect }: TranscriptProps): Reac
 
   return (
     <Section title={t("transcript")}>
-      {cues.map((cue, index) => (
-        <Touchable
-          key={index}
-          className={`-mx-3 min-h-11 flex-row gap-3 rounded-md px-3 py-2.5 ${cue === activeCue ? "bg-primary-soft" : ""}`}
-          onPress={() => onSelect(cue.startSec)}
-        >
-          <Text variant="bodyMedium" tone="primary">
-            {formatVideoTime(cue.startSec)}
-          </Text>
-          <Text className="flex-1">{cue.text}</Text>
-        </Touchable>
-      ))}
+      <View className="mt-2">
+        {cues.map((cue, index) => (
+          <Touchable
+            key={index}
+            className={`-mx-3 min-h-11 flex-row gap-3 rounded-md px-3 py-2.5 ${cue === activeCue ? "bg-primary-soft" : ""}`}
+            onPress={() => onSelect(cue.startSec)}
+          >
+            <Text variant="bodyMedium" tone="primary">
+              {formatVideoTime(cue.startSec)}
+            </Text>
+            <Text className="flex-1">{cue.text}</Text>
+          </Touchable>
+        ))}
+      </View>
     </Section>
   );
 }

@@ -1,4 +1,3 @@
-import { VideoView } from "expo-video";
 import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
 import type { ReactElement } from "react";
@@ -6,14 +5,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { TrainingVideoDetail } from "@/shared/api/generated";
-import { Banner, Button, OfflineLine, Screen, Text } from "@/shared/components";
+import { Button, OfflineLine, Screen, Text } from "@/shared/components";
 
 import { formatVideoTime, getResumePosition } from "../lib/playback";
 import { usePlayback } from "../lib/use-playback";
+import { CaptionedVideo, PlaybackError } from "./captioned-video";
 import { Transcript } from "./transcript";
 import { WatchProgress } from "./watch-progress";
-
-const VIDEO_STYLE = { width: "100%", aspectRatio: 16 / 9 } as const;
 
 interface VideoLessonProps {
   video: TrainingVideoDetail;
@@ -51,21 +49,11 @@ export function VideoLesson({ video, onReload }: VideoLessonProps): ReactElement
   return (
     <Screen title={t("title")} footer={renderAction()}>
       <OfflineLine message={t("offline")} />
-      <View className="overflow-hidden rounded-lg bg-muted">
-        <VideoView
-          player={player}
-          playsInline
-          style={VIDEO_STYLE}
-          // The captions below are not part of the system's full-screen view.
-          fullscreenOptions={{ enable: false }}
-        />
-        <View className="min-h-[72px] justify-center px-4 py-3">
-          <Text testID="caption" variant="bodyMedium" className="text-center">
-            {activeCue?.text}
-          </Text>
-        </View>
-      </View>
-      {status === "error" && <Banner tone="danger" message={t("playbackFailed")} />}
+      {status === "error" ? (
+        <PlaybackError />
+      ) : (
+        <CaptionedVideo player={player} caption={activeCue?.text} />
+      )}
       <View className="gap-2">
         <Text variant="title">{video.title}</Text>
         <WatchProgress video={video} />

@@ -6,7 +6,7 @@ import { View } from "react-native";
 import type { TrainingVideoRead } from "@/shared/api/generated";
 import { Badge, ProgressBar, Text } from "@/shared/components";
 
-export function WatchProgress({ video }: { video: TrainingVideoRead }): ReactElement | null {
+export function WatchProgress({ video }: { video: TrainingVideoRead }): ReactElement {
   const { t } = useTranslation("training");
   if (video.completed) {
     return (
@@ -15,7 +15,13 @@ export function WatchProgress({ video }: { video: TrainingVideoRead }): ReactEle
       </View>
     );
   }
-  if (video.watchedSec === 0) return null;
+  if (video.watchedSec === 0) {
+    return (
+      <Text variant="label" tone="secondary">
+        {t("notStarted")}
+      </Text>
+    );
+  }
 
   const fraction = video.watchedSec / video.durationSec;
   const label = t("watched", { percent: Math.floor(fraction * 100) });

@@ -1,6 +1,7 @@
 import { useEventListener } from "expo";
+import { useIsFocused } from "expo-router";
 import { useVideoPlayer, type VideoPlayer, type VideoPlayerStatus } from "expo-video";
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 
 import type { TrainingVideoRead } from "@/shared/api/generated";
 import { useConfig } from "@/shared/lib/config";
@@ -33,6 +34,12 @@ export function usePlayback(video: TrainingVideoRead): Playback {
   const hasResumedRef = useRef(false);
   useProgressReporting(player, video.id);
 
+  // A screen that a notification opens on top leaves this one mounted.
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) player.pause();
+  }, [isFocused, player]);
+
   useEventListener(player, "playingChange", (event) => setIsPlaying(event.isPlaying));
   useEventListener(player, "timeUpdate", (event) => setTimeSec(event.currentTime));
   useEventListener(player, "statusChange", (event) => {
@@ -44,7 +51,7 @@ export function usePlayback(video: TrainingVideoRead): Playback {
     setTimeSec(positionSec);
   });
 
-  function playFrom(startSec: number) {
+  function playFrom(startSec: number): void {
     if (startSec !== timeSec) seekTo(player, startSec);
     player.play();
   }

@@ -17,7 +17,7 @@ export function useProgressReporting(player: VideoPlayer, videoId: string): void
   const [replaceKey] = useState(() => `training:${nanoid()}`);
   const viewingRef = useRef({ seconds: new Set<number>(), timeSec: 0, unreportedSec: 0 });
 
-  function reportProgress() {
+  function reportProgress(): void {
     const viewing = viewingRef.current;
     if (viewing.unreportedSec === 0) return;
     viewing.unreportedSec = 0;
@@ -28,7 +28,7 @@ export function useProgressReporting(player: VideoPlayer, videoId: string): void
     enqueue({ videoId, progressUpdate }, { replaceKey });
   }
 
-  function recordTime(timeSec: number, wasPlaying: boolean) {
+  function recordTime(timeSec: number, wasPlaying: boolean): void {
     const viewing = viewingRef.current;
     const playedSeconds = wasPlaying ? listPlayedSeconds(viewing.timeSec, timeSec) : [];
     for (const second of playedSeconds) viewing.seconds.add(second);
@@ -36,7 +36,7 @@ export function useProgressReporting(player: VideoPlayer, videoId: string): void
     viewing.timeSec = timeSec;
   }
 
-  function recordStop() {
+  function recordStop(): void {
     recordTime(player.currentTime, true);
     reportProgress();
   }

@@ -2,6 +2,8 @@ export const en = {
   title: "Training",
   intro: "Short videos on what to expect. You can stop and pick up where you left off.",
   empty: { title: "No videos for your program", message: "New ones will appear here." },
+  summary: "{{completedCount}} of {{videoCount}} watched",
+  notStarted: "Not started",
   completed: "Completed",
   watched: "{{percent}}% watched",
   play: "Play",
@@ -9,5 +11,5 @@ export const en = {
   resume: "Resume at {{time}}",
   transcript: "Transcript",
   offline: "Offline · videos need a connection",
-  playbackFailed: "This video didn't load. Check your signal.",
+  playbackFailed: "This video didn't load. Check your signal, or read the transcript below.",
 };

@@ -1,34 +1,11 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
-
-import type { FormField, FormRead } from "@/shared/api/generated";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import type { FakeAdapters } from "../../../../test/fakes/fake-adapters";
+import { buildField, buildForm } from "../../../../test/form-factories";
 import { press } from "../../../../test/press";
 import { renderApp } from "../../../../test/render-app";
 import { buildPage, buildRefusal, mockApi } from "../../../../test/server";
-import { FormScreen } from "./form-screen";
-
-function buildField(key: string, type: FormField["type"], label: string): FormField {
-  const options = type === "choice" ? [{ value: "button", label: "Push button" }] : [];
-  return { key, type, label, options, hint: null, required: true, pattern: null, maxLength: 200 };
-}
-
-function buildForm(overrides: Partial<FormRead> = {}): FormRead {
-  return {
-    id: "form-1",
-    seriesId: "series-1",
-    version: 1,
-    title: "Program agreement",
-    body: null,
-    isRequired: true,
-    fields: [buildField("signature", "signature", "Signature")],
-    answers: {},
-    status: null,
-    submittedAt: null,
-    isEditable: true,
-    ...overrides,
-  };
-}
+import { FormFillerScreen } from "./form-filler-screen";
 
 const ALL_FIELDS = [
   buildField("dob", "date", "Date of birth"),
@@ -41,7 +18,7 @@ const ALL_FIELDS = [
 
 async function renderForm(form = buildForm(), adapters?: FakeAdapters) {
   mockApi("GET /forms", buildPage([form]));
-  const app = await renderApp(<FormScreen />, {
+  const app = await renderApp(<FormFillerScreen />, {
     adapters,
     params: { accountId: "account-1", seriesId: "series-1" },
   });
@@ -53,11 +30,38 @@ beforeEach(() => {
   mockApi("PUT /forms/:id/draft");
 });
 
+test("a prefilled date is shown as MM/DD/YYYY", async () => {
+  await renderForm(buildForm({ fields: ALL_FIELDS, answers: { dob: "1990-01-01" } }));
+
+  expect(screen.getByLabelText("Date of birth")).toHaveDisplayValue("01/01/1990");
+});
+
+test.each(["choice", "checkbox"] as const)("the hint of a %s field is shown", async (type) => {
+  const field = { ...buildField("answer", type, "Answer"), hint: "Ask your officer." };
+
+  await renderForm(buildForm({ fields: [field] }));
+
+  expect(screen.getByText("Ask your officer.")).toBeOnTheScreen();
+});
+
+test("a submitted form that can be corrected says that it was sent", async () => {
+  await renderForm(buildForm({ status: "submitted", submittedAt: "2027-01-10T18:00:00Z" }));
+
+  expect(screen.getByText(/You sent this form on Jan 10, 2027/)).toBeOnTheScreen();
+});
+
+test("offline, submitting is disabled", async () => {
+  const { adapters } = await renderForm();
+
+  act(() => adapters.network.setOnline(false));
+
+  expect(screen.getByRole("button", { name: "Sign and submit" })).toBeDisabled();
+});
+
 test("prefilled and entered answers are submitted in their wire format", async () => {
   const answers = { dob: "1990-01-01", phone: "+12145550142" };
   const requests = mockApi("POST /forms/form-1/submit", buildForm({ status: "submitted" }));
   await renderForm(buildForm({ fields: ALL_FIELDS, answers }));
-  expect(screen.getByLabelText("Date of birth")).toHaveDisplayValue("01/01/1990");
 
   await userEvent.paste(screen.getByLabelText("Year"), "2018");
   await press("Push button", "radio");
@@ -110,14 +114,13 @@ test("the server's field error shows and the answer stays", async () => {
 test("answers typed offline survive a restart and reach the server later", async () => {
   const requests = mockApi("PUT /forms/form-1/draft");
   const { adapters, store } = await renderForm();
-  adapters.network.setOnline(false);
+  act(() => adapters.network.setOnline(false));
   await userEvent.type(screen.getByLabelText("Signature"), "Jo");
-  expect(screen.getByRole("button", { name: "Sign and submit" })).toBeDisabled();
   screen.unmount();
   await store.dispatch((_dispatch, _getState, { userStorage }) => userStorage.flush());
 
   await renderForm(buildForm(), adapters);
-  adapters.network.setOnline(true);
+  act(() => adapters.network.setOnline(true));
 
   expect(screen.getByLabelText("Signature")).toHaveDisplayValue("Jo");
   await waitFor(() =>

@@ -9,7 +9,7 @@ import { EmptyState, QueryState, Screen } from "@/shared/components";
 import { FormEditor } from "../components/form-editor";
 import { FormRecord } from "../components/form-record";
 
-export function FormScreen(): ReactElement {
+export function FormFillerScreen(): ReactElement {
   const { t } = useTranslation("forms");
   const { accountId, seriesId } = useLocalSearchParams<{ accountId: string; seriesId: string }>();
   const query = useListFormsQuery({ accountId });
