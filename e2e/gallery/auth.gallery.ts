@@ -50,6 +50,9 @@ test("sign-up", async ({ app, auth, capture, page, server }) => {
   await auth.press("auth:newUser.create");
   await auth.fill("newPassword", "quiet har");
   await capture("create-password");
+
+  await auth.fill("newPassword", "quiet harbor lantern");
+  await capture("create-password-valid");
 });
 
 test("password reset", async ({ app, auth, capture }) => {

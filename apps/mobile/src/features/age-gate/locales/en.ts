@@ -1,7 +1,7 @@
 export const en = {
   question: {
     title: "Are you 18 or older?",
-    message: "Milepost is for adults. We ask once and keep only your yes or no, on this phone.",
+    message: "Milepost is for adults. We ask once, and your answer stays on this phone.",
     yes: "Yes, I'm 18 or older",
     no: "No, I'm under 18",
   },

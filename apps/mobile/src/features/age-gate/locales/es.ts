@@ -4,7 +4,7 @@ export const es: typeof en = {
   question: {
     title: "¿Tiene 18 años o más?",
     message:
-      "Milepost es para adultos. Preguntamos una vez y solo guardamos su sí o no, en este teléfono.",
+      "Milepost es para adultos. Se lo preguntamos una sola vez y su respuesta se queda en este teléfono.",
     yes: "Sí, tengo 18 años o más",
     no: "No, tengo menos de 18",
   },

@@ -28,6 +28,7 @@ function AgeCheck(): ReactElement {
       message: t("confirmMinor.message"),
       confirmLabel: t("confirmMinor.confirm"),
       cancelLabel: t("confirmMinor.cancel"),
+      isDestructive: true,
     });
     if (isConfirmed) await dispatch(saveAgeGateResult(false));
   }

@@ -39,6 +39,12 @@ export function CodeForm({
       asksNewPassword ? onSubmit(code, newPassword) : onSubmit(code),
   });
 
+  async function resendCode(): Promise<{ error?: unknown }> {
+    const result = await onResend();
+    if (result.error === undefined) form.resetField("code");
+    return result;
+  }
+
   return (
     <>
       <PageHeading
@@ -66,7 +72,7 @@ export function CodeForm({
           label={t(asksNewPassword ? "resetPassword.submit" : "code.submit")}
           onPress={submit}
         />
-        <ResendButton onResend={onResend} />
+        <ResendButton hasHelpLine={!form.formState.errors.root} onResend={resendCode} />
       </View>
     </>
   );

@@ -1,4 +1,6 @@
 import { router } from "expo-router";
+import Mail from "lucide-react-native/icons/mail";
+import Smartphone from "lucide-react-native/icons/smartphone";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
@@ -51,6 +53,7 @@ export function RequestCodeForm({
       <ContactField
         control={requestForm.form.control}
         name={channel}
+        icon={isPhone ? Smartphone : Mail}
         hint={isPhone ? t("requestCode.phoneHint") : undefined}
         autoFocus
         returnKeyType="send"

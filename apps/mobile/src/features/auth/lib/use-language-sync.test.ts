@@ -19,10 +19,10 @@ test("the server learns the app's language", async () => {
 test("a language chosen offline is sent on reconnect", async () => {
   const requests = mockApi("PUT /me/language");
   const { adapters, store } = await renderAppHook(useLanguageSync);
-  adapters.network.setOnline(false);
+  act(() => adapters.network.setOnline(false));
   await act(() => store.dispatch(savePreferences({ language: "es" })));
 
-  adapters.network.setOnline(true);
+  act(() => adapters.network.setOnline(true));
 
   await waitFor(() => expect(requests[0]?.body).toEqual({ language: "es" }));
 });

@@ -7,9 +7,9 @@ import {
   useSignInWithPasswordMutation,
   useVerifyCodeMutation,
 } from "@/shared/api/generated";
+import type { SubmitResult } from "@/shared/forms";
 import { useAppDispatch } from "@/shared/store/hooks";
 import { startSession } from "@/shared/store/session-thunks";
-import type { SubmitResult } from "@/shared/forms";
 
 interface SignIn {
   signInWithPassword: (credentials: PasswordSignIn) => SubmitResult;
@@ -22,7 +22,9 @@ export function useSignIn(): SignIn {
   const [sendPassword] = useSignInWithPasswordMutation();
   const [verifyCode] = useVerifyCodeMutation();
 
-  async function completeSignIn(request: { unwrap: () => Promise<SessionRead> }) {
+  async function completeSignIn(request: {
+    unwrap: () => Promise<SessionRead>;
+  }): Promise<{ error?: unknown }> {
     try {
       await dispatch(startSession(await request.unwrap()));
       return {};

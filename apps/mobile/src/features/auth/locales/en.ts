@@ -5,7 +5,8 @@ export const en = {
     signIn: "Sign in",
     findCenter: "Find a service center",
     otherLanguage: "Español",
-    sessionExpired: "You were signed out. Sign in again; your unsent notes and drafts are saved.",
+    sessionExpired:
+      "You were signed out. Sign in again to pick up where you left off. Anything unsent is saved.",
   },
   fields: {
     email: "Email",
@@ -32,6 +33,8 @@ export const en = {
     submit: "Sign in",
     forgotPassword: "Forgot your password?",
     useTextCode: "Text me a code instead",
+    firstTime: "Already a client, but new to the app?",
+    setUp: "Set up your sign-in",
   },
   textSignIn: {
     title: "Sign in by text",
@@ -71,7 +74,7 @@ export const en = {
   },
   createPassword: {
     title: "Choose a password",
-    description: "You'll use it with {{destination}} to sign in.",
+    description: "You'll sign in with it as {{destination}}.",
     submit: "Create my sign-in",
   },
   dob: {

@@ -3,11 +3,12 @@ import type { en } from "./en";
 export const es: typeof en = {
   welcome: {
     tagline: "Pague, programe citas y mantenga su programa al día, todo desde su teléfono.",
-    becomeClient: "Hacerse cliente",
+    becomeClient: "Quiero ser cliente",
     signIn: "Iniciar sesión",
     findCenter: "Buscar un centro de servicio",
     otherLanguage: "English",
-    sessionExpired: "Su sesión terminó. Vuelva a entrar; sus notas y borradores están guardados.",
+    sessionExpired:
+      "Su sesión terminó. Vuelva a iniciarla para continuar. Lo que no envió sigue guardado.",
   },
   fields: {
     email: "Correo electrónico",
@@ -23,10 +24,10 @@ export const es: typeof en = {
     code: "Escriba los 6 dígitos.",
   },
   passwordHint: {
-    empty: "Al menos {{count}} caracteres. Sirven varias palabras sin relación.",
+    empty: "Al menos {{count}} caracteres. Pruebe con varias palabras sin relación.",
     remaining_one: "Falta {{count}} carácter.",
     remaining_other: "Faltan {{count}} caracteres.",
-    met: "El largo es suficiente.",
+    met: "Ya tiene suficientes caracteres.",
   },
   signIn: {
     title: "Hola de nuevo",
@@ -34,14 +35,17 @@ export const es: typeof en = {
     submit: "Iniciar sesión",
     forgotPassword: "¿Olvidó su contraseña?",
     useTextCode: "Recibir un código por texto",
+    firstTime: "¿Ya es cliente y nunca ha usado la app?",
+    setUp: "Crear mi acceso a la app",
   },
   textSignIn: {
     title: "Entre con un código",
-    description: "Le enviaremos un código de 6 dígitos por texto. No necesita contraseña.",
+    description:
+      "Le enviaremos un código de 6 dígitos por mensaje de texto. No necesita contraseña.",
   },
   signUp: {
     title: "Empecemos",
-    phoneDescription: "Escriba su celular y le enviaremos un código por texto para confirmarlo.",
+    phoneDescription: "Escriba su número de celular y le enviaremos un código para confirmarlo.",
     emailDescription: "Escriba su correo y le enviaremos un código para confirmarlo.",
     useEmail: "Usar mi correo",
     usePhone: "Usar mi celular",
@@ -54,7 +58,7 @@ export const es: typeof en = {
   requestCode: {
     phone: "Enviar código por texto",
     email: "Enviar código por correo",
-    phoneHint: "Solo números de EE. UU. Pueden aplicarse tarifas de mensajes y datos.",
+    phoneHint: "Solo números de EE. UU. Pueden aplicarse cargos por mensajes y datos.",
   },
   code: {
     title: "Escriba su código",

@@ -25,6 +25,14 @@ test("the email is trimmed, the password is not, and the session starts", async 
   });
 });
 
+test("a client who has never used the app is led to sign-up", async () => {
+  await renderApp(<SignInScreen />, { session: null });
+
+  await userEvent.press(screen.getByRole("button", { name: "Set up your sign-in" }));
+
+  expect(screen).toHavePathname("/sign-up");
+});
+
 test("invalid fields are named", async () => {
   await signIn("jordan", "");
 

@@ -1,13 +1,17 @@
 import { router } from "expo-router";
+import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
+import Mail from "lucide-react-native/icons/mail";
 import MessageSquareText from "lucide-react-native/icons/message-square-text";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { z } from "zod";
 
-import { Button, FormTextField, Text, Touchable } from "@/shared/components";
+import { Button, FormTextField, Text } from "@/shared/components";
 import { FormScreen, useRequestForm } from "@/shared/forms";
 
 import { EmailField } from "../components/contact-fields";
+import { TextLink } from "../components/text-link";
 import { buildEmailSchema } from "../lib/schemas";
 import { useSignIn } from "../lib/use-sign-in";
 
@@ -47,6 +51,7 @@ export function SignInScreen(): ReactElement {
       <EmailField
         control={form.control}
         name="email"
+        icon={Mail}
         textContentType="username"
         returnKeyType="next"
         submitBehavior="submit"
@@ -56,16 +61,19 @@ export function SignInScreen(): ReactElement {
         control={form.control}
         name="password"
         label={t("fields.password")}
+        icon={LockKeyhole}
         isPassword
         autoComplete="current-password"
         returnKeyType="go"
         onSubmitEditing={submit}
       />
-      <Touchable className="-mt-2 min-h-11 justify-center self-start" onPress={openPasswordReset}>
-        <Text variant="bodyStrong" tone="primary">
-          {t("signIn.forgotPassword")}
-        </Text>
-      </Touchable>
+      <View className="-mt-2">
+        <TextLink label={t("signIn.forgotPassword")} onPress={openPasswordReset} />
+      </View>
+      <View className="border-t border-divider pt-5">
+        <Text tone="secondary">{t("signIn.firstTime")}</Text>
+        <TextLink label={t("signIn.setUp")} onPress={() => router.navigate("/sign-up")} />
+      </View>
     </FormScreen>
   );
 }

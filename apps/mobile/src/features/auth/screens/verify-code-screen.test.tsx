@@ -45,6 +45,19 @@ test("a wrong code shows the server's message", async () => {
   expect(await screen.findByText("Refused: wrong_code")).toBeVisible();
 });
 
+test("requesting a new code clears the wrong one", async () => {
+  mockApi("POST /auth/code/request");
+  await enterCode(PHONE, "wrong_code");
+  await screen.findByText("Refused: wrong_code");
+  const clock = jest.spyOn(Date, "now").mockReturnValue(Date.now() + 30_000);
+
+  await press("Send a new code");
+
+  await screen.findByText("We sent a new code.");
+  clock.mockRestore();
+  expect(screen.getByLabelText("6-digit code")).toHaveDisplayValue("");
+});
+
 test("a new number creates a user only after the client says they are new", async () => {
   const waitForAcceptedBody = await enterCode(PHONE, "user_not_found");
 

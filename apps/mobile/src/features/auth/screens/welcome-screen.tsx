@@ -15,7 +15,9 @@ import { gradients } from "@/shared/theme";
 
 import { RoadIllustration } from "../components/road-illustration";
 
-const MIN_ILLUSTRATION_HEIGHT = 130;
+const MIN_ILLUSTRATION_HEIGHT = 200;
+const SIGN_UP = { name: "becomeClient", href: "/sign-up" } as const;
+const SIGN_IN = { name: "signIn", href: "/sign-in" } as const;
 
 function LanguageSwitch(): ReactElement {
   const { t, i18n } = useTranslation("auth");
@@ -39,6 +41,7 @@ export function WelcomeScreen(): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const hasSessionExpired = useAppSelector((state) => state.session.hasExpired);
+  const entryActions = hasSessionExpired ? [SIGN_IN, SIGN_UP] : [SIGN_UP, SIGN_IN];
 
   return (
     <ScrollView className="bg-background" contentContainerStyle={{ flexGrow: 1 }} bounces={false}>
@@ -49,11 +52,16 @@ export function WelcomeScreen(): ReactElement {
         end={{ x: 0.8, y: 1 }}
         style={{ flexGrow: 1, minHeight: top + MIN_ILLUSTRATION_HEIGHT, paddingTop: top + 4 }}
       >
-        <RoadIllustration topInset={top} />
-        <LanguageSwitch />
+        <View className="grow">
+          <RoadIllustration />
+          <LanguageSwitch />
+        </View>
       </LinearGradient>
 
-      <View className="gap-6 px-gutter pt-6" style={{ paddingBottom: Math.max(bottom, 12) }}>
+      <View
+        className="-mt-7 gap-5 rounded-t-xl bg-background px-gutter pt-7"
+        style={{ paddingBottom: Math.max(bottom, 12) }}
+      >
         <View className="gap-1.5">
           <Text variant="display" role="heading">
             Milepost
@@ -62,12 +70,14 @@ export function WelcomeScreen(): ReactElement {
         </View>
         {hasSessionExpired && <Banner tone="warning" message={t("welcome.sessionExpired")} />}
         <View className="gap-2.5">
-          <Button label={t("welcome.becomeClient")} onPress={() => router.navigate("/sign-up")} />
-          <Button
-            variant="secondary"
-            label={t("welcome.signIn")}
-            onPress={() => router.navigate("/sign-in")}
-          />
+          {entryActions.map(({ name, href }, index) => (
+            <Button
+              key={name}
+              variant={index === 0 ? "primary" : "secondary"}
+              label={t(`welcome.${name}`)}
+              onPress={() => router.navigate(href)}
+            />
+          ))}
           <View>
             <Button
               variant="text"
