@@ -26,6 +26,10 @@ test("enrollment", async ({ app, capture, locale, network, page, server, t }) =>
   await wizard.continueTo(5);
   await capture("5-reminders");
 
+  await wizard.getButton("enrollment:exit.label").click();
+  await capture("leave");
+  await wizard.getButton("common:actions.close").click({ position: { x: 9, y: 9 } });
+
   await wizard.continueTo(6);
   await capture("6-forms");
   await fillForms(page, t);
@@ -57,6 +61,19 @@ test("enrollment", async ({ app, capture, locale, network, page, server, t }) =>
   await wizard.getButton("enrollment:review.submit").click();
   await expect(page.getByText(t("enrollment:confirmation.title"))).toBeVisible();
   await capture("confirmation", { fullHeight: true });
+});
+
+test("loading and error", async ({ app, capture, network, server, t, page }) => {
+  const wizard = new Wizard(page, t);
+  await network.failRequests("GET /enrollment");
+  const releaseRequests = await network.holdRequests("GET /enrollment");
+  await app.openSignedIn(await server.createScenario("no-accounts"), "/enroll");
+  await expect(page.getByRole("heading", { name: t("enrollment:title") })).toBeVisible();
+  await capture("enrollment-loading");
+
+  await releaseRequests();
+  await expect(wizard.getButton("common:actions.retry")).toBeVisible();
+  await capture("enrollment-error");
 });
 
 test("link account", async ({ app, capture, page, server, t }) => {

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { EnrollmentStep } from "@/shared/api/generated";
-import { Button, PageHeading, Screen } from "@/shared/components";
+import { Button, PageHeading, Screen, useAnnouncement } from "@/shared/components";
 import { useFocusedAndroidBack } from "@/shared/lib/use-android-back";
 
 import { STEPS } from "../lib/steps";
@@ -30,11 +30,14 @@ export function StepScreen({
 }: StepScreenProps): ReactElement {
   const { t } = useTranslation("enrollment");
   const stepNumber = STEPS.indexOf(step) + 1;
+  const stepLabel = t("stepCount", { step: stepNumber, stepCount: STEPS.length });
   useFocusedAndroidBack(onBack);
+  // All steps share one route, so a screen reader notices no change of screen.
+  useAnnouncement([stepLabel, title].filter(Boolean).join(". "));
 
   return (
     <Screen
-      title={t("stepCount", { step: stepNumber, stepCount: STEPS.length })}
+      title={stepLabel}
       progress={stepNumber / STEPS.length}
       leading={onBack ? "back" : "none"}
       onLeadingPress={onBack}

@@ -23,12 +23,17 @@ export const typedDetailsSchema = z.object({
 export type DetailsValues = z.infer<typeof typedDetailsSchema>;
 
 export function buildDetailsSchema(t: TFunction): z.ZodType<DetailsValues, DetailsValues> {
-  const requiredText = z.string().trim().min(1, t("validation.required"));
   return z.object({
-    legalName: requiredText,
+    legalName: z
+      .string()
+      .trim()
+      .min(1, t("details.legalNameError", { ns: "enrollment" })),
     dob: buildDobSchema(t),
     ...buildAddressShape(t),
-    licenceNumber: requiredText,
+    licenceNumber: z
+      .string()
+      .trim()
+      .min(1, t("details.licenceNumberError", { ns: "enrollment" })),
     caseNumber: z.string(),
     phone: buildPhoneSchema(t),
   });

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { useTrainingSummary } from "@/features/training";
 import { useAvailableSlot, useVisitText } from "@/features/visits";
 import type { EnrollmentStep, ReminderSettings, SavedDetails } from "@/shared/api/generated";
 import { useFormatters } from "@/shared/lib/use-formatters";
@@ -22,6 +23,7 @@ export function useReviewRows(
   const { formatDate } = useFormatters();
   const { describeReminders, formatVisitTime } = useVisitText();
   const slot = useAvailableSlot(center?.id, progress.slotId ?? undefined);
+  const trainingSummary = useTrainingSummary(draft.accountId);
 
   function buildCheckedRow(step: ReviewRow["step"], summary: string): ReviewRow {
     const labels = draft.missingItems
@@ -33,14 +35,15 @@ export function useReviewRows(
 
   const personalDetails = [
     details?.legalName,
-    details?.dob && formatDate(details.dob),
-    details?.addressLine,
+    details?.dob && t("review.dob", { date: formatDate(details.dob) }),
+    t("review.licenceNumber", { number: details?.licenceNumber }),
+    `${details?.addressLine}, ${details?.city}`,
   ];
   return [
     { step: "program", summary: t(`common:programTypes.${draft.programType}`) },
-    buildCheckedRow("details", personalDetails.join(" · ")),
+    buildCheckedRow("details", personalDetails.join("\n")),
     center
-      ? { step: "location", summary: `${center.name} · ${center.addressText}` }
+      ? { step: "location", summary: `${center.name}\n${center.addressText}` }
       : { step: "location", summary: t("review.missingCenter"), isMissing: true },
     center && slot
       ? { step: "slot", summary: formatVisitTime(slot.startsAt, center.timeZone) }
@@ -48,6 +51,9 @@ export function useReviewRows(
     { step: "reminders", summary: describeReminders(reminders) },
     buildCheckedRow("forms", t("review.formsDone")),
     buildCheckedRow("documents", t("review.documentsDone")),
-    { step: "training", summary: t("review.trainingHint") },
+    {
+      step: "training",
+      summary: [trainingSummary, t("review.trainingHint")].filter(Boolean).join(" · "),
+    },
   ];
 }

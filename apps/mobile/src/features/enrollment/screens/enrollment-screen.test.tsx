@@ -98,6 +98,17 @@ test("Review names a missing document and blocks the submission", async () => {
   expect(screen.getByRole("button", { name: /^Submit/ })).toBeDisabled();
 });
 
+test("Review opens the first step that lacks something", async () => {
+  mockEnrollment({ step: "review", missingItems: [{ step: "documents", label: "Court order" }] });
+  await renderApp(<EnrollmentScreen />);
+  await screen.findByText("Missing: Court order");
+  await waitFor(() => expect(screen.queryByText("Choose an open time")).toBeNull());
+
+  await press("Add what's missing");
+
+  expect(await screen.findByText("Add your documents")).toBeVisible();
+});
+
 test("a step opened from Review returns to Review", async () => {
   mockEnrollment({ step: "review" });
   await renderApp(<EnrollmentScreen />);

@@ -1,12 +1,11 @@
 import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { CodeForm, PhoneField } from "@/features/auth";
-import { ReauthenticationGate, type SendSensitive } from "@/features/account";
+import { PhoneField } from "@/features/auth";
+import { ReauthenticationGate } from "@/features/account";
 import { AddressFields } from "@/features/address";
 import {
   type EnrollmentRead,
-  useChangeContactMutation,
   useGetMeQuery,
   useRequestCodeMutation,
   useSavePersonalDetailsMutation,
@@ -16,6 +15,7 @@ import { DobField, FormError, SubmitButton, useRequestForm } from "@/shared/form
 import { formatPhone } from "@/shared/lib/phone";
 import { useDraft } from "@/shared/store/use-draft";
 
+import { PhoneProof } from "../components/phone-proof";
 import { StepScreen, useContinueLabel } from "../components/step-screen";
 import {
   buildDetailsSchema,
@@ -112,9 +112,13 @@ function DetailsForm({
       wizard={wizard}
       title={t("details.title")}
       description={t("details.description")}
-      footer={<SubmitButton control={control} label={continueLabel} onPress={submit} />}
+      footer={
+        <>
+          <FormError control={control} />
+          <SubmitButton control={control} label={continueLabel} onPress={submit} />
+        </>
+      }
     >
-      <FormError control={control} />
       <FormTextField
         control={control}
         name="legalName"
@@ -157,36 +161,12 @@ function DetailsForm({
         control={control}
         name="caseNumber"
         label={t("details.caseNumber")}
+        hint={t("details.caseNumberHint")}
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="done"
         onSubmitEditing={submit}
       />
     </StepScreen>
-  );
-}
-
-interface PhoneProofProps {
-  phone: string;
-  sendSensitive: SendSensitive;
-  onProved: () => void;
-}
-
-function PhoneProof({ phone, sendSensitive, onProved }: PhoneProofProps): ReactElement {
-  const [requestCode] = useRequestCodeMutation();
-  const [changeContact] = useChangeContactMutation();
-
-  async function submitCode(code: string): Promise<{ error?: unknown }> {
-    const result = await sendSensitive(() => changeContact({ contactProof: { phone, code } }));
-    if (!result.error) onProved();
-    return result;
-  }
-
-  return (
-    <CodeForm
-      destination={phone}
-      onSubmit={submitCode}
-      onResend={() => requestCode({ contact: { phone } })}
-    />
   );
 }

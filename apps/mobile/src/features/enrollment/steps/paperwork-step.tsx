@@ -1,3 +1,4 @@
+import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -5,6 +6,7 @@ import { DocumentChecklist, useDocumentsComplete } from "@/features/documents";
 import { FormList, useFormsComplete } from "@/features/forms";
 import { TrainingList } from "@/features/training";
 
+import { StepNote } from "../components/step-note";
 import { ContinueOrSkipButton, StepScreen } from "../components/step-screen";
 import type { Wizard } from "../lib/use-wizard";
 
@@ -34,6 +36,7 @@ export function PaperworkStep({ step, wizard }: PaperworkStepProps): ReactElemen
       footer={<ContinueOrSkipButton wizard={wizard} isComplete={isCompleteByStep[step]} />}
     >
       <List accountId={accountId} />
+      {step === "documents" && <StepNote icon={LockKeyhole} text={t("documents.privacy")} />}
     </StepScreen>
   );
 }

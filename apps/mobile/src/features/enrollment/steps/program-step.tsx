@@ -1,4 +1,6 @@
 import { router } from "expo-router";
+import Bookmark from "lucide-react-native/icons/bookmark";
+import IdCard from "lucide-react-native/icons/id-card";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -8,6 +10,7 @@ import { Banner, Button, OptionCard, RadioGroup } from "@/shared/components";
 import { formatMoney } from "@/shared/lib/money";
 import { PROGRAM_ICONS } from "@/shared/lib/program-icons";
 
+import { StepNote } from "../components/step-note";
 import { StepScreen, useContinueLabel } from "../components/step-screen";
 import { useChooseProgramMutation } from "../lib/enrollment-api";
 import type { Wizard } from "../lib/use-wizard";
@@ -47,6 +50,7 @@ export function ProgramStep({ wizard }: { wizard?: Wizard }): ReactElement {
       description={t("program.description")}
       footer={
         <>
+          {error ? <Banner tone="danger" message={getErrorMessage(error)} /> : null}
           <Button label={continueLabel} isDisabled={!programType} onPress={saveProgram} />
           <Button
             variant="text"
@@ -56,7 +60,6 @@ export function ProgramStep({ wizard }: { wizard?: Wizard }): ReactElement {
         </>
       }
     >
-      {error ? <Banner tone="danger" message={getErrorMessage(error)} /> : null}
       <RadioGroup label={t("program.title")} className="gap-3">
         {PROGRAM_TYPES.map((type) => (
           <OptionCard
@@ -70,6 +73,8 @@ export function ProgramStep({ wizard }: { wizard?: Wizard }): ReactElement {
           />
         ))}
       </RadioGroup>
+      <StepNote icon={IdCard} text={t("program.whatYouNeed")} />
+      <StepNote icon={Bookmark} text={t("program.progressSaved")} />
     </StepScreen>
   );
 }

@@ -13,7 +13,15 @@ import {
   useListFeesQuery,
 } from "@/shared/api/generated";
 import { useIdempotentRequest } from "@/shared/api/idempotency";
-import { Banner, Button, KeyValueRow, ListRow, Section, Text } from "@/shared/components";
+import {
+  Banner,
+  Button,
+  HelpLine,
+  KeyValueRow,
+  ListRow,
+  OfflineLine,
+  Section,
+} from "@/shared/components";
 import { formatMoney } from "@/shared/lib/money";
 import { useIsOnline } from "@/shared/lib/use-is-online";
 
@@ -48,8 +56,9 @@ export function ReviewStep({
   const getErrorMessage = useErrorMessage();
   const [errorMessage, setErrorMessage] = useState<string>();
 
-  async function submit(): Promise<void> {
+  async function sendEnrollment(): Promise<void> {
     if (!slotId) return;
+    setErrorMessage(undefined);
     const enrollmentSubmission = { accountId, slotId, ...reminders };
     const { data, error } = await sendIdempotently(`enrollment:${accountId}`, (key) =>
       submitEnrollment({ "Idempotency-Key": key, enrollmentSubmission }),
@@ -60,7 +69,7 @@ export function ReviewStep({
     else setErrorMessage(getErrorMessage(error));
   }
 
-  const isBlocked = !isOnline || rows.some(({ isMissing }) => isMissing);
+  const missingRow = rows.find(({ isMissing }) => isMissing);
   return (
     <StepScreen
       step="review"
@@ -69,13 +78,25 @@ export function ReviewStep({
       description={t("review.description")}
       footer={
         <>
-          {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
-          {isBlocked && (
-            <Text variant="label" tone="secondary" className="text-center">
-              {t(isOnline ? "review.incomplete" : "review.offline")}
-            </Text>
+          {errorMessage ? (
+            <>
+              <Banner tone="danger" message={errorMessage} />
+              <HelpLine />
+            </>
+          ) : null}
+          <OfflineLine message={t("review.offline")} />
+          {missingRow && isOnline && (
+            <Button
+              variant="text"
+              label={t("review.addMissing")}
+              onPress={() => wizard.editStep(missingRow.step)}
+            />
           )}
-          <Button label={t("review.submit")} isDisabled={isBlocked} onPress={submit} />
+          <Button
+            label={t("review.submit")}
+            isDisabled={!isOnline || missingRow !== undefined}
+            onPress={sendEnrollment}
+          />
         </>
       }
     >

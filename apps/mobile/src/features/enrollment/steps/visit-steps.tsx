@@ -1,3 +1,4 @@
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -11,6 +12,7 @@ import {
 import type { CenterSummary } from "@/shared/api/generated";
 import { Banner, Button } from "@/shared/components";
 
+import { StepNote } from "../components/step-note";
 import { StepScreen, useContinueLabel } from "../components/step-screen";
 import type { Wizard } from "../lib/use-wizard";
 
@@ -75,6 +77,7 @@ export function SlotStep({ wizard, center, refusalMessage }: SlotStepProps): Rea
     >
       {refusalMessage && !slot ? <Banner tone="warning" message={refusalMessage} /> : null}
       <SlotPicker center={center} slotId={slotId} onChange={setSlotId} />
+      {slot && <StepNote icon={CalendarClock} text={t("slot.notReserved")} />}
     </StepScreen>
   );
 }
