@@ -14,20 +14,10 @@ from contextlib import ExitStack, contextmanager
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
-from pydantic import SecretStr
-
 from dev.databases import create_empty_database
 from dev.network import find_free_port
-from dev.settings import build_settings, get_database_url
+from dev.settings import build_environment, build_settings, get_database_url
 from dev.stand_ins.server import serve_stand_ins
-from milepost.core.settings import Settings
-
-
-def build_environment(settings: Settings) -> dict[str, str]:
-    return os.environ | {
-        name.upper(): value.get_secret_value() if isinstance(value, SecretStr) else str(value)
-        for name, value in settings
-    }
 
 
 def run_command(environment: dict[str, str], *arguments: str) -> str:
@@ -55,7 +45,7 @@ def main() -> None:
             gateway_port=gateway_port,
             smtp_port=smtp_port,
         )
-        environment = build_environment(settings)
+        environment = os.environ | build_environment(settings)
         run_command(environment, "migrate")
         stack.enter_context(start_command(environment, "serve", f"--port={api_port}"))
         stack.enter_context(start_command(environment, "worker"))

@@ -1,6 +1,8 @@
 import os
 from pathlib import Path
 
+from pydantic import SecretStr
+
 from dev.stand_ins.credentials import API_KEY, WEBHOOK_SECRET
 from milepost.core.settings import Settings
 
@@ -41,3 +43,11 @@ def build_settings(
             "storage_url": storage_directory.as_uri(),
         }
     )
+
+
+def build_environment(settings: Settings) -> dict[str, str]:
+    """Return the variables from which a `milepost` command reads `settings`."""
+    return {
+        name.upper(): value.get_secret_value() if isinstance(value, SecretStr) else str(value)
+        for name, value in settings
+    }

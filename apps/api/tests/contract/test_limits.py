@@ -12,11 +12,11 @@ import pytest
 
 from dev.factories.forms import create_form
 from dev.network import find_free_port
-from dev.settings import build_settings
+from dev.settings import build_environment, build_settings
 from milepost.core.pagination import MAX_PAGE_SIZE
 from milepost.documents.files import MAX_FILE_BYTES
 from milepost.notes.service import NOTE_LIMIT
-from tests.faults.processes import ApiProcess, build_environment
+from tests.faults.processes import ApiProcess
 
 MEMORY_CAP_BYTES = 250 * 1024 * 1024
 MEMORY_SAMPLING_INTERVAL_SECONDS = 0.01

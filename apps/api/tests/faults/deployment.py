@@ -15,7 +15,7 @@ from starlette.responses import Response
 
 from dev.databases import create_database_if_absent
 from dev.network import find_free_port
-from dev.settings import build_settings
+from dev.settings import build_environment, build_settings
 from dev.stand_ins.app import create_stand_in_app
 from dev.stand_ins.smtp import start_smtp_sink
 from dev.stand_ins.state import create_state
@@ -23,7 +23,7 @@ from milepost.core.database import Database
 from milepost.migrations.runner import upgrade_database
 from tests.faults.object_store import ObjectStore
 from tests.faults.postgres import PostgresCluster
-from tests.faults.processes import MILEPOST, ApiProcess, ChildProcess, build_environment
+from tests.faults.processes import MILEPOST, ApiProcess, ChildProcess
 from tests.fixtures.servers import serve_on_loopback
 
 REQUIRED_PROGRAMS = ("initdb", "postgres", "pg_dump", "pg_restore", "weed")

@@ -7,7 +7,6 @@ import subprocess
 import sys
 
 import httpx
-from pydantic import SecretStr
 
 MILEPOST = [sys.executable, "-m", "milepost"]
 POLLING_INTERVAL_SECONDS = 0.1
@@ -20,14 +19,6 @@ async def wait_until(predicate, *, timeout_seconds=120):
             if result := await predicate():
                 return result
             await asyncio.sleep(POLLING_INTERVAL_SECONDS)
-
-
-def build_environment(settings):
-    """Return the variables from which a `milepost` command reads `settings`."""
-    return {
-        name.upper(): value.get_secret_value() if isinstance(value, SecretStr) else str(value)
-        for name, value in settings
-    }
 
 
 class ChildProcess:
