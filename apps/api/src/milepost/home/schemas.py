@@ -26,7 +26,7 @@ class ProgramProgress(Schema):
     ends_on: date = Field(description="An estimate, which staff can move.")
     paid_cents: int
     remaining_cents: int = Field(
-        description="An estimate: the balance plus the monthly fees to come, without visit fees."
+        description="An estimate: the balance plus the monthly and visit fees to come."
     )
 
 

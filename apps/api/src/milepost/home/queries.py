@@ -1,5 +1,6 @@
-"""Rejected documents and unfinished training of all of a user's accounts, in one statement."""
+"""What Home needs beyond the other domains' summaries, for all accounts in one statement."""
 
+from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import bindparam, exists, func
@@ -7,6 +8,8 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from milepost.accounts.models import Account
+from milepost.appointments.models import ServicePolicy
+from milepost.billing.models import Fee
 from milepost.core.i18n import Language, build_text
 from milepost.core.ownership import is_owned_by
 from milepost.documents.models import Document
@@ -31,29 +34,39 @@ IS_REJECTED_ON_ACCOUNT = (
     & is_owned_by(Document, bindparam("user_id"))
     & AWAITS_REPLACEMENT
 )
-SELECT_PAPERWORK = (
-    select(Account.id, UNFINISHED_VIDEO_COUNT, Document)
+SELECT_DETAILS = (
+    select(Account.id, UNFINISHED_VIDEO_COUNT, Document, Fee, col(ServicePolicy.interval_days))
     .select_from(Account)
+    .outerjoin(Fee, col(Fee.program_type) == Account.program_type)
+    .outerjoin(ServicePolicy, col(ServicePolicy.program_type) == Account.program_type)
     .outerjoin(Document, IS_REJECTED_ON_ACCOUNT)
     .where(is_owned_by(Account, bindparam("user_id")))
     .order_by(col(Document.created_at))
 )
 
 
-async def summarize_paperwork(
+@dataclass(frozen=True)
+class AccountDetails:
+    paperwork: Paperwork
+    fee: Fee | None
+    service_interval_days: int | None
+
+
+async def load_account_details(
     session: AsyncSession, *, user_id: UUID, language: Language
-) -> dict[UUID, Paperwork]:
-    paperwork_by_account: dict[UUID, Paperwork] = {}
-    rows = await session.exec(SELECT_PAPERWORK, params={"user_id": user_id})
-    for account_id, video_count, document in rows:
-        paperwork = paperwork_by_account.setdefault(
-            account_id, Paperwork(rejected_documents=[], unfinished_video_count=video_count)
+) -> dict[UUID, AccountDetails]:
+    details_by_account: dict[UUID, AccountDetails] = {}
+    rows = await session.exec(SELECT_DETAILS, params={"user_id": user_id})
+    for account_id, video_count, document, fee, interval_days in rows:
+        paperwork = Paperwork(rejected_documents=[], unfinished_video_count=video_count)
+        details = details_by_account.setdefault(
+            account_id, AccountDetails(paperwork, fee, interval_days)
         )
         if document is not None:
             title = build_text(document.title, document.title_es).translate(language)
-            paperwork.rejected_documents.append(
+            details.paperwork.rejected_documents.append(
                 RejectedDocument(
                     id=document.id, title=title, reject_reason=document.reject_reason or ""
                 )
             )
-    return paperwork_by_account
+    return details_by_account
