@@ -81,3 +81,14 @@ async def test_closed_account_cannot_be_reinstated(account, run_as_staff):
 
     with pytest.raises(WrongAccountStatusError):
         await run_as_staff(service.reinstate_account, account.id)
+
+
+async def test_closure_notice_words_a_negative_balance_as_a_credit(
+    session, user, run_as_staff, run_jobs, stand_ins
+):
+    account = await create_account(session, user, balance_cents=-500)
+
+    await run_as_staff(service.close_account, account.id)
+    await run_jobs()
+
+    assert "$5.00 credit" in stand_ins.get_messages(user.email)[0].body

@@ -44,7 +44,7 @@ def buy_code(client, account, fees):
     async def post_purchase(card, expected_fee_cents=5000, key=None):
         body = {
             "accountId": str(account.id),
-            "methodId": str(card.id),
+            "methodId": card and str(card.id),
             "expectedFeeCents": expected_fee_cents,
         }
         headers = {"Idempotency-Key": key or str(uuid4())}

@@ -167,6 +167,25 @@ async def test_new_day_after_a_run_waits_for_next_month(put_autopay, card, charg
     assert (await put_autopay(card, dayOfMonth=20)).json()["nextRunOn"] == "2031-04-20"
 
 
+async def test_earliest_run_date_follows_the_month_that_has_run(
+    client, account, put_autopay, card, charge, run_on
+):
+    await put_autopay(card)
+    await run_on("2031-03-15")
+
+    response = await client.get(f"/autopay?accountId={account.id}")
+
+    assert response.json()["earliestRunOn"] == "2031-04-01"
+
+
+async def test_run_sends_a_receipt(put_autopay, card, charge, run_on, list_subjects):
+    await put_autopay(card)
+
+    await run_on("2031-03-15")
+
+    assert "Payment received" in list_subjects()
+
+
 async def test_new_card_on_the_run_day_keeps_the_run(session, user, put_autopay, card, travel_to):
     await put_autopay(card)
     travel_to("2031-03-15", "07:00")

@@ -6,6 +6,7 @@ import pytest
 from dev.factories.billing import create_autopay, create_card
 from dev.factories.users import create_user
 from dev.stand_ins.cards import CardBehavior
+from milepost.billing.cards import MAX_CARD_COUNT
 from milepost.core.clock import get_current_time
 
 CARD_FORM = {"number": "4242 4242 4242 4242", "expiry": "08/99", "security_code": "123"}
@@ -68,6 +69,34 @@ async def test_late_webhook_does_not_restore_a_deleted_card(
     await stand_ins.webhooks.deliver_held(guest)
 
     assert await list_cards(client) == []
+
+
+@pytest.fixture
+async def session_over_limit(session, user, completed_session):
+    """A completed session whose user has since reached the limit."""
+    for _ in range(MAX_CARD_COUNT):
+        await create_card(session, user)
+    return completed_session
+
+
+async def test_card_page_does_not_open_at_the_limit(client, session_over_limit):
+    assert (await open_card_page(client))["code"] == "too_many_cards"
+
+
+async def test_card_over_the_limit_is_refused_on_save(client, session_over_limit):
+    response = await client.post("/payment-methods", json=session_over_limit)
+
+    assert response.json()["code"] == "too_many_cards"
+    assert len(await list_cards(client)) == MAX_CARD_COUNT
+
+
+async def test_card_over_the_limit_is_deleted_at_the_processor(
+    guest, stand_ins, session_over_limit, run_jobs
+):
+    await stand_ins.webhooks.deliver_held(guest)
+    await run_jobs()
+
+    assert len(stand_ins.processor.deleted_tokens) == 1
 
 
 async def test_dismissed_page_saves_no_card(client):

@@ -154,8 +154,9 @@ async def test_statement_count_does_not_grow_with_the_batch(runtime, session, re
             await create_account(session, None, next_fee_on=date(2031, 1, 31))
             for _ in range(account_count)
         ]
+        account_ids = [account.id for account in accounts]
         with record_statements() as statements:
-            await schedule_tasks.post_monthly_fees(runtime, account_ids=[a.id for a in accounts])
+            await schedule_tasks.post_monthly_fees(runtime, account_ids=account_ids)
         return len(statements)
 
     assert await count_statements(20) == await count_statements(2)

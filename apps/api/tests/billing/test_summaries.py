@@ -28,14 +28,24 @@ async def test_each_account_gets_its_own_summary_from_one_statement(
     await create_account(session, user)
 
     with record_statements() as statements:
-        busy, empty = await list_summaries()
+        active_summary, empty_summary = await list_summaries()
 
     assert len(statements) == 1
-    assert [entry.amount_cents for entry in busy.latest_entries] == [-300, -200, -100]
-    assert (busy.total_paid_cents, busy.pending_payment.amount_cents) == (5600, 400)
-    assert (busy.autopay.next_amount_cents, busy.unlock_code.status) == (11400, "issued")
-    assert (empty.latest_entries, empty.total_paid_cents, empty.autopay.enabled) == ([], 0, False)
-    assert (empty.pending_payment, empty.unlock_code) == (None, None)
+    assert [entry.amount_cents for entry in active_summary.latest_entries] == [-300, -200, -100]
+    assert (active_summary.total_paid_cents, active_summary.pending_payment.amount_cents) == (
+        5600,
+        400,
+    )
+    assert (active_summary.autopay.next_amount_cents, active_summary.unlock_code.status) == (
+        11400,
+        "issued",
+    )
+    assert (
+        empty_summary.latest_entries,
+        empty_summary.total_paid_cents,
+        empty_summary.autopay.enabled,
+    ) == ([], 0, False)
+    assert (empty_summary.pending_payment, empty_summary.unlock_code) == (None, None)
 
 
 async def test_failed_payment_shows_until_a_later_one_succeeds(

@@ -1,7 +1,8 @@
 from datetime import date
 
 from milepost.accounts.models import Account
-from milepost.core.i18n import Text, format_date, format_money
+from milepost.billing.receipts import describe_balance
+from milepost.core.i18n import Text, format_date
 from milepost.notifications.models import Category, Notice
 
 
@@ -10,7 +11,7 @@ def build_account_notice(account: Account, *, title: Text, body: Text) -> Notice
         category=Category.account,
         title=title,
         body=body.format(
-            number=account.account_number, balance=format_money(account.balance_cents)
+            number=account.account_number, balance=describe_balance(account.balance_cents)
         ),
         link=f"/home?accountId={account.id}",
     )

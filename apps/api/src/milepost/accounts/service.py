@@ -30,6 +30,12 @@ async def lock_account(session: AsyncSession, account_id: UUID) -> Account:
     )
 
 
+async def lock_owned_accounts(session: AsyncSession, *, user_id: UUID) -> Sequence[Account]:
+    """Lock in id order, so that overlapping transactions cannot deadlock."""
+    statement = select_owned(Account, user_id).order_by(col(Account.id))
+    return (await session.exec(statement.with_for_update(key_share=True))).all()
+
+
 async def find_account_by_number(session: AsyncSession, account_number: str) -> Account | None:
     statement = select(Account).where(Account.number_key == normalize_identifier(account_number))
     return (await session.exec(statement)).first()

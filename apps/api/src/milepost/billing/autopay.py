@@ -86,8 +86,6 @@ async def update_autopay(
         return
     if account.status in {AccountStatus.enrolling, AccountStatus.closed}:
         raise errors.AutopayUnavailableError
-    if request.method_id is None:
-        raise errors.CardRequiredError
     today = get_local_date(account.time_zone)
     method = await get_usable_card(session, request.method_id, user_id=user_id, today=today)
     limit_cents = request.limit_cents or autopay.limit_cents
@@ -96,7 +94,7 @@ async def update_autopay(
     if not (is_new_schedule or is_new_card or autopay.limit_cents != limit_cents):
         return
 
-    earliest_run_on = await find_earliest_run_date(session, account, today)
+    earliest_run_on = await find_earliest_run_date(session, account)
     autopay.enabled = True
     autopay.method_id = method.id
     autopay.day_of_month = request.day_of_month
@@ -122,7 +120,7 @@ async def warn_if_card_expires(
         await notify_user(session, user_id=autopay.user_id, notice=notice)
 
 
-async def record_success(session: AsyncSession, payment: Payment) -> None:
+async def reset_failure_count(session: AsyncSession, payment: Payment) -> None:
     if autopay := await find_autopay_of_payment(session, payment):
         autopay.failure_count = 0
 
@@ -144,12 +142,12 @@ async def find_autopay_of_payment(session: AsyncSession, payment: Payment) -> Au
     return autopay if autopay is not None and autopay.method_id == payment.method_id else None
 
 
-async def find_earliest_run_date(session: AsyncSession, account: Account, today: date) -> date:
+async def find_earliest_run_date(session: AsyncSession, account: Account) -> date:
     """Return tomorrow or, if this month has had its run, the first day of the next."""
     last_month = await session.scalar(
         select(func.max(Payment.autopay_month)).where(Payment.account_id == account.id)
     )
-    tomorrow = today + ONE_DAY
+    tomorrow = get_local_date(account.time_zone) + ONE_DAY
     return max(tomorrow, last_month + relativedelta(months=1)) if last_month else tomorrow
 
 

@@ -26,6 +26,7 @@ async def build_detail(
     return AutopayDetail(
         **autopay.build_autopay_read(account, settings, fee).model_dump(by_alias=False),
         authorization_text=AUTHORIZATION_TEXT.translate(language),
+        earliest_run_on=await autopay.find_earliest_run_date(session, account),
     )
 
 

@@ -69,16 +69,14 @@ async def create_payment_method(
     """Save the card entered in a card session. It is safe to repeat."""
     async with runtime.database.connect() as session:
         card_session = await get_owned(session, CardSession, body.session_id, user_id=user.id)
-    card = None
     if not card_session.is_completed:
         hosted_page = await runtime.gateways.processor.get_card_session(card_session.id)
         if hosted_page is None or hosted_page.card is None:
             raise CardNotEnteredError
-        card = hosted_page.card
-    async with runtime.database.begin() as session:
-        if card is not None:
-            await cards.save_card(session, card_session.id, card)
-        method = await get_owned(session, PaymentMethod, card_session.id, user_id=user.id)
+        async with runtime.database.begin() as session:
+            await cards.save_card(session, card_session.id, hosted_page.card)
+    async with runtime.database.connect() as session:
+        method = await cards.get_card_of_session(session, card_session)
         return (await build_reads(runtime, session, [method]))[0]
 
 

@@ -14,6 +14,7 @@ from milepost.billing import errors
 from milepost.billing.jobs import DELETE_CARD
 from milepost.billing.models import Autopay, CardSession, PaymentMethod
 from milepost.billing.schemas import CardStatus, PaymentMethodRead
+from milepost.core.errors import NotFoundError
 from milepost.core.jobs import defer_job, defer_jobs
 from milepost.core.ownership import get_owned, is_owned_by, select_owned
 from milepost.gateways.processor import Card
@@ -29,9 +30,11 @@ def get_card_status(method: PaymentMethod, today: date) -> CardStatus:
 
 
 async def get_usable_card(
-    session: AsyncSession, method_id: UUID, *, user_id: UUID, today: date
+    session: AsyncSession, method_id: UUID | None, *, user_id: UUID, today: date
 ) -> PaymentMethod:
     """Return the card under its row lock, which holds off a concurrent deletion."""
+    if method_id is None:
+        raise errors.CardRequiredError
     method = await get_owned(session, PaymentMethod, method_id, user_id=user_id, lock=True)
     status = get_card_status(method, today)
     if status == "expired":
@@ -66,16 +69,23 @@ async def build_card_reads(
     ]
 
 
-async def start_card_session(session: AsyncSession, *, user_id: UUID) -> CardSession:
+async def check_card_limit(session: AsyncSession, *, user_id: UUID) -> None:
     if len(await list_cards(session, user_id=user_id)) >= MAX_CARD_COUNT:
         raise errors.TooManyCardsError(count=MAX_CARD_COUNT)
+
+
+async def start_card_session(session: AsyncSession, *, user_id: UUID) -> CardSession:
+    await check_card_limit(session, user_id=user_id)
     card_session = CardSession(user_id=user_id)
     session.add(card_session)
     return card_session
 
 
 async def save_card(session: AsyncSession, card_session_id: UUID, card: Card) -> None:
-    """Save the card entered in a session, once: the app and a webhook both report it."""
+    """Save the card entered in a session, once: the app and a webhook both report it.
+
+    A card over `MAX_CARD_COUNT`, from a page opened before the limit was reached, is discarded.
+    """
     card_session = await session.get(CardSession, card_session_id)
     if card_session is None:
         return
@@ -87,7 +97,10 @@ async def save_card(session: AsyncSession, card_session_id: UUID, card: Card) ->
     )
     if completion.rowcount == 0:
         return
-    is_first_card = not await list_cards(session, user_id=card_session.user_id)
+    card_count = len(await list_cards(session, user_id=card_session.user_id))
+    if card_count >= MAX_CARD_COUNT:
+        await defer_job(session, DELETE_CARD, token=card.token)
+        return
     session.add(
         PaymentMethod(
             id=card_session_id,
@@ -97,9 +110,18 @@ async def save_card(session: AsyncSession, card_session_id: UUID, card: Card) ->
             last4=card.last4,
             exp_month=card.exp_month,
             exp_year=card.exp_year,
-            is_default=is_first_card,
+            is_default=card_count == 0,
         )
     )
+
+
+async def get_card_of_session(session: AsyncSession, card_session: CardSession) -> PaymentMethod:
+    """Return the card that the completed `card_session` saved, or raise why there is none."""
+    method = await session.get(PaymentMethod, card_session.id)
+    if method is None:
+        await check_card_limit(session, user_id=card_session.user_id)
+        raise NotFoundError
+    return method
 
 
 async def set_default_card(

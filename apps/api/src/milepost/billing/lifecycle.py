@@ -7,10 +7,10 @@ from datetime import date
 from typing import Literal
 from uuid import UUID
 
-from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from milepost.accounts.models import Account
+from milepost.accounts.service import lock_owned_accounts
 from milepost.billing import ledger
 from milepost.billing.autopay import stop_autopay
 from milepost.billing.cards import delete_all_cards
@@ -18,7 +18,6 @@ from milepost.billing.models import Autopay, EntryKind, EntrySubject, Fee, Ledge
 from milepost.billing.monthly_fees import post_due_monthly_fees
 from milepost.billing.schedule import find_monthly_date
 from milepost.core.clock import get_local_date
-from milepost.core.ownership import select_owned
 
 VisitService = Literal["install", "calibrate", "remove"]
 
@@ -63,8 +62,7 @@ async def end_autopay(session: AsyncSession, account: Account) -> None:
 
 async def remove_user_billing(session: AsyncSession, *, user_id: UUID) -> None:
     """On a deletion request: end autopay and remove saved cards. Locks the user's accounts."""
-    statement = select_owned(Account, user_id).order_by(col(Account.id))
-    for account in (await session.exec(statement.with_for_update(key_share=True))).all():
+    for account in await lock_owned_accounts(session, user_id=user_id):
         await end_autopay(session, account)
     await delete_all_cards(session, user_id=user_id)
 

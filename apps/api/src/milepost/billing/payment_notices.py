@@ -1,5 +1,7 @@
 """What clients are told about payments, charges and unlock codes."""
 
+from dataclasses import replace
+
 from milepost.accounts.models import Account
 from milepost.billing.ledger import describe_entry
 from milepost.billing.models import FailureReason, LedgerEntry, Payment, PaymentKind, UnlockCode
@@ -38,7 +40,7 @@ def build_payment_notice(payment: Payment, title: Text, body: Text, **values: ob
             account=payment.account_number,
             **values,
         ),
-        link=f"/receipts/{payment.id}",
+        link=f"/receipts/{payment.id}?accountId={payment.account_id}",
     )
 
 
@@ -47,7 +49,7 @@ def build_receipt_notice(account: Account, payment: Payment) -> Notice:
         fields = list_receipt_fields(account, payment, language)
         return "\n".join(f"{label}: {value}" for label, value in fields)
 
-    return build_payment_notice(
+    notice = build_payment_notice(
         payment,
         PAYMENT_RECEIVED,
         Text(
@@ -56,6 +58,7 @@ def build_receipt_notice(account: Account, payment: Payment) -> Notice:
         ),
         fields=Text(en=join_fields(Language.en), es=join_fields(Language.es)),
     )
+    return replace(notice, deduplication_key=f"receipt:{payment.id}")
 
 
 def build_failure_notice(payment: Payment) -> Notice:
@@ -99,16 +102,21 @@ def build_refund_notice(payment: Payment) -> Notice:
 
 
 def build_code_failure_notice(payment: Payment) -> Notice:
-    return build_payment_notice(
-        payment,
-        Text(en="We could not complete your order", es="No pudimos completar su pedido"),
-        Text(
+    if payment.amount_cents > 0:
+        body = Text(
             en="We could not get an unlock code for account {account}, so we are refunding"
             " {amount}. Call us and we will help you.",
             es="No pudimos obtener un código de desbloqueo para la cuenta {account}, por lo que le"
             " reembolsaremos {amount}. Llámenos y le ayudaremos.",
-        ),
-    )
+        )
+    else:
+        body = Text(
+            en="We could not get an unlock code for account {account}. Call us and we will help.",
+            es="No pudimos obtener un código de desbloqueo para la cuenta {account}. Llámenos y le"
+            " ayudaremos.",
+        )
+    title = Text(en="We could not complete your order", es="No pudimos completar su pedido")
+    return build_payment_notice(payment, title, body)
 
 
 def build_code_ready_notice(account: Account, unlock_code: UnlockCode) -> Notice:

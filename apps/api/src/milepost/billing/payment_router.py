@@ -10,7 +10,7 @@ from milepost.auth.dependencies import CurrentUser
 from milepost.billing import history, payments
 from milepost.billing.errors import NoReceiptError
 from milepost.billing.models import Payment
-from milepost.billing.receipts import build_receipt
+from milepost.billing.receipts import RECEIPT_MIME, build_receipt, get_receipt_filename
 from milepost.billing.schemas import PaymentCreate, PaymentDetail, PaymentRead
 from milepost.billing.settlement import UNPAID_STATUSES
 from milepost.core.dependencies import AppRuntime, ReadSession, RequestLanguage, WriteSession
@@ -59,7 +59,7 @@ async def get_payment(
 @router.get(
     "/payments/{paymentId}/receipt",
     response_class=Response,
-    responses={200: {"content": {"application/pdf": {}}}},
+    responses={200: {"content": {RECEIPT_MIME: {}}}},
 )
 async def download_receipt(
     payment_id: PaymentId,
@@ -76,9 +76,8 @@ async def download_receipt(
     receipt = build_receipt(
         account, payment, language=language, help_phone=runtime.settings.help_phone
     )
-    filename = f"milepost-{payment.confirmation_number}.pdf"
     return Response(
         await render_pdf(receipt),
-        media_type="application/pdf",
-        headers={"Content-Disposition": f'attachment; filename="{filename}"'},
+        media_type=RECEIPT_MIME,
+        headers={"Content-Disposition": f'attachment; filename="{get_receipt_filename(payment)}"'},
     )

@@ -6,6 +6,7 @@ from milepost.core import pdf
 from milepost.core.field_types import format_phone
 from milepost.core.i18n import Language, Text, format_instant, format_money
 
+RECEIPT_MIME = "application/pdf"
 RECEIPT = Text(en="Receipt", es="Recibo")
 PAYMENT_RECEIVED = Text(en="Payment received", es="Pago recibido")
 PAYMENT_REFUNDED = Text(en="Payment refunded", es="Pago reembolsado")
@@ -63,6 +64,10 @@ def list_receipt_fields(
         for label, value in fields
         if value
     ]
+
+
+def get_receipt_filename(payment: Payment) -> str:
+    return f"milepost-{payment.confirmation_number}.pdf"
 
 
 def build_receipt(

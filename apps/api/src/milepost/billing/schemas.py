@@ -140,7 +140,7 @@ class PaymentDetail(PaymentRead):
 
 class UnlockCodePurchase(Schema):
     account_id: UUID
-    method_id: UUID
+    method_id: UUID | None = Field(default=None, description="Needed unless the fee is 0.")
     expected_fee_cents: Cents
 
 
@@ -178,6 +178,9 @@ class AutopayDetail(AutopayRead):
     min_limit_cents: int = MIN_PAYMENT_CENTS
     max_limit_cents: int = MAX_PAYMENT_CENTS
     authorization_text: str
+    earliest_run_on: date | None = Field(
+        default=None, description="A newly chosen day first runs on or after this date."
+    )
 
 
 class BillingSummary(Schema):

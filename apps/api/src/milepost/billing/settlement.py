@@ -13,7 +13,7 @@ from milepost.accounts.models import Account
 from milepost.accounts.service import lock_account, notify_account_holder
 from milepost.billing import autopay, ledger, payment_notices, unlock_codes
 from milepost.billing.errors import NotRefundableError
-from milepost.billing.jobs import REFUND_PAYMENT
+from milepost.billing.jobs import REFUND_PAYMENT, SEND_RECEIPT
 from milepost.billing.models import (
     EntryKind,
     EntrySubject,
@@ -63,14 +63,16 @@ async def apply_charge(session: AsyncSession, charge: Charge) -> None:
 async def mark_succeeded(session: AsyncSession, account: Account, payment: Payment) -> None:
     if payment.status not in UNPAID_STATUSES:
         return
-    await _record_success(session, account, payment)
+    await apply_success(session, account, payment)
     if payment.kind is PaymentKind.unlock_code:
         await unlock_codes.start_issuing(session, payment)
     if payment.kind is PaymentKind.autopay:
-        await autopay.record_success(session, payment)
-    if payment.amount_cents > 0:
+        await autopay.reset_failure_count(session, payment)
+        # No PDF: one for every account in a run would take longer than the charges.
         notice = payment_notices.build_receipt_notice(account, payment)
         await notify_payer(session, account, payment, notice)
+    elif payment.amount_cents > 0:
+        await defer_job(session, SEND_RECEIPT, payment_id=payment.id)
 
 
 async def mark_failed(
@@ -95,7 +97,7 @@ async def mark_refunded(session: AsyncSession, account: Account, payment: Paymen
     if payment.status is PaymentStatus.refunded:
         return
     if payment.status in UNPAID_STATUSES:
-        await _record_success(session, account, payment)
+        await apply_success(session, account, payment)
     payment.status = PaymentStatus.refunded
     payment.refunded_at = get_current_time()
     payment.refund_requested_at = None
@@ -137,7 +139,8 @@ def end_pending(payment: Payment, status: PaymentStatus) -> None:
     payment.next_check_at = None
 
 
-async def _record_success(session: AsyncSession, account: Account, payment: Payment) -> None:
+async def apply_success(session: AsyncSession, account: Account, payment: Payment) -> None:
+    """Set the status and credit the ledger, with no notice and no unlock code."""
     end_pending(payment, PaymentStatus.succeeded)
     payment.failure_reason = None
     # A payment taken by staff is not stored yet, and its entry or code refers to it.

@@ -113,20 +113,18 @@ async def start_purchase(
     session: AsyncSession, request: UnlockCodePurchase, *, payment_id: UUID, user_id: UUID
 ) -> None:
     account = await get_owned(session, Account, request.account_id, user_id=user_id, lock=True)
-    today = get_local_date(account.time_zone)
-    method = await get_usable_card(session, request.method_id, user_id=user_id, today=today)
     fee_cents = await check_eligibility(session, account)
     if fee_cents != request.expected_fee_cents:
         raise errors.FeeChangedError(fee=format_money(fee_cents))
-    is_free = fee_cents == 0
+    method = None
+    if fee_cents > 0:
+        today = get_local_date(account.time_zone)
+        method = await get_usable_card(session, request.method_id, user_id=user_id, today=today)
     payment = build_payment(
-        account,
-        kind=PaymentKind.unlock_code,
-        amount_cents=fee_cents,
-        method=None if is_free else method,
+        account, kind=PaymentKind.unlock_code, amount_cents=fee_cents, method=method
     )
     payment.id = payment_id
-    if is_free:
+    if method is None:
         await settlement.mark_succeeded(session, account, payment)
     else:
         await queue_payments(session, CHARGE_PAYMENT, [payment])

@@ -7,6 +7,7 @@ from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from milepost.accounts.models import Account
+from milepost.accounts.service import lock_owned_accounts
 from milepost.core.clock import get_current_time
 from milepost.core.ownership import get_owned, is_owned_by, select_owned
 from milepost.profiles.errors import AlreadyReviewedError, UnchangedValueError
@@ -29,8 +30,7 @@ async def get_or_build_profile(session: AsyncSession, user_id: UUID) -> Profile:
 
 async def lock_user_and_accounts(session: AsyncSession, user_id: UUID) -> Sequence[Account]:
     """Lock the user's accounts, which are returned, and then the user: billing's lock order."""
-    statement = select_owned(Account, user_id).order_by(col(Account.id))
-    accounts = (await session.exec(statement.with_for_update(key_share=True))).all()
+    accounts = await lock_owned_accounts(session, user_id=user_id)
     await session.get(User, user_id, with_for_update={"key_share": True}, populate_existing=True)
     return accounts
 

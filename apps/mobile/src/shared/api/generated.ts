@@ -1128,7 +1128,7 @@ export type ProgramProgress = {
   /** An estimate, which staff can move. */
   endsOn: string;
   paidCents: number;
-  /** An estimate: the balance plus the monthly fees to come, without visit fees. */
+  /** An estimate: the balance plus the monthly and visit fees to come. */
   remainingCents: number;
 };
 export type HomeAccount = {
@@ -1256,6 +1256,8 @@ export type AutopayDetail = {
   minLimitCents: number;
   maxLimitCents: number;
   authorizationText: string;
+  /** A newly chosen day first runs on or after this date. */
+  earliestRunOn: string | null;
 };
 export type AutopayUpdate = {
   accountId: string;
@@ -1330,7 +1332,8 @@ export type UnlockOfferRead = {
 };
 export type UnlockCodePurchase = {
   accountId: string;
-  methodId: string;
+  /** Needed unless the fee is 0. */
+  methodId?: string | null;
   expectedFeeCents: number;
 };
 export type CenterService = "install" | "calibrate" | "remove";
