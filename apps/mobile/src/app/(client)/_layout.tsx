@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { useUploadResumption } from "@/features/documents";
 import { useLanguageSync, useWithdrawDeletionOffer } from "@/features/auth";
 import { useObsoleteInputCleanup } from "@/features/enrollment";
+import { useCardEntryResumption } from "@/features/billing";
 import { usePushNotifications } from "@/features/inbox";
 
 // Puts the tabs under a screen that a link opens from a cold start, so Back leads to Home.
@@ -12,6 +13,7 @@ export const unstable_settings = { anchor: "(tabs)" };
 export default function ClientLayout(): ReactElement {
   useUploadResumption();
   useObsoleteInputCleanup();
+  useCardEntryResumption();
   useLanguageSync();
   usePushNotifications();
   useWithdrawDeletionOffer();

@@ -1,5 +1,7 @@
 export { LedgerRow } from "./components/ledger-row";
+export { redirectCardReturn } from "./lib/card-page";
 export { formatUnlockCode, isCodeValid } from "./lib/unlock-code";
+export { useCardEntryResumption } from "./lib/use-add-card";
 export { AutopayScreen } from "./screens/autopay-screen";
 export { BalanceScreen } from "./screens/balance-screen";
 export { CardReturnScreen } from "./screens/card-return-screen";

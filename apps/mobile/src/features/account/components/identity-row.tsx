@@ -38,7 +38,7 @@ export function IdentityRow({ field, profile }: IdentityRowProps): ReactElement 
       onPress={() => router.navigate(FIELDS[field].href)}
     >
       {request && (
-        <View className="mt-1.5 items-start gap-1">
+        <View className="items-start gap-1">
           <Badge
             label={t(`request.statuses.${request.status}`)}
             tone={STATUS_TONES[request.status]}

@@ -52,7 +52,8 @@ export const es: typeof en = {
     },
     phone: {
       title: "Teléfono nuevo",
-      description: "Enviaremos un código por texto al número nuevo para confirmar que es suyo.",
+      description:
+        "Enviaremos un código por mensaje de texto al número nuevo para confirmar que es suyo.",
       saved: "Teléfono actualizado",
     },
   },
@@ -68,7 +69,7 @@ export const es: typeof en = {
     codeDescription:
       "Para terminar este cambio, reciba un código en el teléfono o correo registrado.",
     password: "Contraseña actual",
-    sendText: "Recibir un código por texto",
+    sendText: "Recibir un código por SMS",
     sendEmail: "Recibir un código por correo",
     useCode: "Usar un código",
   },
@@ -81,7 +82,7 @@ export const es: typeof en = {
     submit: "Enviar solicitud",
     sent: "Solicitud enviada",
     statuses: { pending: "En revisión", approved: "Aprobada", declined: "No aprobada" },
-    pendingDetail: "Solicitó {{value}} el {{date}}.",
+    pendingDetail: "El {{date}} pidió cambiar este dato a {{value}}.",
     replaceHint: "Una solicitud nueva reemplaza esta.",
     cancel: "Cancelar solicitud",
     cancelTitle: "¿Cancelar esta solicitud?",
@@ -93,7 +94,7 @@ export const es: typeof en = {
     theme: "Apariencia",
     themes: { system: "Auto", light: "Clara", dark: "Oscura" },
     language: "Idioma",
-    languageHint: "Nuestros correos, textos y llamadas también usan este idioma.",
+    languageHint: "Nuestros correos, mensajes y llamadas también usan este idioma.",
     languages: { system: "Auto", en: "English", es: "Español" },
     help: "Ayuda e información legal",
     call: "Llámenos",

@@ -12,7 +12,7 @@ import { useTranslation } from "react-i18next";
 import { InboxBell } from "@/features/inbox";
 import { useGetMeQuery, useGetProfileQuery } from "@/shared/api/generated";
 import { useSelectedAccount } from "@/shared/api/use-accounts";
-import { ListRow, OfflineLine, Screen, Section } from "@/shared/components";
+import { HelpLine, ListRow, OfflineLine, Screen, Section } from "@/shared/components";
 
 import { AccountList } from "../components/account-list";
 import { ProfileCard } from "../components/profile-card";
@@ -82,6 +82,7 @@ export function AccountScreen(): ReactElement {
           onPress={() => router.navigate("/settings")}
         />
       </Section>
+      <HelpLine />
     </Screen>
   );
 }

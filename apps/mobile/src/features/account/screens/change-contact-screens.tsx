@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
@@ -16,6 +16,7 @@ import {
 } from "@/shared/api/generated";
 import { Screen } from "@/shared/components";
 import { FormScreen, useRequestForm } from "@/shared/forms";
+import { useFocusedAndroidBack } from "@/shared/lib/use-android-back";
 
 import { ReauthenticationGate } from "../components/reauthentication-gate";
 import { useFinishEdit } from "../lib/use-finish-edit";
@@ -36,6 +37,8 @@ function ChangeContactFlow({ channel }: { channel: "email" | "phone" }): ReactEl
   const [changeContact] = useChangeContactMutation();
   const finishEdit = useFinishEdit();
   const [destination, setDestination] = useState<string>();
+  const editDestination = useCallback(() => setDestination(undefined), []);
+  useFocusedAndroidBack(destination === undefined ? undefined : editDestination);
   const [buildSchema, ContactField] =
     channel === "phone" ? [buildPhoneSchema, PhoneField] : [buildEmailSchema, EmailField];
 
@@ -77,7 +80,7 @@ function ChangeContactFlow({ channel }: { channel: "email" | "phone" }): ReactEl
   return (
     <ReauthenticationGate>
       {(sendSensitive) => (
-        <Screen onLeadingPress={() => setDestination(undefined)}>
+        <Screen onLeadingPress={editDestination}>
           <CodeForm
             destination={destination}
             onSubmit={(code) =>

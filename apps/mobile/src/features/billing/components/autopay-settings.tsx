@@ -23,27 +23,32 @@ import { AutopayBenefits } from "./autopay-benefits";
 import { AutopayStatus } from "./autopay-status";
 import { CardPicker } from "./card-picker";
 import { DayPicker } from "./day-picker";
+import { LateRunWarning } from "./late-run-warning";
 
 export function AutopaySettings({ autopay }: { autopay: AutopayDetail }): ReactElement {
   const { t } = useTranslation("billing");
   const isOnline = useIsOnline();
-  const { form, cardChoice, isSwitchOn, hasChanges, setSwitch, save } = useAutopayForm(autopay);
+  const { form, cardChoice, isSwitchOn, hasChanges, nextRunOn, setSwitch, save } =
+    useAutopayForm(autopay);
+
+  const setUpButton = (
+    <Button label={t("autopay.setUp")} isDisabled={!isOnline} onPress={() => setSwitch(true)} />
+  );
+  const saveControls = (
+    <>
+      <FormCheckbox control={form.control} name="isAuthorized" label={t("autopay.agree")} />
+      <Button
+        label={t(autopay.enabled ? "autopay.saveChanges" : "autopay.turnOn")}
+        isDisabled={!isOnline}
+        onPress={save}
+      />
+    </>
+  );
 
   return (
     <Screen
       title={t("autopay.title")}
-      footer={
-        hasChanges && (
-          <>
-            <FormCheckbox control={form.control} name="isAuthorized" label={t("autopay.agree")} />
-            <Button
-              label={t(autopay.enabled ? "autopay.saveChanges" : "autopay.turnOn")}
-              isDisabled={!isOnline}
-              onPress={save}
-            />
-          </>
-        )
-      }
+      footer={isSwitchOn ? hasChanges && saveControls : setUpButton}
     >
       <AccountCaption accountId={autopay.accountId} />
       <OfflineLine message={t("autopay.offline")} />
@@ -64,11 +69,14 @@ export function AutopaySettings({ autopay }: { autopay: AutopayDetail }): ReactE
             <Controller
               control={form.control}
               name="dayOfMonth"
-              render={({ field }) => <DayPicker value={field.value} onChange={field.onChange} />}
+              render={({ field }) => (
+                <DayPicker value={field.value} nextRunOn={nextRunOn} onChange={field.onChange} />
+              )}
             />
           </>
         )}
       </Section>
+      {nextRunOn && <LateRunWarning accountId={autopay.accountId} runOn={nextRunOn} />}
       {isSwitchOn ? (
         <>
           <FormTextField

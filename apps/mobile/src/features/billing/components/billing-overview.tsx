@@ -6,15 +6,16 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { useAccountLabel } from "@/shared/accounts/use-account-label";
 import {
   type AccountRead,
   type PaymentMethodRead,
   useGetAutopayQuery,
   useListPaymentMethodsQuery,
 } from "@/shared/api/generated";
-import { Badge, ListRow, Skeleton, SkeletonGroup } from "@/shared/components";
+import { Badge, Button, ListRow, Skeleton, SkeletonGroup } from "@/shared/components";
 import { formatMoney } from "@/shared/lib/money";
+import { useFormatters } from "@/shared/lib/use-formatters";
+import { useIsOnline } from "@/shared/lib/use-is-online";
 
 import { formatCardName } from "../lib/card-text";
 import { CardFace } from "./card-face";
@@ -58,7 +59,9 @@ function AccountRows({ account, cards }: AccountRowsProps): ReactElement {
   const { t } = useTranslation("billing");
   const params = { accountId: account.id };
   const { currentData: autopay } = useGetAutopayQuery(params);
-  const accountLabel = useAccountLabel(account.id);
+  const { formatDate } = useFormatters();
+  const isOnline = useIsOnline();
+  const hasBalanceDue = account.balanceCents > 0;
   const card = cards?.find(({ id }) => id === autopay?.methodId);
   const schedule =
     autopay &&
@@ -67,10 +70,23 @@ function AccountRows({ account, cards }: AccountRowsProps): ReactElement {
 
   return (
     <>
+      {hasBalanceDue && (
+        <View className="mb-1 mt-3">
+          <Button
+            label={t("balance.pay")}
+            isDisabled={!isOnline}
+            onPress={() => router.navigate({ pathname: "/pay", params })}
+          />
+        </View>
+      )}
       <ListRow
         icon={ReceiptText}
         title={t(account.balanceCents < 0 ? "balance.credit" : "balance.due")}
-        subtitle={accountLabel ?? t("balance.hint")}
+        subtitle={
+          hasBalanceDue && account.nextDueDate
+            ? t("balance.dueOn", { date: formatDate(account.nextDueDate, "short") })
+            : t("balance.hint")
+        }
         value={formatMoney(Math.abs(account.balanceCents))}
         onPress={() => {
           router.navigate({ pathname: "/balance", params });

@@ -3,7 +3,7 @@ import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { type PaymentMethodRead, useListPaymentMethodsQuery } from "@/shared/api/generated";
+import { useListPaymentMethodsQuery } from "@/shared/api/generated";
 import { Banner, Button, HelpLine, OfflineLine } from "@/shared/components";
 import { useIsOnline } from "@/shared/lib/use-is-online";
 
@@ -13,8 +13,9 @@ import type { Charge } from "../lib/use-charge";
 interface ChargeFooterProps {
   label: string;
   charge: Charge;
-  cardChoice: CardChoice;
-  onSubmit: (card: PaymentMethodRead) => Promise<void>;
+  /** Omitted when there is nothing to charge. */
+  cardChoice?: CardChoice;
+  onSubmit: () => Promise<void>;
 }
 
 /** The money button, with the reason above it when it cannot be used or was refused. */
@@ -27,9 +28,9 @@ export function ChargeFooter({
   const { t } = useTranslation("billing");
   const isOnline = useIsOnline();
   const cardsQuery = useListPaymentMethodsQuery();
-  const { card } = cardChoice;
   const refusal = charge.state.step === "editing" ? charge.state.refusal : undefined;
-  const isCardMissing = !card && cardsQuery.data !== undefined;
+  const isCardMissing = cardChoice && !cardChoice.card && cardsQuery.data !== undefined;
+  const isCardUsable = !cardChoice || cardChoice.card?.status === "usable";
 
   return (
     <>
@@ -44,10 +45,10 @@ export function ChargeFooter({
         />
       ) : (
         <Button
-          icon={Lock}
+          icon={cardChoice && Lock}
           label={label}
-          isDisabled={!isOnline || card?.status !== "usable"}
-          onPress={() => card && onSubmit(card)}
+          isDisabled={!isOnline || !isCardUsable}
+          onPress={onSubmit}
         />
       )}
       {(refusal ?? !isOnline) && <HelpLine />}

@@ -2,11 +2,12 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useErrorMessage } from "@/shared/api/errors";
-import { Button, HelpLine, ResultView, Screen } from "@/shared/components";
+import { Button, ResultView } from "@/shared/components";
 import { useIsOnline } from "@/shared/lib/use-is-online";
 
 import type { CardChoice } from "../lib/use-card-choice";
 import type { Charge } from "../lib/use-charge";
+import { OutcomeScreen } from "./outcome-screen";
 import { PaymentOutcome } from "./payment-outcome";
 
 interface ChargeProgressProps extends PropsWithChildren {
@@ -43,18 +44,14 @@ export function ChargeProgress({
   }
 
   return (
-    <Screen
+    <OutcomeScreen
       title={title}
-      leading="close"
-      footer={
-        <>
-          <Button
-            label={t("common:actions.retry")}
-            isDisabled={!isOnline}
-            onPress={() => charge.submit(state.request)}
-          />
-          <HelpLine />
-        </>
+      actions={
+        <Button
+          label={t("common:actions.retry")}
+          isDisabled={!isOnline}
+          onPress={() => charge.submit(state.request)}
+        />
       }
     >
       <ResultView
@@ -62,6 +59,6 @@ export function ChargeProgress({
         title={t("unconfirmed.title")}
         message={t("unconfirmed.message", { cause: getErrorMessage(state.error) })}
       />
-    </Screen>
+    </OutcomeScreen>
   );
 }

@@ -4,17 +4,21 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Chip, ListRow, RadioGroup, Sheet, Text } from "@/shared/components";
+import type { PlainDate } from "@/shared/lib/plain-date";
+import { useFormatters } from "@/shared/lib/use-formatters";
 
 // Every month has these days.
 const DAYS = Array.from({ length: 28 }, (_, index) => index + 1);
 
 interface DayPickerProps {
   value: number;
+  nextRunOn: PlainDate | undefined;
   onChange: (day: number) => void;
 }
 
-export function DayPicker({ value, onChange }: DayPickerProps): ReactElement {
+export function DayPicker({ value, nextRunOn, onChange }: DayPickerProps): ReactElement {
   const { t } = useTranslation("billing");
+  const { formatDate } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
 
   return (
@@ -22,6 +26,7 @@ export function DayPicker({ value, onChange }: DayPickerProps): ReactElement {
       <ListRow
         icon={CalendarDays}
         title={t("autopay.day", { day: value })}
+        subtitle={nextRunOn && t("autopay.nextOn", { date: formatDate(nextRunOn, "short") })}
         actionLabel={t("change")}
         onPress={() => {
           setIsOpen(true);

@@ -4,10 +4,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { PaymentDetail } from "@/shared/api/generated";
-import { Button, HelpLine, ResultView, Screen } from "@/shared/components";
+import { Button, ResultView } from "@/shared/components";
 import { formatMoney } from "@/shared/lib/money";
 
 import { describePaymentSource } from "../lib/card-text";
+import { OutcomeScreen } from "./outcome-screen";
 import { PaymentFacts } from "./payment-facts";
 
 export type RetryHandler = (options: { shouldChangeCard: boolean }) => void;
@@ -22,10 +23,11 @@ export function FailedPayment({ title, payment, onRetry }: FailedPaymentProps): 
   const { t } = useTranslation("billing");
   const { t: commonT } = useTranslation();
   const reason = payment.failureReason ?? "processor_error";
+  const isUnlockCode = payment.kind === "unlock_code";
   const isCardUnusable = reason === "card_expired" || reason === "card_blocked";
 
   function openForm(): void {
-    const pathname = payment.kind === "unlock_code" ? "/unlock-code" : "/pay";
+    const pathname = isUnlockCode ? "/unlock-code" : "/pay";
     router.replace({ pathname, params: { accountId: payment.accountId } });
   }
 
@@ -50,14 +52,12 @@ export function FailedPayment({ title, payment, onRetry }: FailedPaymentProps): 
   );
 
   return (
-    <Screen
+    <OutcomeScreen
       title={title}
-      leading="close"
-      footer={
-        <>
-          {retryButtons ?? <Button label={t("balance.pay")} onPress={openForm} />}
-          <HelpLine />
-        </>
+      actions={
+        retryButtons ?? (
+          <Button label={t(isUnlockCode ? "unlock.get" : "balance.pay")} onPress={openForm} />
+        )
       }
     >
       <ResultView
@@ -71,6 +71,6 @@ export function FailedPayment({ title, payment, onRetry }: FailedPaymentProps): 
       >
         {!onRetry && <PaymentFacts payment={payment} />}
       </ResultView>
-    </Screen>
+    </OutcomeScreen>
   );
 }

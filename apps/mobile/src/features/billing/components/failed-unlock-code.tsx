@@ -3,19 +3,23 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { PaymentDetail } from "@/shared/api/generated";
-import { HelpLine, ResultView, Screen } from "@/shared/components";
+import { ResultView } from "@/shared/components";
 import { formatMoney } from "@/shared/lib/money";
+
+import { OutcomeScreen } from "./outcome-screen";
 
 export function FailedUnlockCode({ payment }: { payment: PaymentDetail }): ReactElement {
   const { t } = useTranslation("billing");
   return (
-    <Screen title={t("unlock.title")} leading="close" footer={<HelpLine />}>
+    <OutcomeScreen title={t("unlock.title")}>
       <ResultView
         status="failure"
         icon={KeyRound}
         title={t("unlock.failedTitle")}
-        message={t("unlock.failedMessage", { amount: formatMoney(payment.amountCents) })}
+        message={t(payment.amountCents > 0 ? "unlock.failedMessage" : "unlock.failedFreeMessage", {
+          amount: formatMoney(payment.amountCents),
+        })}
       />
-    </Screen>
+    </OutcomeScreen>
   );
 }

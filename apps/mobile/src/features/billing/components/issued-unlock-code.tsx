@@ -50,7 +50,12 @@ export function IssuedUnlockCode({
       <GradientCard gradient="brand" className="items-center gap-2 py-7">
         <Icon icon={KeyRound} size={28} tone="inverse" />
         {/* Spaced digits are spoken one by one instead of as a number. */}
-        <Text variant="amount" tone="inverse" aria-label={code.replace(/\B/g, " ")}>
+        <Text
+          variant="amount"
+          tone="inverse"
+          className="text-center"
+          aria-label={code.replace(/\B/g, " ")}
+        >
           {formatUnlockCode(code)}
         </Text>
         <Text tone="inverse" className="text-center">

@@ -3,11 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
 
 import { AccountCaption } from "@/shared/accounts/account-caption";
-import {
-  type BalanceRead,
-  type PaymentMethodRead,
-  useCreatePaymentMutation,
-} from "@/shared/api/generated";
+import { type BalanceRead, useCreatePaymentMutation } from "@/shared/api/generated";
 import { AmountInput, ChipGroup, haptics, Screen, Section, useConfirm } from "@/shared/components";
 import { formatMoney } from "@/shared/lib/money";
 
@@ -18,6 +14,7 @@ import type { Charge } from "../lib/use-charge";
 import { CardPicker } from "./card-picker";
 import { ChargeFooter } from "./charge-footer";
 import { PaymentCoverage } from "./payment-coverage";
+import { UpcomingAutopayNote } from "./upcoming-autopay-note";
 
 /** A preset follows the balance if it changes; typed text stays as typed. */
 export type AmountEntry = { choice: "full" | "half" } | { choice: "other"; text: string };
@@ -58,7 +55,9 @@ export function PayForm({
   const text = getAmountText(entry, balance);
   const { cents, error } = parseAmount(text, { minCents, maxCents }, t);
 
-  async function pay(card: PaymentMethodRead): Promise<void> {
+  async function pay(): Promise<void> {
+    const { card } = cardChoice;
+    if (!card) return;
     if (cents === undefined) {
       setIsErrorShown(true);
       haptics.playError();
@@ -117,6 +116,7 @@ export function PayForm({
         <CardPicker choice={cardChoice} />
       </Section>
       {cents !== undefined && <PaymentCoverage balance={balance} amountCents={cents} />}
+      <UpcomingAutopayNote accountId={accountId} />
     </Screen>
   );
 }

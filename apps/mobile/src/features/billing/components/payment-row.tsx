@@ -15,6 +15,7 @@ import { useFormatters } from "@/shared/lib/use-formatters";
 import { useAppDispatch } from "@/shared/store/hooks";
 
 import { cachePayment } from "../lib/billing-api";
+import { describePaymentSource } from "../lib/card-text";
 
 const KIND_ICONS = { balance: Check, unlock_code: KeyRound, autopay: Repeat };
 
@@ -36,7 +37,7 @@ export function PaymentRow({ payment, isAccountShown }: PaymentRowProps): ReactE
   const { status, kind, cardBrand, cardLast4 } = payment;
   const details = [
     formatInstant(payment.createdAt, "short"),
-    [cardBrand, cardLast4].filter(Boolean).join(" "),
+    cardLast4 ? `${cardBrand} ${cardLast4}` : describePaymentSource(payment, t),
     isAccountShown && payment.accountNumber,
   ];
 

@@ -2,9 +2,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { PaymentDetail } from "@/shared/api/generated";
-import { Button, goBack, HelpLine, OfflineLine, ResultView, Screen } from "@/shared/components";
+import { Button, goBack, ResultView, Screen } from "@/shared/components";
 import { formatMoney } from "@/shared/lib/money";
 import { useIsOnline } from "@/shared/lib/use-is-online";
+
+import { OutcomeScreen } from "./outcome-screen";
 
 interface PendingPaymentProps {
   title: string;
@@ -37,10 +39,9 @@ export function PendingPayment({
   }
 
   return (
-    <Screen
+    <OutcomeScreen
       title={title}
-      leading="close"
-      footer={
+      actions={
         <>
           <Button
             variant="secondary"
@@ -49,17 +50,15 @@ export function PendingPayment({
             onPress={onCheck}
           />
           <Button label={t("common:actions.done")} onPress={goBack} />
-          <HelpLine />
         </>
       }
     >
-      <OfflineLine />
       <ResultView
         status="waiting"
         title={t("pending.slowTitle")}
         amount={amount}
         message={t("pending.slowMessage")}
       />
-    </Screen>
+    </OutcomeScreen>
   );
 }

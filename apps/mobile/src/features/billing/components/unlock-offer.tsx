@@ -7,7 +7,6 @@ import { View } from "react-native";
 
 import { AccountCaption } from "@/shared/accounts/account-caption";
 import { useAdapters } from "@/shared/adapters/adapters";
-import type { PaymentMethodRead } from "@/shared/api/generated";
 import { IconTile, ListRow, Screen, Section, Text, useConfirm } from "@/shared/components";
 import { formatMoney } from "@/shared/lib/money";
 import { useAppDispatch } from "@/shared/store/hooks";
@@ -36,40 +35,50 @@ export function UnlockOffer({
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const amount = formatMoney(feeCents);
+  const isFree = feeCents === 0;
 
-  async function buyCode(card: PaymentMethodRead): Promise<void> {
+  function requestCode(methodId?: string): Promise<void> {
+    const purchase = { accountId, methodId, expectedFeeCents: feeCents };
+    return charge.submit((idempotencyKey) =>
+      billing.purchaseUnlockCode(purchase, { idempotencyKey, dispatch }),
+    );
+  }
+
+  async function buyCode(): Promise<void> {
+    const { card } = cardChoice;
+    if (!card) return;
     const isConfirmed = await confirm({
       title: t("unlock.confirmTitle", { amount }),
       message: t("pay.confirmMessage", { card: formatCardName(card, t) }),
       confirmLabel: t("pay.confirm"),
     });
-    if (!isConfirmed) return;
-    const purchase = { accountId, methodId: card.id, expectedFeeCents: feeCents };
-    await charge.submit((idempotencyKey) =>
-      billing.purchaseUnlockCode(purchase, { idempotencyKey, dispatch }),
-    );
+    if (isConfirmed) await requestCode(card.id);
   }
 
   return (
     <Screen
       title={t("unlock.title")}
       footer={
-        <ChargeFooter
-          label={t("unlock.buy", { amount })}
-          charge={charge}
-          cardChoice={cardChoice}
-          onSubmit={buyCode}
-        />
+        isFree ? (
+          <ChargeFooter label={t("unlock.get")} charge={charge} onSubmit={() => requestCode()} />
+        ) : (
+          <ChargeFooter
+            label={t("unlock.buy", { amount })}
+            charge={charge}
+            cardChoice={cardChoice}
+            onSubmit={buyCode}
+          />
+        )
       }
     >
       <AccountCaption accountId={accountId} />
       <View className="items-center gap-1">
         <IconTile icon={KeyRound} tone="primary" shape="circle" size="lg" />
         <Text variant="amount" className="mt-2">
-          {amount}
+          {isFree ? t("unlock.free") : amount}
         </Text>
         <Text tone="secondary" className="text-center">
-          {t("unlock.feeExplanation")}
+          {t(isFree ? "unlock.freeExplanation" : "unlock.feeExplanation")}
         </Text>
       </View>
       <Section>
@@ -77,12 +86,14 @@ export function UnlockOffer({
         <ListRow
           icon={CalendarClock}
           title={t("unlock.validityTitle")}
-          subtitle={t("unlock.validityHint")}
+          subtitle={isFree ? undefined : t("unlock.validityHint")}
         />
       </Section>
-      <Section title={t("pay.payWith")}>
-        <CardPicker choice={cardChoice} />
-      </Section>
+      {!isFree && (
+        <Section title={t("pay.payWith")}>
+          <CardPicker choice={cardChoice} />
+        </Section>
+      )}
     </Screen>
   );
 }

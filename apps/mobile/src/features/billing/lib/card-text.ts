@@ -21,10 +21,9 @@ export function describeCard(card: PaymentMethodRead, t: TFunction<"billing">): 
 
 /** Names the card of `payment`. One that staff took, or that cost nothing, has no card. */
 export function describePaymentSource(
-  { cardBrand, cardLast4 }: PaymentRead,
+  { cardBrand, cardLast4, amountCents }: PaymentRead,
   t: TFunction<"billing">,
 ): string {
-  return cardBrand && cardLast4
-    ? formatCardName({ brand: cardBrand, last4: cardLast4 }, t)
-    : t("card.none");
+  if (cardBrand && cardLast4) return formatCardName({ brand: cardBrand, last4: cardLast4 }, t);
+  return t(amountCents > 0 ? "receipt.cash" : "receipt.noCharge");
 }

@@ -1,14 +1,16 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { TFunction } from "i18next";
 import { useState } from "react";
-import { useForm, type UseFormReturn } from "react-hook-form";
+import { useForm, type UseFormReturn, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import type { AutopayDetail, AutopayUpdate } from "@/shared/api/generated";
 import { useConfirm, useToast } from "@/shared/components";
+import type { PlainDate } from "@/shared/lib/plain-date";
 
 import { formatAmountText, parseAmount } from "./amount";
+import { findFirstRunDate } from "./autopay-schedule";
 import { useUpdateAutopayMutation } from "./billing-api";
 import { type CardChoice, useCardChoice } from "./use-card-choice";
 
@@ -42,8 +44,15 @@ interface AutopayForm {
   isSwitchOn: boolean;
   /** Whether the settings on screen differ from the authorized ones. */
   hasChanges: boolean;
+  /** When the day on screen next runs. Undefined while the switch is off. */
+  nextRunOn: PlainDate | undefined;
   setSwitch: (isOn: boolean) => Promise<void>;
   save: () => Promise<void>;
+}
+
+function findNextRunDate(autopay: AutopayDetail, dayOfMonth: number): PlainDate | undefined {
+  if (autopay.nextRunOn && dayOfMonth === autopay.dayOfMonth) return autopay.nextRunOn;
+  return autopay.earliestRunOn ? findFirstRunDate(dayOfMonth, autopay.earliestRunOn) : undefined;
 }
 
 /** Starts from `autopay`. Switching on only opens the form: `save` records the authorization. */
@@ -62,6 +71,7 @@ export function useAutopayForm(autopay: AutopayDetail): AutopayForm {
       isAuthorized: false,
     },
   });
+  const selectedDay = useWatch({ control: form.control, name: "dayOfMonth" });
   const { card } = cardChoice;
   const { dayOfMonth: isDayChanged, limit: isLimitChanged } = form.formState.dirtyFields;
   const isCardChanged = card !== undefined && card.id !== autopay.methodId;
@@ -98,6 +108,7 @@ export function useAutopayForm(autopay: AutopayDetail): AutopayForm {
     isSwitchOn,
     hasChanges:
       isSwitchOn && [!autopay.enabled, isDayChanged, isLimitChanged, isCardChanged].some(Boolean),
+    nextRunOn: isSwitchOn ? findNextRunDate(autopay, selectedDay) : undefined,
     setSwitch,
     save,
   };

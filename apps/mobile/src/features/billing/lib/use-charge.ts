@@ -1,9 +1,12 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import { type ApiError, isFinalRefusal, type Refusal } from "@/shared/api/errors";
 import type { PaymentDetail } from "@/shared/api/generated";
 import { useIdempotentRequest } from "@/shared/api/idempotency";
+import { useToast } from "@/shared/components";
 import { useAppDispatch } from "@/shared/store/hooks";
+import { keyReleased } from "@/shared/store/idempotency-slice";
 
 import { cachePayment } from "./billing-api";
 
@@ -26,11 +29,18 @@ interface PendingPaymentQuery {
   fulfilledTimeStamp?: number;
 }
 
+/** A new card payment starts as pending, so one that has succeeded answers an earlier request. */
+function isReplayedCharge({ status, methodId }: PaymentDetail): boolean {
+  return status === "succeeded" && methodId !== null;
+}
+
 /**
  * Takes a charge from its form to its payment, under the idempotency key of `scope`. It resumes a
  * payment that `query` reports as pending, such as one started before the app was closed.
  */
 export function useCharge(scope: string, query: PendingPaymentQuery): Charge {
+  const { t } = useTranslation("billing");
+  const toast = useToast();
   const dispatch = useAppDispatch();
   const sendIdempotently = useIdempotentRequest();
   const [state, setState] = useState<ChargeState>({ step: "editing" });
@@ -48,11 +58,18 @@ export function useCharge(scope: string, query: PendingPaymentQuery): Charge {
     setState({ step: "submitted", paymentId: pendingPaymentId });
   }
 
+  // A resumed payment answers the request that the key was kept for. Kept any longer, the key
+  // would make the next payment a replay of this one.
+  useEffect(() => {
+    if (state.step === "submitted") dispatch(keyReleased(scope));
+  }, [dispatch, scope, state.step]);
+
   async function submit(request: ChargeRequest): Promise<void> {
     setIsSending(true);
     const { data: payment, error } = await sendIdempotently(scope, request);
     setIsSending(false);
     if (payment) {
+      if (isReplayedCharge(payment)) toast.showSuccess(t("unconfirmed.alreadyPaid"));
       dispatch(cachePayment(payment));
       setState({ step: "submitted", paymentId: payment.id });
     } else if (isFinalRefusal(error)) {

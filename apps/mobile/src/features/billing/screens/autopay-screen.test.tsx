@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
 
 import { buildAutopay, buildCard } from "../../../../test/billing-factories";
+import { buildAccount } from "../../../../test/factories";
 import { press } from "../../../../test/press";
 import { renderApp } from "../../../../test/render-app";
 import { buildPage, mockApi } from "../../../../test/server";
@@ -81,4 +82,23 @@ test("it shows the next run's date and amount", async () => {
 
   expect(await screen.findByText("January 15, 2027")).toBeOnTheScreen();
   expect(screen.getByText(/About \$120\.00/)).toBeOnTheScreen();
+});
+
+test("the form shows the date of the first run before the client agrees", async () => {
+  mockApi("GET /autopay", buildAutopay({ earliestRunOn: "2027-01-11" }));
+  await renderApp(<AutopayScreen />);
+
+  await press("Set up autopay");
+
+  expect(await screen.findByText("Next: Feb 1")).toBeOnTheScreen();
+});
+
+test("a run that comes after the due date warns the client to pay", async () => {
+  const account = buildAccount({ balanceCents: 12_000, nextDueDate: "2027-01-14" });
+  mockApi("GET /accounts", buildPage([account]));
+  mockApi("GET /autopay", enabledAutopay);
+
+  await renderApp(<AutopayScreen />);
+
+  expect(await screen.findByText(/Pay the \$120\.00 due Jan 14 yourself/)).toBeOnTheScreen();
 });

@@ -9,6 +9,7 @@ import { type BalanceRead, type LedgerEntryRead, useGetBalanceQuery } from "@/sh
 import { AnimatedAmount, Badge, Button, EmptyState, OfflineLine, Text } from "@/shared/components";
 import type { PlainDate } from "@/shared/lib/plain-date";
 import { useFormatters } from "@/shared/lib/use-formatters";
+import { useIsOnline } from "@/shared/lib/use-is-online";
 
 import { AccountGate } from "../components/account-gate";
 import { AmountSkeleton } from "../components/amount-skeleton";
@@ -31,6 +32,7 @@ export function BalanceScreen(): ReactElement {
 
 function Ledger({ accountId }: { accountId: string }): ReactElement {
   const { t } = useTranslation("billing");
+  const isOnline = useIsOnline();
   const balanceQuery = useGetBalanceQuery({ accountId });
   const ledgerQuery = useLedgerPagesInfiniteQuery({ accountId });
   const balance = balanceQuery.currentData;
@@ -61,6 +63,7 @@ function Ledger({ accountId }: { accountId: string }): ReactElement {
         (balance?.balanceCents ?? 0) > 0 && (
           <Button
             label={t("balance.pay")}
+            isDisabled={!isOnline}
             onPress={() => {
               router.navigate({ pathname: "/pay", params: { accountId } });
             }}

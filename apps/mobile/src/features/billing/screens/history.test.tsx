@@ -82,3 +82,24 @@ test("the itemized balance shows each entry's running total", async () => {
   expect(await screen.findByText("Balance $120.00")).toBeOnTheScreen();
   expect(screen.getByText("Credit $5.00")).toBeOnTheScreen();
 });
+
+test("the Payments tab leads to Pay while a balance is due", async () => {
+  mockApi("GET /payments", buildPage([]));
+  await renderApp(<PaymentsScreen />);
+
+  await press("Make a payment");
+
+  expect(screen).toHavePathname("/pay");
+});
+
+test.each([
+  [2000, "Cash"],
+  [0, "No charge"],
+])("a receipt of %i cents without a card says %s", async (amountCents, expected) => {
+  const noCard = { methodId: null, cardBrand: null, cardLast4: null };
+  mockApi("GET /payments/:id", buildPayment({ ...noCard, amountCents }));
+
+  await renderApp(<ReceiptScreen />, { params: { paymentId: "payment-1" } });
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});

@@ -1,11 +1,15 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { api } from "@/shared/api/generated";
+
 import {
+  buildAutopay,
   buildBalance,
   buildCard,
   buildPayment,
   buildSecondCard,
 } from "../../../../test/billing-factories";
+import { buildBillingSummary, buildHome, buildHomeAccount } from "../../../../test/home-factories";
 import { press } from "../../../../test/press";
 import { renderApp } from "../../../../test/render-app";
 import { buildNetworkFailure, buildPage, buildRefusal, mockApi } from "../../../../test/server";
@@ -111,20 +115,60 @@ test("after a decline, another card pays the same amount under a new key", async
   expect(new Set(requests.map(({ headers }) => headers.get("Idempotency-Key"))).size).toBe(2);
 });
 
-test("a payment whose response was lost is resent under the same key after a restart", async () => {
+async function submitWithLostResponse() {
   const lostRequests = mockApi("POST /payments", buildNetworkFailure());
   const { adapters } = await renderPay();
   await submitPayment();
   await screen.findByText("We couldn't confirm your payment");
+  return { adapters, lostKey: lostRequests[0]?.headers.get("Idempotency-Key") };
+}
+
+test("a payment whose response was lost is resent under the same key after a restart", async () => {
+  const { adapters, lostKey } = await submitWithLostResponse();
   const requests = mockApi("POST /payments", buildPayment());
 
   await renderApp(<PayScreen />, { adapters });
   await submitPayment();
 
   await screen.findByText("Payment received");
-  expect(requests[0]?.headers.get("Idempotency-Key")).toBe(
-    lostRequests[0]?.headers.get("Idempotency-Key"),
+  expect(requests[0]?.headers.get("Idempotency-Key")).toBe(lostKey);
+});
+
+test("a retry that finds the payment already made says that nothing new was charged", async () => {
+  await submitWithLostResponse();
+  mockApi("POST /payments", buildPayment());
+
+  await press("Try again");
+
+  expect(await screen.findByText(/You weren't charged again/)).toBeOnTheScreen();
+});
+
+test("after a lost payment is resumed and declined, the next one gets a new key", async () => {
+  const { adapters, lostKey } = await submitWithLostResponse();
+  mockApi("GET /balance", buildBalance({ pendingPaymentId: "payment-1" }));
+  mockApi("GET /payments/:id", buildPayment({ status: "failed", failureReason: "card_declined" }));
+  const requests = mockApi("POST /payments", pendingPayment);
+  await renderApp(<PayScreen />, { adapters });
+
+  await press("Try again");
+  await submitPayment();
+
+  await screen.findByText("Your card was declined");
+  expect(requests).toHaveLength(1);
+  expect(requests[0]?.headers.get("Idempotency-Key")).not.toBe(lostKey);
+});
+
+test("a client with autopay is told that it charges only what is still owed", async () => {
+  const autopay = buildAutopay({ enabled: true, nextRunOn: "2027-01-15" });
+  mockApi(
+    "GET /home",
+    buildHome([buildHomeAccount({ billing: buildBillingSummary({ autopay }) })]),
   );
+  const { store } = await renderPay();
+
+  await act(() => store.dispatch(api.endpoints.getHome.initiate()));
+
+  expect(await screen.findByText(/Autopay runs on Jan 15/)).toBeOnTheScreen();
 });
 
 test("a refusal shows the server's message and keeps the amount", async () => {

@@ -3,8 +3,9 @@ import { openAuthSessionAsync } from "expo-web-browser";
 
 import { buildCard, buildSecondCard } from "../../../../test/billing-factories";
 import { press } from "../../../../test/press";
-import { renderApp } from "../../../../test/render-app";
+import { renderApp, renderAppHook } from "../../../../test/render-app";
 import { buildPage, buildRefusal, mockApi } from "../../../../test/server";
+import { useCardEntryResumption } from "../lib/use-add-card";
 import { PaymentMethodsScreen } from "./payment-methods-screen";
 
 jest.mock("expo-web-browser", () => ({ openAuthSessionAsync: jest.fn() }));
@@ -38,6 +39,31 @@ test("closing the processor's page without a card is not an error", async () => 
 
   await screen.findByRole("button", { name: "Add a card", busy: false });
   expect(screen.queryByText("No card was added.")).toBeNull();
+});
+
+test("a card entered after the system ended the app is saved at the next launch", async () => {
+  jest
+    .mocked(openAuthSessionAsync)
+    .mockClear()
+    .mockReturnValueOnce(new Promise(() => undefined));
+  const requests = mockApi("POST /payment-methods", buildSecondCard());
+  const { adapters } = await renderApp(<PaymentMethodsScreen />);
+  await press("Add a card");
+  await waitFor(() => expect(openAuthSessionAsync).toHaveBeenCalled());
+
+  await renderAppHook(useCardEntryResumption, { adapters });
+
+  expect(await screen.findByText("Mastercard ending 4444 added")).toBeOnTheScreen();
+  expect(requests.map(({ body }) => body)).toEqual([{ sessionId: "session-1" }]);
+});
+
+test("a card page that cannot open shows the server's reason", async () => {
+  mockApi("POST /card-sessions", buildRefusal(409, "too_many_cards", "Delete one first."));
+  await renderApp(<PaymentMethodsScreen />);
+
+  await press("Add a card");
+
+  expect(await screen.findByText("Delete one first.")).toBeOnTheScreen();
 });
 
 test("deleting the autopay card is blocked and leads to Autopay", async () => {

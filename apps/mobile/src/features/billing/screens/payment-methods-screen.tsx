@@ -36,12 +36,7 @@ export function PaymentMethodsScreen(): ReactElement {
       title={t("methods.title")}
       onRefresh={query.refetch}
       footer={
-        <>
-          <Text variant="label" tone="secondary" className="text-center">
-            {t("methods.security")}
-          </Text>
-          <Button icon={Plus} label={t("methods.add")} isDisabled={!isOnline} onPress={addCard} />
-        </>
+        <Button icon={Plus} label={t("methods.add")} isDisabled={!isOnline} onPress={addCard} />
       }
     >
       <OfflineLine updatedAt={query.fulfilledTimeStamp} />
@@ -77,6 +72,9 @@ export function PaymentMethodsScreen(): ReactElement {
           )
         }
       </QueryState>
+      <Text variant="label" tone="secondary" className="text-center">
+        {t("methods.security")}
+      </Text>
       {openCard && (
         <ActionSheet
           isOpen

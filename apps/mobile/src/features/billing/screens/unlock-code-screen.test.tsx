@@ -37,6 +37,17 @@ test("a code is bought through Billing at the fee shown", async () => {
   ]);
 });
 
+test("a free code needs no card", async () => {
+  mockApi("GET /unlock-codes/offer", buildUnlockOffer({ feeCents: 0 }));
+  mockApi("GET /payment-methods", buildPage([]));
+  mockApi("GET /payments/:id", buildPayment({ amountCents: 0, unlockCode: buildUnlockCode() }));
+  await renderApp(<UnlockCodeScreen />);
+
+  await press("Get a code");
+
+  expect(await screen.findByText("4827 1093")).toBeOnTheScreen();
+});
+
 test("a paid code that is still being issued keeps the wait on screen", async () => {
   const unlockCode = buildUnlockCode({ status: "issuing", code: null });
   mockApi("GET /payments/:id", buildPayment({ unlockCode }));

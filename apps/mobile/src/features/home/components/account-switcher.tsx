@@ -36,10 +36,12 @@ export function AccountSwitcher({ home, account, onSelect }: AccountSwitcherProp
     action();
   };
 
-  function describeAccount({ accountNumber, status, balanceCents }: HomeAccount): string {
-    const detail =
-      status === "active" ? formatMoney(balanceCents) : t(`common:accountStatuses.${status}`);
-    return `${t("switcher.number", { number: accountNumber })} · ${detail}`;
+  function describeStatus({ status, balanceCents }: HomeAccount): string {
+    if (status !== "active") return t(`common:accountStatuses.${status}`);
+    if (balanceCents === 0) return t("balance.paid");
+    return t(balanceCents > 0 ? "switcher.due" : "switcher.credit", {
+      amount: formatMoney(Math.abs(balanceCents)),
+    });
   }
 
   return (
@@ -66,7 +68,7 @@ export function AccountSwitcher({ home, account, onSelect }: AccountSwitcherProp
                 key={option.id}
                 icon={PROGRAM_ICONS[option.programType]}
                 title={t(`common:programTypes.${option.programType}`)}
-                subtitle={describeAccount(option)}
+                subtitle={`${option.accountNumber} · ${describeStatus(option)}`}
                 isSelected={option.id === account.id}
                 onPress={closeAndRun(() => onSelect(option.id))}
               />

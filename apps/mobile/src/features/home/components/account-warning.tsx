@@ -7,56 +7,51 @@ import { useTranslation } from "react-i18next";
 
 import { LockoutBanner } from "@/features/visits";
 import type { HomeAccount } from "@/shared/api/generated";
-import { Banner, HelpLine } from "@/shared/components";
+import { Banner } from "@/shared/components";
+import { useHelpPhone } from "@/shared/lib/config";
+import { callPhone, formatPhone } from "@/shared/lib/phone";
 
 import { buildBookingHref } from "../lib/schedule";
 
-/** Explains a status other than active, or else warns of a lockout that is near. */
-export function AccountWarning({ account }: { account: HomeAccount }): ReactElement {
-  const { t } = useTranslation("home");
+const STATUS_BANNERS = {
+  pending_install: { name: "pending", tone: "primary", icon: CalendarClock },
+  suspended: { name: "suspended", tone: "warning", icon: CirclePause },
+  closed: { name: "closed", tone: "neutral", icon: Archive },
+} as const;
 
-  if (account.status === "suspended") {
-    return (
-      <>
-        <Banner
-          tone="warning"
-          icon={CirclePause}
-          title={t("suspended.title")}
-          message={t("suspended.message")}
-        />
-        <HelpLine />
-      </>
-    );
-  }
-  if (account.status === "pending_install") {
-    return (
-      <>
-        <Banner
-          tone="primary"
-          icon={CalendarClock}
-          title={t("pending.title")}
-          message={t("pending.message")}
-        />
-        <HelpLine />
-      </>
-    );
-  }
-  if (account.status === "closed") {
-    return (
-      <Banner
-        tone="neutral"
-        icon={Archive}
-        title={t("closed.title")}
-        message={t("closed.message")}
-      />
-    );
-  }
-  const { openVisits } = account.visits;
+function StatusBanner({ status }: Pick<HomeAccount, "status">): ReactElement | null {
+  const { t } = useTranslation("home");
+  const helpPhone = useHelpPhone();
+  if (status === "active" || status === "enrolling") return null;
+
+  const { name, ...appearance } = STATUS_BANNERS[status];
+  const callAction = {
+    label: t("call", { phone: formatPhone(helpPhone) }),
+    onPress: () => callPhone(helpPhone),
+  };
   return (
-    <LockoutBanner
-      account={account}
-      openVisits={openVisits}
-      onPress={() => router.navigate(openVisits.length > 0 ? "/visits" : buildBookingHref(account))}
+    <Banner
+      {...appearance}
+      title={t(`${name}.title`)}
+      message={t(`${name}.message`)}
+      action={status === "closed" ? undefined : callAction}
     />
+  );
+}
+
+/** Explains a status other than active, and warns of a lockout that is near. */
+export function AccountWarning({ account }: { account: HomeAccount }): ReactElement {
+  const { openVisits, bookableKinds } = account.visits;
+  const needsBooking = openVisits.length === 0 && bookableKinds.length > 0;
+
+  return (
+    <>
+      <StatusBanner status={account.status} />
+      <LockoutBanner
+        account={account}
+        openVisits={openVisits}
+        onPress={() => router.navigate(needsBooking ? buildBookingHref(account) : "/visits")}
+      />
+    </>
   );
 }

@@ -50,7 +50,7 @@ export function BalanceSummary({ account }: { account: HomeAccount }): ReactElem
         </Text>
         <AnimatedAmount key={account.id} cents={cents} />
       </Touchable>
-      <View className="-my-1.5 min-h-11 flex-row flex-wrap items-center justify-center gap-x-2">
+      <View className="-my-1.5 min-h-11 flex-row flex-wrap content-center items-center justify-center gap-x-2">
         <View>
           <DueDateBadge account={account} />
         </View>

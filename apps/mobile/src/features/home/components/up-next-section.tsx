@@ -30,8 +30,9 @@ export function UpNextSection({
   );
 
   const isEmpty = rows.length + otherAccounts.length === 0;
-  // "You're all set" would contradict the suspension banner.
-  if (isEmpty && account.status === "suspended") return null;
+  const hasBalanceToPay = account.balanceCents > 0 && !account.billing.autopay.enabled;
+  // "You're all set" would contradict the balance or the suspension banner above it.
+  if (isEmpty && (hasBalanceToPay || account.status === "suspended")) return null;
 
   return (
     <Section title={t("upNext.title")}>

@@ -6,6 +6,8 @@ export const es: typeof en = {
     label: "{{program}}, cuenta {{number}}. Cambiar de cuenta",
     title: "Sus cuentas",
     number: "Cuenta {{number}}",
+    due: "Debe {{amount}}",
+    credit: "{{amount}} a favor",
     link: "Vincular otra cuenta",
     enroll: "Inscribirse en otro programa",
     resume: "Continuar la inscripción",
@@ -29,6 +31,7 @@ export const es: typeof en = {
     centers: "Centros",
     offline: "Para pagar, enviar documentos y programar citas necesita conexión.",
   },
+  call: "Llamar al {{phone}}",
   stale: "Sin respuesta de Milepost · actualizado: {{time}}",
   pending: {
     title: "Primera cita pendiente",
@@ -47,7 +50,7 @@ export const es: typeof en = {
     ends: "Termina aprox. el {{date}}",
     label: "Avance del programa",
     paid: "Pagado hasta hoy",
-    remaining: "Falta (aprox.)",
+    remaining: "Por pagar (aprox.)",
   },
   upNext: {
     title: "Lo que sigue",

@@ -32,9 +32,17 @@ test("a negative balance shows as a credit", async () => {
 });
 
 test("with nothing to do, Up next says so", async () => {
-  await renderHome({});
+  await renderHome({ balanceCents: 0 });
 
   expect(await screen.findByText("You're all set")).toBeVisible();
+});
+
+test("a balance that autopay will not pay is not called all set", async () => {
+  await renderHome({ balanceCents: 12_000 });
+
+  await screen.findByText("Balance due");
+
+  expect(screen.queryByText("You're all set")).toBeNull();
 });
 
 test("progress counts the first day of the term as day 1", async () => {

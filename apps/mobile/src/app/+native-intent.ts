@@ -1,0 +1,1 @@
+export { redirectCardReturn as redirectSystemPath } from "@/features/billing";
