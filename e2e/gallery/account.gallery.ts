@@ -38,6 +38,7 @@ test("profile", async ({ app, capture, network, page, server, t }) => {
 
   for (const [row, title, name] of [
     ["legal_name", "request.legal_name.title", "name-request"],
+    ["dob", "request.dob.title", "dob-request"],
     ["address", "address.title", "address"],
     ["phone", "contact.phone.title", "change-phone"],
   ] as const) {

@@ -1,4 +1,5 @@
 import { expect, test } from "../support/gallery";
+import { GATEWAY_URL } from "../support/server-urls";
 
 const SETTLEMENT = { timeout: 30_000 };
 
@@ -31,6 +32,11 @@ test("history and balance", async ({ app, capture, network, page, server, t }) =
   await page.getByRole("button", { name: t("billing:statuses.failed") }).click();
   await expect(page.getByText(t("billing:receipt.reference"))).toBeVisible();
   await capture("receipt-failed");
+
+  await page.getByRole("button", { name: t("common:actions.close") }).click();
+  await network.goOffline();
+  await capture("payments-offline");
+  await network.goOnline();
 
   await page.goto(`/balance?accountId=${client.accountId}`);
   await expect(page.getByRole("button", { name: t("billing:balance.pay") })).toBeVisible();
@@ -100,6 +106,23 @@ test("unlock code", async ({ app, capture, page, server, t }) => {
   await capture("unlock-code");
 });
 
+test("unlock code that cannot be issued", async ({ app, capture, page, request, server, t }) => {
+  const deviceSerial = `SN-${crypto.randomUUID()}`;
+  await request.put(`${GATEWAY_URL}/control/unknown-devices/${deviceSerial}`);
+  await app.openSignedIn(await server.createScenario("billing", { deviceSerial }), "/unlock-code");
+  await page.getByRole("button", { name: t("billing:unlock.buy", { amount: "$" }) }).click();
+  await page.getByRole("button", { name: t("billing:pay.confirm") }).click();
+  await expect(page.getByText(t("billing:unlock.failedTitle"))).toBeVisible(SETTLEMENT);
+  await capture("unlock-failed");
+});
+
+test("pay with autopay on", async ({ app, capture, page, server, t }) => {
+  await app.openSignedIn(await server.createScenario("billing", { hasAutopay: true }));
+  await page.getByRole("button", { name: t("home:actions.pay"), exact: true }).click();
+  await expect(page.getByText(t("billing:pay.covers"))).toBeVisible();
+  await capture("pay-with-autopay");
+});
+
 test("cards and autopay", async ({ app, capture, page, server, t }) => {
   const client = await server.createScenario("billing", {
     cards: ["succeed", "mastercard", "expired"],
@@ -108,7 +131,7 @@ test("cards and autopay", async ({ app, capture, page, server, t }) => {
   await expect(page.getByRole("switch")).toBeVisible();
   await capture("autopay-off");
   await page.getByRole("switch").click();
-  await capture("autopay-form");
+  await capture("autopay-form", { fullHeight: true });
   await page.getByRole("button", { name: t("billing:autopay.day", { day: 1 }) }).click();
   await capture("autopay-day");
   await page.getByRole("radio", { name: "15", exact: true }).click();
@@ -121,6 +144,7 @@ test("cards and autopay", async ({ app, capture, page, server, t }) => {
   await expect(page.getByText(t("billing:methods.hint"))).toBeVisible();
   await capture("methods");
   await page.getByRole("button", { name: "Visa" }).first().click();
+  await capture("methods-actions");
   await page.getByRole("button", { name: t("billing:methods.delete") }).click();
   await capture("methods-blocked");
 });
@@ -139,4 +163,20 @@ test("empty and unavailable", async ({ app, capture, network, page, server, t })
   await page.goto("/pay");
   await expect(page.getByText(t("ui:errorTitle"))).toBeVisible();
   await capture("pay-error");
+});
+
+test("no card and no charges", async ({ app, capture, page, server, t }) => {
+  const client = await server.createScenario<{ accountId: string }>("client");
+  await app.openSignedIn(client, "/balance");
+  await expect(page.getByText(t("billing:balance.emptyTitle"))).toBeVisible();
+  await capture("balance-empty");
+
+  await server.createScenario("post-charge", {
+    accountId: client.accountId,
+    amountCents: 2500,
+    description: "Missed visit",
+  });
+  await page.goto("/pay");
+  await expect(page.getByText(t("billing:pay.addCardFirst"))).toBeVisible();
+  await capture("pay-no-card");
 });

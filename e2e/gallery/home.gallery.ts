@@ -50,6 +50,26 @@ for (const status of ["suspended", "closed"] as const) {
   });
 }
 
+test("home before the first visit", async ({ app, capture, page, server, t }) => {
+  const client = await server.createScenario<{ accountId: string }>("client");
+  await server.createScenario("home", { accountId: client.accountId, status: "pending_install" });
+  await app.openSignedIn(client);
+  await expect(page.getByText(t("home:pending.title"))).toBeVisible();
+  await capture("pending");
+});
+
+test("check-in home, then unreachable", async ({ app, capture, network, page, server, t }) => {
+  await app.openSignedIn(await server.createScenario("billing", { programType: "checkin" }));
+  await expect(page.getByText(t("home:balance.due"))).toBeVisible();
+  await capture("check-in");
+
+  await app.waitForSavedCache();
+  await network.failRequests("GET /home");
+  await page.reload();
+  await expect(page.getByRole("button", { name: t("common:actions.retry") })).toBeVisible();
+  await capture("stale");
+});
+
 test("home without data", async ({ app, capture, network, page, server, t }) => {
   const restoreHome = await network.failRequests("GET /home");
   await app.openSignedIn(await server.createScenario("no-accounts"));

@@ -22,9 +22,11 @@ class HomeOptions(Schema):
 
 @router.post("/home")
 async def arrange_home(options: HomeOptions, session: WriteSession, runtime: AppRuntime) -> None:
-    """Put another scenario's account on day 212 of a 365-day term."""
+    """Set the status of another scenario's account and, once installed, a term on its day 212."""
     account = await session.get_one(Account, options.account_id)
     account.status = options.status
+    if options.status is AccountStatus.pending_install:
+        return
     account.term_starts_on = get_local_date(account.time_zone) - timedelta(days=211)
     account.term_ends_on = account.term_starts_on + timedelta(days=364)
     set_days_until_lockout(account, options.days_until_lockout)
