@@ -121,6 +121,7 @@ export function buildAutopay(overrides: Partial<AutopayDetail> = {}): AutopayDet
     nextRunOn: null,
     nextAmountCents: null,
     failureCount: 0,
+    earliestRunOn: null,
     minLimitCents: 100,
     maxLimitCents: 500_000,
     authorizationText: "I authorize Milepost to charge my card.",

@@ -27,28 +27,28 @@ async def charge(session, account):
 
 @pytest.fixture
 def pay(client, account):
-    async def post_payment(card, amount_cents=12000, key=None):
+    async def post_payment(card, amount_cents=12000, key=None, **fields):
         body = {
             "accountId": str(account.id),
             "methodId": str(card.id),
             "amountCents": amount_cents,
         }
         headers = {"Idempotency-Key": key or str(uuid4())}
-        return await client.post("/payments", json=body, headers=headers)
+        return await client.post("/payments", json=body | fields, headers=headers)
 
     return post_payment
 
 
 @pytest.fixture
 def buy_code(client, account, fees):
-    async def post_purchase(card, expected_fee_cents=5000, key=None):
+    async def post_purchase(card, expected_fee_cents=5000, key=None, **fields):
         body = {
             "accountId": str(account.id),
             "methodId": card and str(card.id),
             "expectedFeeCents": expected_fee_cents,
         }
         headers = {"Idempotency-Key": key or str(uuid4())}
-        return await client.post("/unlock-codes", json=body, headers=headers)
+        return await client.post("/unlock-codes", json=body | fields, headers=headers)
 
     return post_purchase
 

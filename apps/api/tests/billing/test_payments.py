@@ -100,6 +100,34 @@ async def test_repeated_key_with_another_amount_is_refused(pay, card, charge):
     assert (await pay(card, 5000, key="same")).status_code == 422
 
 
+async def test_payment_against_a_balance_since_reduced_is_refused(pay, card, charge, run_jobs):
+    await pay(card, 6000)
+    await run_jobs()
+
+    error = (await pay(card, 6000, expectedBalanceCents=12000)).json()
+
+    assert error["code"] == "balance_changed"
+    assert "$60.00" in error["message"]
+
+
+@pytest.mark.parametrize("expected_balance_cents", [9500, 12000])
+async def test_payment_against_a_balance_not_reduced_is_accepted(
+    pay, card, charge, expected_balance_cents
+):
+    assert (await pay(card, 9500, expectedBalanceCents=expected_balance_cents)).status_code == 201
+
+
+async def test_repeated_key_with_a_newer_balance_returns_the_same_payment(
+    pay, card, charge, run_jobs
+):
+    first_response = await pay(card, 6000, key="same", expectedBalanceCents=12000)
+    await run_jobs()
+
+    response = await pay(card, 6000, key="same", expectedBalanceCents=6000)
+
+    assert response.json()["id"] == first_response.json()["id"]
+
+
 async def test_soft_decline_gives_its_reason_and_leaves_the_card_usable(
     session, user, pay, charge, run_jobs, fetch_payment
 ):

@@ -111,6 +111,28 @@ async def test_purchase_is_refused_while_a_code_is_being_issued(
     assert (await buy_code(card)).json()["code"] == "unlock_pending"
 
 
+async def test_purchase_is_refused_while_the_app_has_not_seen_a_valid_code(
+    session, account, buy_code, card
+):
+    await create_unlock_code(session, account, card)
+
+    assert (await buy_code(card, knownCodeIds=[])).json()["code"] == "code_already_issued"
+
+
+async def test_client_who_has_seen_the_valid_code_can_buy_another(session, account, buy_code, card):
+    unlock_code = await create_unlock_code(session, account, card)
+
+    assert (await buy_code(card, knownCodeIds=[str(unlock_code.id)])).status_code == 201
+
+
+async def test_purchase_without_known_code_ids_ignores_a_valid_code(
+    session, account, buy_code, card
+):
+    await create_unlock_code(session, account, card)
+
+    assert (await buy_code(card)).status_code == 201
+
+
 async def test_pending_balance_payment_does_not_block_a_code(pay, buy_code, card, charge):
     await pay(card)
 

@@ -27,6 +27,14 @@ class PaymentPendingError(ConflictError):
     )
 
 
+class BalanceChangedError(ConflictError):
+    code = "balance_changed"
+    message = Text(
+        en="Your balance has gone down to {balance}. You were not charged. Check the amount.",
+        es="Su saldo bajó a {balance}. No se le cobró. Revise el monto.",
+    )
+
+
 class NoReceiptError(ConflictError):
     code = "no_receipt"
     message = Text(
@@ -115,6 +123,14 @@ class UnlockPendingError(ConflictError):
     message = Text(
         en="Your unlock code is already on its way. You were not charged again.",
         es="Su código de desbloqueo ya está en camino. No se le cobró de nuevo.",
+    )
+
+
+class CodeAlreadyIssuedError(ConflictError):
+    code = "code_already_issued"
+    message = Text(
+        en="You already have a valid unlock code. You were not charged again.",
+        es="Ya tiene un código de desbloqueo válido. No se le cobró de nuevo.",
     )
 
 

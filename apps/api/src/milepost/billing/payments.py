@@ -95,6 +95,9 @@ async def start_payment(
         raise errors.PaymentPendingError
     if account.balance_cents <= 0:
         raise errors.NothingDueError
+    # The app may be showing a cached balance from before an earlier payment settled.
+    if account.balance_cents < (request.expected_balance_cents or 0):
+        raise errors.BalanceChangedError(balance=format_money(account.balance_cents))
     validate_amount(
         request.amount_cents,
         min_cents=MIN_PAYMENT_CENTS,

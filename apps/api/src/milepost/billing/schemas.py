@@ -106,6 +106,12 @@ class PaymentCreate(Schema):
     account_id: UUID
     method_id: UUID
     amount_cents: Cents
+    # `exclude` keeps it out of the idempotency hash: a retry may have seen a newer balance.
+    expected_balance_cents: Cents | None = Field(
+        default=None,
+        exclude=True,
+        description="The balance shown. A lower one refuses the payment.",
+    )
 
 
 class PaymentRead(Schema):
@@ -142,6 +148,12 @@ class UnlockCodePurchase(Schema):
     account_id: UUID
     method_id: UUID | None = Field(default=None, description="Needed unless the fee is 0.")
     expected_fee_cents: Cents
+    known_code_ids: list[UUID] | None = Field(
+        default=None,
+        exclude=True,
+        max_length=10,
+        description="The codes that the app has received. Another valid one refuses the purchase.",
+    )
 
 
 class UnlockOfferRead(Schema):

@@ -11,6 +11,7 @@ from milepost.billing.jobs import ISSUE_UNLOCK_CODE, REVOKE_UNLOCK_CODE
 from milepost.billing.models import Payment, UnlockCode, UnlockCodeStatus
 from milepost.core.clock import CURRENT_TIME, get_current_time
 from milepost.core.jobs import defer_job
+from milepost.core.ownership import select_owned
 
 CODE_LIFETIME = timedelta(days=7)
 
@@ -20,6 +21,19 @@ def is_valid_code() -> ColumnElement[bool]:
         col(UnlockCode.status) == UnlockCodeStatus.issued,
         col(UnlockCode.expires_at) > CURRENT_TIME,
     )
+
+
+async def find_valid_code(
+    session: AsyncSession, account_id: UUID, *, user_id: UUID
+) -> UnlockCode | None:
+    """Return the newest of the user's valid codes for the account."""
+    statement = (
+        select_owned(UnlockCode, user_id)
+        .where(UnlockCode.account_id == account_id, is_valid_code())
+        .order_by(col(UnlockCode.created_at).desc())
+        .limit(1)
+    )
+    return (await session.exec(statement)).first()
 
 
 async def find_code_of_payment(session: AsyncSession, payment_id: UUID) -> UnlockCode | None:

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlmodel import col, select, union_all
+from sqlmodel import select, union_all
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from milepost.accounts.models import Account, AccountStatus, ProgramType
@@ -24,10 +24,10 @@ from milepost.billing.schemas import (
     UnlockOfferRead,
     UnlockUnavailableReason,
 )
-from milepost.billing.unlock_codes import is_valid_code
+from milepost.billing.unlock_codes import find_valid_code
 from milepost.core.clock import get_local_date
 from milepost.core.i18n import Language, Text, format_money
-from milepost.core.ownership import get_owned, select_owned
+from milepost.core.ownership import get_owned
 
 MESSAGE_BY_REASON: dict[UnlockUnavailableReason, Text] = {
     "program": Text(
@@ -83,12 +83,7 @@ async def build_offer(
     reason = find_unavailable_reason(account, fee)
     # Read before the code: one issued between the two reads must show in at least one of them.
     pending_payment_id = await find_pending_purchase_id(session, account_id)
-    valid_code = await session.scalar(
-        select_owned(UnlockCode, user_id)
-        .where(UnlockCode.account_id == account_id, is_valid_code())
-        .order_by(col(UnlockCode.created_at).desc())
-        .limit(1)
-    )
+    valid_code = await find_valid_code(session, account_id, user_id=user_id)
     return UnlockOfferRead(
         account_id=account_id,
         fee_cents=fee.unlock_code_cents if fee else None,
@@ -116,6 +111,10 @@ async def start_purchase(
     fee_cents = await check_eligibility(session, account)
     if fee_cents != request.expected_fee_cents:
         raise errors.FeeChangedError(fee=format_money(fee_cents))
+    if request.known_code_ids is not None:
+        valid_code = await find_valid_code(session, account.id, user_id=user_id)
+        if valid_code is not None and valid_code.id not in request.known_code_ids:
+            raise errors.CodeAlreadyIssuedError
     method = None
     if fee_cents > 0:
         today = get_local_date(account.time_zone)

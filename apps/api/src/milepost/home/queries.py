@@ -34,8 +34,11 @@ IS_REJECTED_ON_ACCOUNT = (
     & is_owned_by(Document, bindparam("user_id"))
     & AWAITS_REPLACEMENT
 )
+# SQLModel's `select` is typed for at most four columns.
 SELECT_DETAILS = (
-    select(Account.id, UNFINISHED_VIDEO_COUNT, Document, Fee, col(ServicePolicy.interval_days))
+    select(  # type: ignore[call-overload]
+        Account.id, UNFINISHED_VIDEO_COUNT, Document, Fee, ServicePolicy.interval_days
+    )
     .select_from(Account)
     .outerjoin(Fee, col(Fee.program_type) == Account.program_type)
     .outerjoin(ServicePolicy, col(ServicePolicy.program_type) == Account.program_type)

@@ -1021,6 +1021,8 @@ export type PaymentCreate = {
   accountId: string;
   methodId: string;
   amountCents: number;
+  /** The balance shown. A lower one refuses the payment. */
+  expectedBalanceCents?: number | null;
 };
 export type ProgramType = "interlock" | "mobile" | "checkin";
 export type AccountStatus = "enrolling" | "pending_install" | "active" | "suspended" | "closed";
@@ -1335,6 +1337,8 @@ export type UnlockCodePurchase = {
   /** Needed unless the fee is 0. */
   methodId?: string | null;
   expectedFeeCents: number;
+  /** The codes that the app has received. Another valid one refuses the purchase. */
+  knownCodeIds?: string[] | null;
 };
 export type CenterService = "install" | "calibrate" | "remove";
 export type OpeningHours = {

@@ -73,7 +73,12 @@ export function PayForm({
       confirmLabel: t("pay.confirm"),
     });
     if (!isConfirmed) return;
-    const paymentCreate = { accountId, methodId: card.id, amountCents: cents };
+    const paymentCreate = {
+      accountId,
+      methodId: card.id,
+      amountCents: cents,
+      expectedBalanceCents: balanceCents,
+    };
     await charge.submit((key) => createPayment({ "Idempotency-Key": key, paymentCreate }));
   }
 

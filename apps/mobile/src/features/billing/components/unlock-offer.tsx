@@ -20,6 +20,8 @@ import { ChargeFooter } from "./charge-footer";
 interface UnlockOfferProps {
   accountId: string;
   feeCents: number;
+  /** Lets the server refuse the purchase if it has issued a code that the app has not received. */
+  knownCodeIds: string[];
   charge: Charge;
   cardChoice: CardChoice;
 }
@@ -27,6 +29,7 @@ interface UnlockOfferProps {
 export function UnlockOffer({
   accountId,
   feeCents,
+  knownCodeIds,
   charge,
   cardChoice,
 }: UnlockOfferProps): ReactElement {
@@ -38,7 +41,7 @@ export function UnlockOffer({
   const isFree = feeCents === 0;
 
   function requestCode(methodId?: string): Promise<void> {
-    const purchase = { accountId, methodId, expectedFeeCents: feeCents };
+    const purchase = { accountId, methodId, expectedFeeCents: feeCents, knownCodeIds };
     return charge.submit((idempotencyKey) =>
       billing.purchaseUnlockCode(purchase, { idempotencyKey, dispatch }),
     );

@@ -46,7 +46,12 @@ test("the balance is charged to the default card and ends in a receipt", async (
 
   expect(await screen.findByText("Payment received")).toBeOnTheScreen();
   expect(requests.map(({ body }) => body)).toEqual([
-    { accountId: "account-1", methodId: "card-1", amountCents: 12_000 },
+    {
+      accountId: "account-1",
+      methodId: "card-1",
+      amountCents: 12_000,
+      expectedBalanceCents: 12_000,
+    },
   ]);
 });
 
@@ -180,6 +185,17 @@ test("a refusal shows the server's message and keeps the amount", async () => {
 
   expect(await screen.findByText("This card has expired.")).toBeOnTheScreen();
   expect(screen.getByLabelText("Amount")).toHaveDisplayValue("45");
+});
+
+test("a refusal for a balance that has gone down brings the new balance", async () => {
+  mockApi("POST /payments", buildRefusal(409, "balance_changed", "Check the amount."));
+  await renderPay();
+  await press("Pay $120.00");
+  mockApi("GET /balance", buildBalance({ balanceCents: 6000 }));
+
+  await press("Confirm payment");
+
+  expect(await screen.findByRole("button", { name: "Pay $60.00" })).toBeOnTheScreen();
 });
 
 test("a payment that is already pending is followed instead of offering another", async () => {

@@ -33,7 +33,7 @@ test("a code is bought through Billing at the fee shown", async () => {
 
   expect(await screen.findByText("4827 1093")).toBeOnTheScreen();
   expect(billing.purchaseUnlockCode.mock.calls.map(([purchase]) => purchase)).toEqual([
-    { accountId: "account-1", methodId: "card-1", expectedFeeCents: 5000 },
+    { accountId: "account-1", methodId: "card-1", expectedFeeCents: 5000, knownCodeIds: [] },
   ]);
 });
 
@@ -74,6 +74,19 @@ test("a valid code is shown before another is offered, and copies without its sp
 
   expect(setStringAsync).toHaveBeenCalledWith("48271093");
   expect(screen.queryByText("Buy code for $50.00")).toBeNull();
+});
+
+test("buying another code names the one already shown", async () => {
+  mockApi("GET /unlock-codes/offer", buildUnlockOffer({ validCode: buildUnlockCode() }));
+  mockApi("GET /payments/:id", buildPayment({ status: "pending" }));
+  const { adapters } = await renderApp(<UnlockCodeScreen />);
+
+  await press("Buy another code");
+  await press("Buy code for $50.00");
+  await press("Confirm payment");
+
+  await screen.findByText("Processing your payment");
+  expect(adapters.billing.purchaseUnlockCode.mock.lastCall?.[0].knownCodeIds).toContain("code-1");
 });
 
 test("a code is readable after a restart that cannot reach the server", async () => {

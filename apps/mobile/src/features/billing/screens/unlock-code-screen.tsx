@@ -50,6 +50,7 @@ function UnlockFlow({ accountId }: { accountId: string }): ReactElement {
         <UnlockOffer
           accountId={accountId}
           feeCents={feeCents}
+          knownCodeIds={[offer?.validCode, validCode].flatMap((code) => code?.id ?? [])}
           charge={charge}
           cardChoice={cardChoice}
         />

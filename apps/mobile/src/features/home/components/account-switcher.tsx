@@ -20,6 +20,9 @@ import {
 import { formatMoney } from "@/shared/lib/money";
 import { PROGRAM_ICONS } from "@/shared/lib/program-icons";
 
+// The header does not scroll, so four lines of it would crowd out the balance.
+const MAX_HEADER_FONT_SCALE = 1.5;
+
 interface AccountSwitcherProps {
   home: HomeRead;
   account: HomeAccount;
@@ -53,8 +56,10 @@ export function AccountSwitcher({ home, account, onSelect }: AccountSwitcherProp
       >
         <IconTile icon={PROGRAM_ICONS[account.programType]} tone="primary" shape="circle" />
         <View className="shrink">
-          <Text variant="bodyStrong">{program}</Text>
-          <Text variant="label" tone="secondary">
+          <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            {program}
+          </Text>
+          <Text variant="label" tone="secondary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {t("switcher.number", { number: account.accountNumber })}
           </Text>
         </View>
