@@ -18,6 +18,17 @@ async def test_center_is_listed_with_hours_and_slots(run_import, build_csv, gues
     assert center["openSlotCount"] > 0
 
 
+@pytest.mark.parametrize(
+    ("name", "expected"), [("Arizona", "America/Phoenix"), ("America/Denver", "America/Denver")]
+)
+async def test_arizona_center_takes_an_explicit_zone(
+    run_import, build_csv, session, name, expected
+):
+    await run_import("centers", build_csv("centers", {"State": "AZ", "Time zone": name}))
+
+    assert (await session.exec(select(ServiceCenter.time_zone))).one() == expected
+
+
 async def test_repeat_changes_no_center(run_import, build_csv, session):
     await run_import("centers", build_csv("centers", {}))
 
@@ -31,6 +42,7 @@ async def test_repeat_changes_no_center(run_import, build_csv, session):
     [
         ({"Longitude": "96.8"}, "needs a minus sign"),
         ({"Monday": "8 AM-8:30 AM"}, "at least one slot"),
+        ({"State": "AZ", "Time zone": "MST"}, "no daylight saving time"),
         ({"Services": "Towing"}, "Calibration, Installation, Removal"),
     ],
 )

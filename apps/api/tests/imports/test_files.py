@@ -8,8 +8,9 @@ from zipfile import ZIP_DEFLATED, ZipFile
 import pytest
 from openpyxl import Workbook
 
-from milepost.imports import files
+from milepost.imports import files, workbook_scan
 from milepost.imports.accounts import AccountRow
+from milepost.imports.charges import ChargeRow
 from milepost.imports.columns import RowReader
 from milepost.imports.engine import read_example
 from milepost.imports.errors import InvalidFileError
@@ -67,6 +68,7 @@ SAVED_FORMS = {
     "title and empty rows": write_csv([["Accounts"], [], HEADER, [""] * 18, *ROWS, []]),
     "total row": write_csv([HEADER, *ROWS, ["Total", "", "", "", "", "1,299.25"]]),
     "column order": write_csv(row[::-1] for row in [HEADER, *ROWS]),
+    "uncalculated total": write_workbook([HEADER, *ROWS, ["Total", *[None] * 4, "=SUM(F2:F5)"]]),
     "workbook": write_workbook([["Notes"]], [["Accounts"], [], HEADER, *ROWS]),
 }
 
@@ -82,6 +84,26 @@ def test_typed_workbook_cells_give_the_same_row():
     rows = read_rows(write_workbook([HEADER, ROWS[0]], cells=cells))
 
     assert rows == read_rows(EXAMPLE.encode())[:1]
+
+
+def test_uncalculated_formula_is_not_read_as_a_zero_balance():
+    _, [problem] = read_batch(write_workbook([HEADER, ROWS[0]], cells={"F2": "=100+20"}))
+
+    assert problem.column == "F (Opening balance)"
+    assert "formula has no result" in problem.message
+
+
+@pytest.mark.parametrize("marker", ["NaN", "None", "NULL", "n/a"])
+def test_empty_marker_is_not_stored_as_a_device_serial(marker):
+    [row] = read_rows(write_workbook([HEADER, ROWS[0]], cells={"I2": marker}))
+
+    assert row.device_serial is None
+
+
+def test_complete_row_that_starts_with_total_is_data():
+    [row], _ = read_batch(b"Description,Account,Reference,Amount\nTotal,412,INV-1,35", ChargeRow)
+
+    assert row.amount_cents == 3500
 
 
 def test_workbook_time_cell_is_read():
@@ -119,6 +141,7 @@ REFUSED_FILES = {
     r"not UTF-8 \(line 1\)": EXAMPLE.encode("utf-16"),
     "No header row": b"",
     "missing: Opening balance": EXAMPLE.replace("Opening balance", "Opening balanse").encode(),
+    "Column F is in cents": EXAMPLE.replace("Opening balance", "Balance (cents)").encode(),
     "Columns F and S both mean": write_csv([[*HEADER, "Balance"], *ROWS]),
     "quotation mark": EXAMPLE.replace("Riley", '"Riley').encode(),
     "Several sheets": write_workbook([HEADER, *ROWS], [HEADER, *ROWS]),
@@ -142,11 +165,11 @@ def test_file_past_the_size_limit_is_refused():
 
 def test_zip_bomb_is_refused():
     with pytest.raises(InvalidFileError, match="unzips to more than 150 MB"):
-        read_batch(write_zip(files.MAX_UNZIPPED_BYTES + 1))
+        read_batch(write_zip(workbook_scan.MAX_UNZIPPED_BYTES + 1))
 
 
 def test_zip_bomb_that_understates_its_size_is_refused(monkeypatch):
-    monkeypatch.setattr(files, "MAX_UNZIPPED_BYTES", files.MEGABYTE)
+    monkeypatch.setattr(workbook_scan, "MAX_UNZIPPED_BYTES", files.MEGABYTE)
     true_size = 3 * files.MEGABYTE
     content = write_zip(true_size).replace(struct.pack("<I", true_size), struct.pack("<I", 10))
 

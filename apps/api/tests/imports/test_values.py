@@ -78,6 +78,7 @@ def test_spelling_is_parsed(parse, text, expected):
         (dates.parse_date, "46433", "day number"),
         (dates.parse_date, "2/30/2027", "not a calendar date"),
         (dates.parse_date, "15-Feb", "with its year"),
+        (dates.parse_birth_date, "4/23/2020", "holder must be from 18"),
         (dates.parse_time, "2:30", "Add AM or PM"),
         (dates.parse_opening_periods, "8:00-7:00", "out of order"),
     ],

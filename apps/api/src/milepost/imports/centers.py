@@ -24,6 +24,10 @@ DEFAULT_SLOT_MINUTES = 60
 WEEKDAY_FIELDS = ("monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday")
 # Guam and the Northern Marianas are the only US regions east of the prime meridian.
 EASTERN_HEMISPHERE_STATES = {"GU", "MP"}
+AMBIGUOUS_ARIZONA_ZONE = (
+    "Most of Arizona has no daylight saving time. Enter Arizona, or America/Denver for a center "
+    "that changes its clocks."
+)
 
 CENTER_CODE_COLUMN = Column("Center code", values.parse_identifier, ("Center ID", "Code"))
 
@@ -47,6 +51,12 @@ def parse_services(text: str) -> list[CenterService]:
     return [service for service in CenterService if service in services]
 
 
+def validate_time_zone_name(text: str) -> str:
+    """Keep the spelling, since "Mountain" is ambiguous in Arizona and "America/Denver" is not."""
+    values.parse_time_zone(text)
+    return text
+
+
 @dataclass(kw_only=True)
 class CenterRow(Row):
     center_code: Annotated[str, CENTER_CODE_COLUMN]
@@ -60,7 +70,7 @@ class CenterRow(Row):
     lng: Annotated[
         float, Column("Longitude", values.build_decimal_parser(-180, 180), ("Lng", "Lon", "Long"))
     ]
-    time_zone: Annotated[str, Column("Time zone", values.parse_time_zone)]
+    time_zone_name: Annotated[str, Column("Time zone", validate_time_zone_name)]
     services: Annotated[list[CenterService], Column("Services", parse_services)]
     monday: Annotated[Periods, Column("Monday", parse_opening_periods, ("Mon",))] = ()
     tuesday: Annotated[Periods, Column("Tuesday", parse_opening_periods, ("Tue",))] = ()
@@ -79,6 +89,10 @@ class CenterRow(Row):
     def __post_init__(self) -> None:
         if self.lng > 0 and self.state not in EASTERN_HEMISPHERE_STATES:
             raise InvalidCellError("lng", f"A longitude in {self.state} needs a minus sign.")
+        self.time_zone = values.parse_time_zone(self.time_zone_name)
+        is_iana_name = self.time_zone_name.lower() == self.time_zone.lower()
+        if (self.state, self.time_zone) == ("AZ", "America/Denver") and not is_iana_name:
+            raise InvalidCellError("time_zone_name", AMBIGUOUS_ARIZONA_ZONE)
         self.address_text = f"{self.street}, {self.city}, {self.state} {self.zip_code}"
         if len(self.address_text) > values.MAX_TEXT_LENGTH:
             message = f"The whole address can have at most {values.MAX_TEXT_LENGTH} characters."

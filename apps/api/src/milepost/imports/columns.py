@@ -13,8 +13,9 @@ from milepost.imports.values import clean_cell
 
 MAX_QUOTED_LENGTH = 60
 TOTAL_ROW_LABELS = {"total", "totals", "grandtotal"}
+CENTS_PATTERN = re.compile(r"\bcents?\b|¢", re.IGNORECASE)
 HEADER_SYNONYMS = {"licence": "license", "no": "number", "num": "number", "acct": "account"}
-EMPTY_MARKERS = frozenset({"-", "--", "–", "—", "n/a", "null"})
+EMPTY_MARKERS = frozenset({"-", "--", "–", "—", "n/a", "nan", "none", "null"})
 
 
 @dataclass(frozen=True)
@@ -158,6 +159,11 @@ class RowReader(Generic[RowT]):
     def _index_fields(self) -> dict[str, int]:
         index_by_field: dict[str, int] = {}
         for index, name in self._header.field_by_index.items():
+            if CENTS_PATTERN.search(self._header.cells[index]):
+                raise InvalidFileError(
+                    f"Column {format_column_letters(index)} is in cents. Give amounts in dollars.",
+                    self._header.row_number,
+                )
             if (first_index := index_by_field.setdefault(name, index)) != index:
                 raise InvalidFileError(
                     f"Columns {format_column_letters(first_index)} and "
@@ -171,7 +177,15 @@ class RowReader(Generic[RowT]):
         first_value = next((cell.strip() for cell in cells if cell.strip()), None)
         if first_value is None or cells == self._header.cells:
             return False
-        return first_value.lower().replace(" ", "").rstrip(":") not in TOTAL_ROW_LABELS
+        has_total_label = first_value.lower().replace(" ", "").rstrip(":") in TOTAL_ROW_LABELS
+        # A complete row is data, even if its first cell is a code or description such as "Total".
+        return not has_total_label or all(
+            self._get_cell(cells, name).strip() for name in self._required_fields
+        )
+
+    def _get_cell(self, cells: list[str], field_name: str) -> str:
+        index = self._index_by_field[field_name]
+        return cells[index] if index < len(cells) else ""
 
     def _parse_row(self, row_number: int, cells: list[str]) -> Iterator[RowT | Problem]:
         """Yield either the row or its problems."""
@@ -181,8 +195,8 @@ class RowReader(Generic[RowT]):
             return
         values = {}
         is_valid = True
-        for name, index in self._index_by_field.items():
-            cell = cells[index] if index < len(cells) else ""
+        for name in self._index_by_field:
+            cell = self._get_cell(cells, name)
             try:
                 text, column = clean_cell(cell), self._columns[name]
                 if text and text.lower() not in column.empty_markers:

@@ -6,7 +6,7 @@ from datetime import date, time
 from functools import lru_cache
 
 from milepost.core.clock import get_current_time
-from milepost.core.field_types import validate_adult
+from milepost.core.field_types import MAX_AGE, MIN_AGE, validate_adult
 
 MIN_YEAR, MAX_YEAR = 1900, 2100
 # A two-digit year is the latest such year that is at most this far ahead.
@@ -40,7 +40,12 @@ def parse_date(text: str) -> date:
 
 
 def parse_birth_date(text: str) -> date:
-    return validate_adult(parse_date_up_to(text, get_current_time().year))
+    birth_date = parse_date_up_to(text, get_current_time().year)
+    try:
+        return validate_adult(birth_date)
+    except ValueError as error:
+        message = f"The holder must be from {MIN_AGE} to {MAX_AGE} years old. Check the year."
+        raise ValueError(message) from error
 
 
 @lru_cache(maxsize=4096)

@@ -13,6 +13,8 @@ MAX_TEXT_LENGTH = 200
 MAX_IDENTIFIER_LENGTH = 40
 MAX_AMOUNT_CENTS = 10_000_000
 LICENCE_DIGIT_COUNT = 4
+UNCALCULATED_FORMULA = "=…"
+"""Stands for a workbook cell whose formula has no saved result."""
 
 ValueT = TypeVar("ValueT")
 
@@ -46,6 +48,8 @@ def clean_cell(cell: str) -> str:
     """Collapse white space, and unwrap the `="007"` and `'007` that protect leading zeros."""
     if PLAIN_CELL_PATTERN.fullmatch(cell):
         return cell
+    if cell == UNCALCULATED_FORMULA:
+        raise ValueError("This formula has no result yet. Open the workbook and save it again.")
     if not cell.isascii():
         if MISDECODED_TEXT_PATTERN.search(cell):
             raise ValueError("An earlier save garbled this text's encoding. Export it again.")
