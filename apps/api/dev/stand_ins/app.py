@@ -1,7 +1,7 @@
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
-from dev.stand_ins import card_page, control, devices, messaging, processor
+from dev.stand_ins import card_page, control, devices, messaging, outbox, processor
 from dev.stand_ins.state import StandInState
 
 
@@ -15,7 +15,7 @@ def create_stand_in_app(state: StandInState) -> FastAPI:
         processor.router,
         card_page.router,
         messaging.router,
-        messaging.outbox_router,
+        outbox.router,
         devices.router,
         control.router,
     ):

@@ -10,7 +10,8 @@ from fastapi.responses import RedirectResponse
 from pydantic import BaseModel
 
 from dev.stand_ins.cards import SAMPLE_CARDS, find_sample_card
-from dev.stand_ins.dependencies import State, templates
+from dev.stand_ins.dependencies import State
+from dev.templating import templates
 
 router = APIRouter(prefix="/processor/card-page")
 

@@ -1,15 +1,11 @@
 import asyncio
 from collections.abc import AsyncIterator
-from pathlib import Path
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, Header, HTTPException, Request, status
-from fastapi.templating import Jinja2Templates
 
 from dev.stand_ins.credentials import API_KEY
 from dev.stand_ins.state import Service, StandInState
-
-templates = Jinja2Templates(Path(__file__).parent / "templates")
 
 
 async def get_state(request: Request) -> StandInState:

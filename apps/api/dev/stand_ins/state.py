@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from dataclasses import dataclass, field
+from datetime import UTC, datetime
 from typing import Literal
 from uuid import UUID
 
@@ -28,6 +29,7 @@ class SentMessage(GatewayModel):
     link: str | None = None
     is_emergency: bool = False
     attachment: Attachment | None = Field(default=None, exclude=True)
+    sent_at: datetime = Field(default_factory=lambda: datetime.now(UTC), exclude=True)
 
 
 @dataclass

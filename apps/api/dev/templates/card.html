@@ -14,7 +14,7 @@
 <h1>Add a card</h1>
 <p class="secondary">Milepost never sees your card number. No real card works here.</p>
 <form method="post">
-  {{ field("number", "Card number", "1234 1234 1234 1234") }}
+  {{ field("number", "Card number", "Choose a test card below") }}
   <div class="columns">
     {{ field("expiry", "Expiration date", "MM/YY") }}
     {{ field("security_code", "Security code", "123") }}
@@ -23,12 +23,14 @@
 </form>
 <h2>Test cards</h2>
 <p class="secondary">Tap one to fill in the form.</p>
+<div class="card rows">
 {% for card in cards %}
 <button type="button" class="row" data-number="{{ card.number }}">
   <strong>{{ card.number }}</strong>
   <span class="secondary">{{ card.brand }} · {{ card.description }}</span>
 </button>
 {% endfor %}
+</div>
 <script>
   const fields = document.forms[0].elements;
   for (const button of document.querySelectorAll("[data-number]")) {
@@ -36,6 +38,7 @@
       fields.number.value = button.dataset.number;
       fields.expiry.value = {{ sample_expiry | tojson }};
       fields.security_code.value = "123";
+      document.querySelector(".submit").focus({ preventScroll: true });
       scrollTo(0, 0);
     });
   }

@@ -22,11 +22,15 @@
       * { box-sizing: border-box; }
       body { margin: 0; background: var(--background); color: var(--text); font: 15px/22px Roboto, system-ui, sans-serif; }
       main { max-width: 460px; margin: 0 auto; padding: 28px 20px 40px; }
+      main.wide { max-width: 680px; }
+      a { color: var(--primary); }
+      :focus-visible { outline: 2px solid var(--primary); outline-offset: -2px; }
       h1 { margin: 14px 0 4px; font-size: 24px; line-height: 30px; }
       h2 { margin: 32px 0 4px; font-size: 18px; }
       p { margin: 0; overflow-wrap: anywhere; }
       label { display: block; margin: 16px 0 6px; font-size: 13px; font-weight: 600; }
       input { width: 100%; height: 56px; padding: 0 16px; border: 1.5px solid var(--divider); border-radius: 16px; background: var(--surface); color: inherit; font: inherit; font-size: 17px; }
+      input::placeholder { color: var(--secondary); }
       input:focus { border-color: var(--primary); outline: none; }
       input[aria-invalid] { border-color: var(--danger); }
       button { width: 100%; border: 0; background: none; color: inherit; font: inherit; cursor: pointer; }
@@ -36,12 +40,22 @@
       .error { margin-top: 6px; color: var(--danger); font-size: 13px; }
       .columns { display: grid; grid-template-columns: 1fr 1fr; gap: 12px; }
       .submit { height: 56px; margin-top: 24px; border-radius: 99px; background: var(--primary); color: var(--on-primary); font-size: 16px; font-weight: 700; }
-      .row { display: block; padding: 12px 0; border-bottom: 1px solid var(--divider); text-align: left; }
+      .card { margin: 16px 0 0; padding: 16px; border: 1px solid var(--divider); border-radius: 16px; background: var(--surface); }
+      .card header { display: flex; align-items: baseline; gap: 8px; margin-bottom: 8px; }
+      .card time { margin-left: auto; font-size: 13px; }
+      .empty { padding-block: 32px; text-align: center; }
+      .rows { padding: 0; overflow: hidden; }
+      .row { display: block; padding: 12px 16px; text-align: left; }
+      .row + .row { border-top: 1px solid var(--divider); }
+      .row:hover { background: var(--muted); }
+      dt { color: var(--secondary); font-size: 13px; }
+      dd { margin: 0 0 12px; font-weight: 600; user-select: all; }
+      dd.code { margin: 0; font-size: 34px; line-height: 44px; letter-spacing: 0.1em; }
       .row strong { display: block; font-variant-numeric: tabular-nums; }
       .body { white-space: pre-wrap; }
     </style>
   </head>
   <body>
-    <main>{% block content %}{% endblock %}</main>
+    <main class="{% block main_class %}{% endblock %}">{% block content %}{% endblock %}</main>
   </body>
 </html>
