@@ -43,6 +43,39 @@ test("accounts", async ({ capture, page }) => {
   await capture("charge-refused");
   await page.getByRole("link", { name: "Cancel" }).click();
   await page.getByRole("link", { name: "Book a visit" }).click();
+  await capture("book-visit-already-booked");
+  await page.getByRole("link", { name: "Move it" }).click();
   await page.getByRole("radio").first().check();
-  await capture("book-visit");
+  await capture("move-visit");
+});
+
+test("visits", async ({ capture, page }) => {
+  await signInStaff(page);
+  await page.getByRole("link", { name: "Visits", exact: true }).click();
+  await capture("visits");
+  await page.goto(`${ADMIN_URL}/accounts?q=4821-0937`);
+  await page.getByRole("link", { name: "Complete" }).click();
+  await expect(page.getByRole("dialog")).toBeVisible();
+  await capture("complete-visit-early");
+});
+
+test("empty and error states", async ({ capture, page }) => {
+  await signInStaff(page, "agent");
+  await page.goto(`${ADMIN_URL}/queues/overdue`);
+  await capture("queue-empty");
+  await page.goto(`${ADMIN_URL}/accounts?q=nobody`);
+  await capture("accounts-no-match");
+  await page.goto(`${ADMIN_URL}/staff`);
+  await capture("admins-only");
+});
+
+test.describe("narrow window", () => {
+  test.use({ viewport: { width: 600, height: 900 } });
+
+  test("lists", async ({ capture, page }) => {
+    await signInStaff(page);
+    await capture("today-narrow");
+    await page.getByRole("link", { name: "Accounts", exact: true }).click();
+    await capture("accounts-narrow");
+  });
 });

@@ -4,6 +4,7 @@ import pytest
 from sqlmodel import select
 
 from dev.factories.accounts import create_account
+from dev.factories.users import create_user
 from milepost.accounts.models import Account, AccountStatus
 
 WALK_IN = {
@@ -128,3 +129,19 @@ async def test_staff_record_a_callers_deletion_request(agent_client, session, us
 
     await session.refresh(user)
     assert user.deletion_requested_at is not None
+
+
+async def test_deletion_form_names_the_client(agent_client, user, account):
+    page = (await agent_client.get(f"/admin/deletions/{user.id}/request")).text
+
+    assert f"{account.holder_name} · {account.account_number}" in page
+
+
+async def test_recovery_with_a_used_phone_is_worded_for_staff(agent_client, session, account):
+    other_user = await create_user(session)
+
+    response = await agent_client.submit(
+        f"/admin/accounts/{account.id}/recover", phone=other_user.phone, identity_check="in_person"
+    )
+
+    assert "Another app user signs in with this." in response.text

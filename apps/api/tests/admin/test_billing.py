@@ -69,6 +69,30 @@ async def test_parallel_submits_of_one_form_post_once(
     assert await get_balance() == expected_cents
 
 
+@pytest.mark.parametrize(("rate", "expected_cents"), [("$59.50", 5950), ("0", 0), ("", None)])
+async def test_monthly_rate_is_set_or_cleared(submit, session, account, rate, expected_cents):
+    account.monthly_fee_cents = 8900
+    await session.flush()
+
+    await submit("monthly-rate", rate_cents=rate)
+
+    await session.refresh(account)
+    assert account.monthly_fee_cents == expected_cents
+
+
+async def test_voiding_a_waived_code_revokes_it(agent_client, submit, session, run_jobs, stand_ins):
+    await create_fees(session)
+    await submit("unlock-code", fee="waived")
+    await run_jobs()
+    url = f"/admin/payments/{(await session.exec(select(Payment.id))).one()}/refund"
+
+    response = await agent_client.submit(url)
+    await run_jobs()
+
+    assert "Voided the unlock code" in (await agent_client.get(response.headers["location"])).text
+    assert len(stand_ins.revoked_code_references) == 1
+
+
 async def test_second_refund_is_refused(agent_client, submit, session, get_balance):
     await submit("cash-payment", amount_cents="20")
     url = f"/admin/payments/{(await session.exec(select(Payment.id))).one()}/refund"

@@ -6,7 +6,7 @@ from sqlmodel import select
 from dev.factories.accounts import create_account
 from dev.factories.appointments import create_appointment
 from dev.factories.billing import create_fees
-from dev.factories.centers import create_slot
+from dev.factories.centers import create_center, create_slot
 from milepost.accounts.models import AccountStatus
 from milepost.appointments.models import Appointment, AppointmentStatus, VisitKind
 
@@ -81,3 +81,32 @@ async def test_day_list_is_filtered_by_center(agent_client, session, work, cente
 
     assert work.account.account_number in page
     assert account.account_number not in page
+
+
+async def test_booking_page_offers_to_move_the_booked_visit(agent_client, session, account):
+    visit = await create_appointment(session, account, kind=VisitKind.calibration)
+
+    page = (await agent_client.get(f"/admin/visits/book/{account.id}")).text
+
+    assert f"/admin/visits/{visit.id}/move" in page
+    assert 'name="slot_id"' not in page
+
+
+async def test_move_page_names_the_time_in_the_center_zone(agent_client, session, account):
+    center = await create_center(session, time_zone="Pacific/Honolulu")
+    visit = await create_appointment(session, account, await create_slot(session, center))
+
+    page = (await agent_client.get(f"/admin/visits/{visit.id}/move")).text
+
+    assert f"HST at {center.name}" in page
+
+
+@pytest.mark.parametrize(("day_count", "has_warning"), [(0, False), (2, True)])
+async def test_completing_before_the_visit_day_warns(
+    agent_client, session, account, day_count, has_warning
+):
+    visit = await create_appointment(session, account, starts_in=timedelta(days=day_count))
+
+    page = (await agent_client.get(f"/admin/visits/{visit.id}/complete")).text
+
+    assert ("booked for a later day" in page) is has_warning

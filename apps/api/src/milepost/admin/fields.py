@@ -12,7 +12,9 @@ from pydantic import AfterValidator, BeforeValidator
 from starlette.datastructures import FormData, UploadFile
 
 from milepost.admin.errors import build_staff_text
+from milepost.billing.models import MAX_PAYMENT_CENTS
 from milepost.core.errors import InvalidValueError
+from milepost.core.i18n import format_money
 
 FieldKind = Literal[
     "text",
@@ -36,6 +38,8 @@ FieldKind = Literal[
 
 DOLLARS_PATTERN = re.compile(r"\$?\s*((\d{1,3}(,\d{3}){1,2}|\d{1,7})(\.\d{0,2})?|\.\d{1,2})")
 MIN_YEAR, MAX_YEAR = 1900, 2100
+NOT_REQUIRED = {"required": None}
+"""The attributes of an input that is needed in some cases only, which the schema decides."""
 
 TIME_ZONE_CHOICES = {
     "America/New_York": "Eastern",
@@ -121,6 +125,12 @@ def format_dollars(amount_cents: int) -> str:
     return f"{Decimal(amount_cents) / 100:.2f}"
 
 
+def validate_price(amount_cents: int) -> int:
+    if amount_cents > MAX_PAYMENT_CENTS:
+        raise InvalidValueError(build_staff_text(f"Enter up to {format_money(MAX_PAYMENT_CENTS)}."))
+    return amount_cents
+
+
 def validate_year(value: date) -> date:
     if not MIN_YEAR <= value.year <= MAX_YEAR:
         raise InvalidValueError(build_staff_text(f"Enter a year from {MIN_YEAR} to {MAX_YEAR}."))
@@ -128,4 +138,5 @@ def validate_year(value: date) -> date:
 
 
 DollarsAsCents = Annotated[int, BeforeValidator(parse_dollars)]
+Price = Annotated[DollarsAsCents, AfterValidator(validate_price)]
 CalendarDate = Annotated[date, AfterValidator(validate_year)]

@@ -48,6 +48,7 @@ class Form:
     """The form names this account, is audited under it, and by default returns to its page."""
     subtitle: str | None = None
     description: str | None = None
+    warning: str | None = None
     fields: Sequence[FormField] = ()
     row_list: RowList | None = None
     initial: Mapping[str, Any] = field(default_factory=dict)

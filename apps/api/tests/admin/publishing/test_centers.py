@@ -8,6 +8,7 @@ from sqlmodel import select
 from dev.factories.appointments import create_appointment
 from dev.factories.centers import create_center, create_slot
 from milepost.admin.audit.models import AuditEntry
+from milepost.admin.publishing.center_inputs import parse_coordinates
 from milepost.appointments.models import AppointmentStatus
 from milepost.centers.models import ClosedDate, OpeningTemplate, ServiceCenter, Slot
 from milepost.core.clock import get_local_date
@@ -89,6 +90,13 @@ async def test_invalid_center_keeps_its_input(admin_client, session, overrides, 
     assert response.status_code == 422
     assert message in response.text
     assert 'value="Uptown"' in response.text
+
+
+@pytest.mark.parametrize(
+    "text", ["32.7969° N, 96.8013° W", "32.7969n 96.8013w", "(32.7969,\N{MINUS SIGN}96.8013)"]
+)
+def test_coordinates_are_read_as_map_apps_copy_them(text):
+    assert parse_coordinates(text) == (32.7969, -96.8013)
 
 
 async def test_center_is_hidden_by_clearing_its_checkbox(admin_client, session, center):

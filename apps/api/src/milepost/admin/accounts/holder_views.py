@@ -10,7 +10,7 @@ from milepost.accounts.models import Account, ProgramType
 from milepost.accounts.service import lock_account
 from milepost.admin.accounts import schemas
 from milepost.admin.errors import FormError
-from milepost.admin.fields import TIME_ZONE_CHOICES, FormField, build_choices
+from milepost.admin.fields import NOT_REQUIRED, TIME_ZONE_CHOICES, FormField, build_choices
 from milepost.admin.forms import Change, Form, form_route, handle_form
 from milepost.admin.pages import StaffView, get_account_url, get_runtime, load_record
 from milepost.auth.credentials import recover_sign_in
@@ -103,11 +103,13 @@ class HolderView(StaffView):
         form = Form(
             title="Recover the sign-in",
             account=account,
-            description="Enter a new phone or a new email. It becomes the only way in: the old"
-            " ones and the password stop working, and every device is signed out.",
+            description="The client then signs in with a code sent to the new phone or email."
+            " The old ones and the password stop working, and every device is signed out.",
             fields=[
-                FormField("phone", "New phone", "tel", is_optional=True, is_half_width=True),
-                FormField("email", "New email", "email", is_optional=True, is_half_width=True),
+                FormField("phone", "New phone", "tel", is_half_width=True, attributes=NOT_REQUIRED),
+                FormField(
+                    "email", "Or new email", "email", is_half_width=True, attributes=NOT_REQUIRED
+                ),
                 FormField(
                     "identity_check", "How you checked it is them", "radio", choices=IDENTITY_CHECKS
                 ),

@@ -33,8 +33,9 @@ class ProgramView(StaffView):
                 is_fee_waived=data.fee == "waived",
                 request_id=await get_request_id(request),
             )
-            summary = f"Ordered an unlock code for {format_money(payment.amount_cents)}."
-            return Change("unlock_code.issue", summary)
+            amount = format_money(payment.amount_cents)
+            terms = f"{amount} in cash" if payment.amount_cents else "no fee"
+            return Change("unlock_code.issue", f"Ordered an unlock code for {terms}.")
 
         price = format_money(fee.unlock_code_cents if fee else 0)
         choices = {"cash": f"Paid {price} in cash", "waived": "Waived"}

@@ -1,6 +1,6 @@
 from typing import Literal
 
-from milepost.admin.fields import CalendarDate, DollarsAsCents
+from milepost.admin.fields import CalendarDate, DollarsAsCents, Price
 from milepost.auth.schemas import Contact
 from milepost.core.field_types import ShortText
 from milepost.core.schemas import Schema
@@ -16,6 +16,10 @@ class Charge(CashPayment):
 
 class Adjustment(Charge):
     direction: Literal["credit", "debit"]
+
+
+class MonthlyRate(Schema):
+    rate_cents: Price | None = None
 
 
 class UnlockCodeIssue(Schema):

@@ -21,6 +21,7 @@ from milepost.notes.models import Note
 @dataclass(frozen=True)
 class Section:
     title: str
+    empty_text: str
     listing: Listing
     is_in_overview: bool = False
 
@@ -39,12 +40,23 @@ def build_sections(account_id: UUID) -> dict[str, Section]:
         .where(FormSubmission.status == SubmissionStatus.submitted)
     )
     return {
-        "visits": Section("Visits", Listing(visits, Appointment, "starts_at"), is_in_overview=True),
-        "codes": Section("Unlock codes", list_rows(UnlockCode), is_in_overview=True),
-        "ledger": Section("Ledger", list_rows(LedgerEntry), is_in_overview=True),
-        "payments": Section("Payments", list_rows(Payment), is_in_overview=True),
-        "documents": Section("Documents", list_rows(Document), is_in_overview=True),
-        "forms": Section("Forms", Listing(forms, FormSubmission)),
-        "notes": Section("Notes", list_rows(Note), is_in_overview=True),
-        "activity": Section("Activity", Listing(activity, AuditEntry)),
+        "visits": Section(
+            "Visits",
+            "No visits yet",
+            Listing(visits, Appointment, "starts_at"),
+            is_in_overview=True,
+        ),
+        "codes": Section(
+            "Unlock codes", "No unlock codes yet", list_rows(UnlockCode), is_in_overview=True
+        ),
+        "ledger": Section(
+            "Ledger", "No charges or payments yet", list_rows(LedgerEntry), is_in_overview=True
+        ),
+        "payments": Section("Payments", "No payments yet", list_rows(Payment), is_in_overview=True),
+        "documents": Section(
+            "Documents", "No documents yet", list_rows(Document), is_in_overview=True
+        ),
+        "forms": Section("Forms", "No signed forms yet", Listing(forms, FormSubmission)),
+        "notes": Section("Notes", "No notes yet", list_rows(Note), is_in_overview=True),
+        "activity": Section("Activity", "No staff activity yet", Listing(activity, AuditEntry)),
     }

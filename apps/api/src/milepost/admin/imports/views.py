@@ -1,4 +1,4 @@
-from pydantic import ConfigDict
+from pydantic import InstanceOf
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from starlette.datastructures import UploadFile
@@ -8,6 +8,7 @@ from starlette.responses import JSONResponse, Response
 from milepost.admin.access.models import StaffUser
 from milepost.admin.errors import FormError
 from milepost.admin.fields import FormField, build_choices
+from milepost.admin.filters import format_count
 from milepost.admin.forms import Change, Form, form_route, handle_confirmation, handle_form
 from milepost.admin.pages import (
     MenuGroup,
@@ -47,10 +48,8 @@ class KindQuery(Schema):
 
 
 class ImportUpload(Schema):
-    model_config = ConfigDict(arbitrary_types_allowed=True)
-
     kind: ImportKind
-    file: UploadFile
+    file: InstanceOf[UploadFile]
 
 
 class ImportsView(StaffView):
@@ -123,7 +122,7 @@ class ImportsView(StaffView):
 
         form = Form(
             title=f"Import these {run.kind}?",
-            subtitle=run.filename,
+            subtitle=f"{run.filename} · {format_count(run.report.new_row_count, 'new row')}",
             description="An import cannot be undone.",
             submit_label="Import",
             return_url=f"{IMPORTS_URL}/{run.id}",

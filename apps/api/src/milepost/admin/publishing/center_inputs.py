@@ -18,7 +18,10 @@ from milepost.core.errors import InvalidValueError
 from milepost.core.schemas import Schema
 
 MAX_PERIOD_COUNT = 30
-COORDINATES_PATTERN = re.compile(r"\(?(-?\d{1,2}\.\d+)[,\s]+(-?\d{1,3}\.\d+)\)?")
+COORDINATES_PATTERN = re.compile(
+    r"\(?(?P<lat>-?\d{1,2}\.\d+)°? ?(?P<lat_hemisphere>[NS])?[,\s]+"
+    r"(?P<lng>-?\d{1,3}\.\d+)°? ?(?P<lng_hemisphere>[EW])?\)?"
+)
 # Guam, the Northern Marianas and the western Aleutians have positive longitudes.
 MIN_EASTERN_LONGITUDE = 144
 
@@ -71,12 +74,17 @@ PERIOD_ROWS = RowList(
 )
 
 
+def parse_degrees(number: str, hemisphere: str | None) -> float:
+    return -abs(float(number)) if hemisphere in ("S", "W") else float(number)
+
+
 def parse_coordinates(text: str) -> tuple[float, float]:
-    match = COORDINATES_PATTERN.fullmatch(text.strip().replace("\N{MINUS SIGN}", "-"))
+    match = COORDINATES_PATTERN.fullmatch(text.strip().upper().replace("\N{MINUS SIGN}", "-"))
     if match is None:
         message = "Enter the latitude, then the longitude, like 32.7969, -96.8013."
         raise InvalidValueError(build_staff_text(message))
-    lat, lng = float(match[1]), float(match[2])
+    lat = parse_degrees(match["lat"], match["lat_hemisphere"])
+    lng = parse_degrees(match["lng"], match["lng_hemisphere"])
     if not (-15 <= lat <= 72 and (-180 <= lng <= -64 or MIN_EASTERN_LONGITUDE <= lng <= 180)):
         message = "That is outside the US. Latitude comes first, and longitude has a minus sign."
         raise InvalidValueError(build_staff_text(message))

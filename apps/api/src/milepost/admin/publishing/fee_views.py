@@ -7,12 +7,12 @@ from starlette.responses import Response
 
 from milepost.accounts.models import ProgramType
 from milepost.admin.errors import build_staff_text
-from milepost.admin.fields import DollarsAsCents, FormField, format_dollars, get_label
+from milepost.admin.fields import FormField, Price, format_dollars, get_label
 from milepost.admin.forms import Change, Form, form_route, handle_form
 from milepost.admin.pages import find_record, open_read_session, page_route, read_query, render
 from milepost.admin.publishing.common import PublishingView
 from milepost.billing.fees import get_fees
-from milepost.billing.models import MAX_PAYMENT_CENTS, MIN_PAYMENT_CENTS, Fee
+from milepost.billing.models import MIN_PAYMENT_CENTS, Fee
 from milepost.core.errors import InvalidValueError
 from milepost.core.i18n import format_money
 from milepost.core.schemas import Schema
@@ -26,20 +26,11 @@ PRICE_LABELS = {
 }
 
 
-def validate_price(amount_cents: int) -> int:
-    if amount_cents > MAX_PAYMENT_CENTS:
-        raise InvalidValueError(build_staff_text(f"Enter up to {format_money(MAX_PAYMENT_CENTS)}."))
-    return amount_cents
-
-
 def validate_card_price(amount_cents: int) -> int:
     if 0 < amount_cents < MIN_PAYMENT_CENTS:
         message = f"A code is paid by card. Enter 0 or at least {format_money(MIN_PAYMENT_CENTS)}."
         raise InvalidValueError(build_staff_text(message))
     return amount_cents
-
-
-Price = Annotated[DollarsAsCents, AfterValidator(validate_price)]
 
 
 class ProgramQuery(Schema):

@@ -8,7 +8,7 @@ from pydantic import BeforeValidator
 
 from milepost.accounts.models import ProgramType
 from milepost.admin.errors import build_staff_text
-from milepost.admin.fields import FormField
+from milepost.admin.fields import NOT_REQUIRED, FormField
 from milepost.admin.publishing.common import SORT_ORDER_FIELD, TITLE_FIELDS, Selection
 from milepost.admin.rows import RowList
 from milepost.core.errors import InvalidValueError
@@ -69,7 +69,7 @@ FIELD_ROWS = RowList(
             hint="One on each line.",
             is_half_width=True,
             # The input is hidden for other types, and a hidden required input blocks the form.
-            attributes={"required": None},
+            attributes=NOT_REQUIRED,
         ),
         build_optional_field(
             "options_es", "Choices in Spanish", kind="textarea", hint="In the same order."

@@ -11,7 +11,7 @@ darkModeQuery.addEventListener("change", applyColorScheme);
 
 function focusFirstInput(container) {
   const input =
-    container.querySelector("[aria-invalid]") ??
+    container.querySelector("[aria-invalid], .field:has(.field-error) input") ??
     container.querySelector("input:not([type=hidden], [hidden]), select, textarea");
   input?.focus();
 }
@@ -57,7 +57,11 @@ addEventListener("pageshow", () => {
 });
 
 document.addEventListener("change", ({ target: input }) => {
-  if ("submitOnChange" in input.dataset) input.form.requestSubmit();
+  if ("submitOnChange" in input.dataset) {
+    // The fragment returns the focus to this input, for the next arrow key.
+    input.form.action = `#${input.id}`;
+    input.form.requestSubmit();
+  }
   if ("maxBytes" in input.dataset) {
     const maxBytes = Number(input.dataset.maxBytes);
     const isTooLarge = input.files[0]?.size > maxBytes;
@@ -67,12 +71,13 @@ document.addEventListener("change", ({ target: input }) => {
 });
 
 document.addEventListener("keydown", (event) => {
-  if (event.key !== "/" || event.target.matches("input, select, textarea")) return;
+  if (event.key !== "/" || event.metaKey || event.ctrlKey) return;
+  if (event.target.matches("input, select, textarea")) return;
   event.preventDefault();
   document.getElementById("account-search")?.focus();
 });
 
 document.addEventListener("DOMContentLoaded", () => {
   const form = document.querySelector("[data-form-panel], .standalone form");
-  if (form) focusFirstInput(form);
+  if (form && !location.hash) focusFirstInput(form);
 });

@@ -177,6 +177,14 @@
   white-space: pre-wrap;
   unicode-bidi: plaintext;
 }
+/* The actions stay in view when a narrow window scrolls the table. */
+.table td.row-actions {
+  position: sticky;
+  right: 0;
+}
+.table td.row-actions:has(*) {
+  background: var(--surface);
+}
 .row-actions {
   text-align: right;
   white-space: nowrap;
@@ -285,6 +293,10 @@ dialog::backdrop {
   }
   .sidebar nav {
     display: flex;
+    flex-wrap: wrap;
+  }
+  .menu-item i {
+    display: none;
   }
   .menu-heading {
     display: none;

@@ -1,6 +1,7 @@
 .program-list table { min-width: 40rem; table-layout: fixed; }
 .program-list th:first-child { width: 30%; }
-.program-list th:nth-child(2):nth-last-child(3) { width: 42%; }
+.program-list th:nth-child(2):nth-last-child(3) { width: 34%; }
+.program-list th:last-child { width: 11rem; }
 .alert-previews { display: grid; grid-template-columns: repeat(auto-fit, minmax(16rem, 1fr)); column-gap: 1rem; }
 .field:not(.field-half) fieldset:has([type="checkbox"]) .form-check { display: inline-block; margin-right: 1rem; }
 

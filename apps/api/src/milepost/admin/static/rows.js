@@ -3,12 +3,21 @@
 const rows = document.getElementById("rows");
 const addButton = document.getElementById("add-row");
 let nextRowId = rows.children.length;
-// A refused form holds input that was never saved.
-let hasUnsavedInput = document.querySelector("[role=alert]") !== null;
+
+/** The pressed button is hidden once its row reaches an end, which would drop the focus. */
+function focusAction(row, action) {
+  row.querySelector(`[data-row-action=${action}]`).focus();
+}
 
 const ROW_ACTIONS = {
-  moveUp: (row) => row.after(row.previousElementSibling),
-  moveDown: (row) => row.before(row.nextElementSibling),
+  moveUp: (row) => {
+    row.after(row.previousElementSibling);
+    if (!row.previousElementSibling) focusAction(row, "moveDown");
+  },
+  moveDown: (row) => {
+    row.before(row.nextElementSibling);
+    if (!row.nextElementSibling) focusAction(row, "moveUp");
+  },
   remove: (row) => {
     row.remove();
     addButton.focus({ preventScroll: true });
@@ -25,11 +34,6 @@ rows.addEventListener("click", ({ target }) => {
   ROW_ACTIONS[target.dataset.rowAction]?.(target.closest("[data-row]"));
 });
 
-addButton.form.addEventListener("input", () => (hasUnsavedInput = true));
-addButton.form.addEventListener("submit", () => (hasUnsavedInput = false));
-addEventListener("beforeunload", (event) => {
-  if (hasUnsavedInput) event.preventDefault();
-});
 addEventListener("load", () => {
   document.querySelector(".field-error")?.scrollIntoView({ block: "center" });
 });

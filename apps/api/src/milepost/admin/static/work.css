@@ -168,3 +168,15 @@
     grid-template-columns: repeat(2, minmax(0, 1fr));
   }
 }
+
+/* A narrow list keeps the balance in view, by dropping the columns before it. */
+@media (width < 66rem) {
+  .account-list tr > :nth-child(5) {
+    display: none;
+  }
+}
+@media (width < 40rem) {
+  .account-list tr > :is(:nth-child(3), :nth-child(4)) {
+    display: none;
+  }
+}

@@ -1,5 +1,6 @@
 {% extends "layout.html" %}
 {% import "macros/forms.html" as forms with context %}
+{% import "macros/ui.html" as ui with context %}
 {% block header %}{% endblock %}
 {% block content %}
 <form class="card form-panel {% if form.is_wide %}is-wide{% endif %}" method="post" data-form-panel
@@ -15,6 +16,7 @@
       </div>
     {% endif %}
     {% if form.description %}<p>{{ form.description }}</p>{% endif %}
+    {% if form.warning %}{{ ui.notice(form.warning, "warning") }}{% endif %}
     {{ forms.error_summary(form_errors) }}
     {% block before_fields %}{% endblock %}
     {% block fields %}{{ forms.fields(form.fields, values, errors) }}{% endblock %}

@@ -48,4 +48,5 @@
   </main>
 </div>
 <dialog id="form-dialog" aria-labelledby="form-title"></dialog>
+<script src="/admin/static/unsaved-input.js"></script>
 {% endblock %}

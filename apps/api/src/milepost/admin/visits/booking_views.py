@@ -11,8 +11,9 @@ from milepost.admin.fields import CalendarDate, FormField
 from milepost.admin.forms import Change, Form, form_route, handle_form
 from milepost.admin.pages import StaffView, load_record, open_read_session, read_query
 from milepost.admin.visits import queries
+from milepost.admin.visits.context import VisitContext, load_visit_context
 from milepost.appointments import staff as visits
-from milepost.appointments.models import Appointment, VisitKind
+from milepost.appointments.models import VisitKind
 from milepost.appointments.rules import list_allowed_kinds
 from milepost.appointments.schemas import AppointmentMove
 from milepost.core.clock import get_local_date
@@ -62,6 +63,8 @@ class BookingView(StaffView):
         if not kinds:
             raise FormError("This account has no kind of visit to book.")
         picker = await load_slot_picker(request, account, kinds)
+        async with open_read_session(request) as read_session:
+            booked = await queries.find_open_visit(read_session, account.id, picker["kind"])
 
         async def submit(session: AsyncSession, data: AppointmentMove) -> Change:
             visit = await visits.book_visit(
@@ -77,14 +80,14 @@ class BookingView(StaffView):
             submit_label="Book visit",
             is_wide=True,
             template="visits/book.html",
-            context=picker,
+            context=picker | {"booked": booked and VisitContext(*booked)},
         )
         return await handle_form(request, form, AppointmentMove, submit)
 
     @form_route("/{id:uuid}/move")
     async def move_visit(self, request: Request) -> Response:
-        visit = await load_record(request, Appointment)
-        account = await load_record(request, Account, visit.account_id)
+        context = await load_visit_context(request)
+        visit, account = context.visit, context.account
         picker = await load_slot_picker(request, account, [visit.kind])
 
         async def submit(session: AsyncSession, data: AppointmentMove) -> Change:
@@ -95,7 +98,7 @@ class BookingView(StaffView):
         form = Form(
             title="Move the visit",
             account=account,
-            description=f"It is now on {format_instant(visit.starts_at, account.time_zone).en}.",
+            description=f"It is booked for {context.start_label} at {context.center.name}.",
             fields=[SLOT_FIELD],
             submit_label="Move visit",
             is_wide=True,

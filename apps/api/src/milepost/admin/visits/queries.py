@@ -84,6 +84,15 @@ async def list_centers(session: AsyncSession, kind: VisitKind | None = None) -> 
     ]
 
 
+async def find_open_visit(
+    session: AsyncSession, account_id: UUID, kind: VisitKind
+) -> tuple[Appointment, Account, ServiceCenter] | None:
+    statement = select_visits().where(
+        IS_VISIT_OPEN, Appointment.account_id == account_id, Appointment.kind == kind
+    )
+    return (await session.exec(statement)).first()
+
+
 async def find_last_center_id(session: AsyncSession, account_id: UUID) -> UUID | None:
     statement = (
         select(Slot.center_id)

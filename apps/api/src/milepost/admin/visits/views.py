@@ -6,9 +6,8 @@ from starlette.requests import Request
 from starlette.responses import Response
 
 from milepost.account_lifecycle import service as lifecycle
-from milepost.accounts.models import Account, ProgramType
+from milepost.accounts.models import ProgramType
 from milepost.admin.fields import CalendarDate, FormField
-from milepost.admin.filters import format_visit_kind
 from milepost.admin.forms import Change, Form, form_route, handle_confirmation, handle_form
 from milepost.admin.pages import (
     MenuGroup,
@@ -21,12 +20,11 @@ from milepost.admin.pages import (
 )
 from milepost.admin.paging import get_cursor
 from milepost.admin.visits import queries
+from milepost.admin.visits.context import load_visit_context
 from milepost.appointments import staff as visits
-from milepost.appointments.models import Appointment, VisitKind
+from milepost.appointments.models import VisitKind
 from milepost.core.clock import get_local_date
-from milepost.core.errors import NotFoundError
 from milepost.core.field_types import ShortText
-from milepost.core.i18n import format_instant
 from milepost.core.schemas import Schema
 
 COMPLETION_EFFECTS = {
@@ -34,6 +32,9 @@ COMPLETION_EFFECTS = {
     VisitKind.calibration: "This posts the visit’s fee and advances the service and lockout dates.",
     VisitKind.removal: "This posts the visit’s fee and closes the account. It cannot be undone.",
 }
+EARLY_COMPLETION_WARNING = (
+    "This visit is booked for a later day. Complete it only if the client came early."
+)
 
 
 class DayFilter(Schema):
@@ -43,18 +44,6 @@ class DayFilter(Schema):
 
 class Completion(Schema):
     device_serial: ShortText | None = None
-
-
-async def load_visit(request: Request) -> tuple[Appointment, Account, str]:
-    """Return the visit in the path, its account, and a phrase that names the visit."""
-    statement = queries.select_visits().where(Appointment.id == request.path_params["id"])
-    async with open_read_session(request) as session:
-        row = (await session.exec(statement)).first()
-    if row is None:
-        raise NotFoundError
-    visit, account, center = row
-    title = format_visit_kind(visit.kind, account.program_type).lower()
-    return visit, account, f"the {title} of {format_instant(visit.starts_at, center.time_zone).en}"
 
 
 class VisitsView(StaffView):
@@ -67,7 +56,8 @@ class VisitsView(StaffView):
     @page_route("")
     async def index(self, request: Request) -> Response:
         filters = read_query(request, DayFilter)
-        day = filters.day or get_local_date(get_runtime(request).settings.time_zone)
+        today = get_local_date(get_runtime(request).settings.time_zone)
+        day = filters.day or today
         listing = queries.list_day(day, filters.center_id)
         async with open_read_session(request) as session:
             page = await listing.fetch(session, get_cursor(request))
@@ -80,17 +70,19 @@ class VisitsView(StaffView):
             centers=centers,
             center_id=filters.center_id,
             day=day,
+            today=today,
             previous_day=day - timedelta(days=1),
             next_day=day + timedelta(days=1),
         )
 
     @form_route("/{id:uuid}/complete")
     async def complete_visit(self, request: Request) -> Response:
-        visit, account, visit_name = await load_visit(request)
+        context = await load_visit_context(request)
+        visit, account = context.visit, context.account
 
         async def submit(session: AsyncSession, data: Completion) -> Change:
             await lifecycle.complete_visit(session, visit.id, device_serial=data.device_serial)
-            return Change("visit.complete", f"Completed {visit_name}.")
+            return Change("visit.complete", f"Completed {context.name}.")
 
         is_removal = visit.kind is VisitKind.removal
         keeps_device = account.program_type is not ProgramType.checkin and not is_removal
@@ -101,9 +93,11 @@ class VisitsView(StaffView):
             is_optional=visit.kind is not VisitKind.install,
         )
         form = Form(
-            title=f"Complete {format_visit_kind(visit.kind, account.program_type).lower()}",
+            title=f"Complete {context.kind_label}",
             account=account,
+            subtitle=f"{context.start_label} · {context.center.name}",
             description=COMPLETION_EFFECTS[visit.kind],
+            warning=EARLY_COMPLETION_WARNING if context.is_after_today else None,
             fields=[serial_field] if keeps_device else [],
             initial={"device_serial": account.device_serial},
             submit_label="Complete visit",
@@ -113,35 +107,32 @@ class VisitsView(StaffView):
 
     @form_route("/{id:uuid}/no-show")
     async def mark_no_show(self, request: Request) -> Response:
-        visit, account, visit_name = await load_visit(request)
-
+        context = await load_visit_context(request)
         form = Form(
             title="Mark as a no-show?",
-            account=account,
-            description=f"The client is told that they missed {visit_name}, and can book again.",
+            account=context.account,
+            description=f"The client is told that they missed {context.name}, and can book again.",
             submit_label="Mark no-show",
             is_destructive=True,
         )
-        summary = f"Marked {visit_name} as a no-show."
-        change = Change("visit.no_show", summary)
+        change = Change("visit.no_show", f"Marked {context.name} as a no-show.")
         return await handle_confirmation(
-            request, form, change, lambda session: visits.mark_no_show(session, visit.id)
+            request, form, change, lambda session: visits.mark_no_show(session, context.visit.id)
         )
 
     @form_route("/{id:uuid}/cancel")
     async def cancel_visit(self, request: Request) -> Response:
-        visit, account, visit_name = await load_visit(request)
-
+        context = await load_visit_context(request)
         form = Form(
             title="Cancel this visit?",
-            account=account,
-            description=f"This cancels {visit_name} and frees its time. The client is told.",
+            account=context.account,
+            description=f"This cancels {context.name} and frees its time. The client is told.",
             submit_label="Cancel visit",
             is_destructive=True,
         )
-        change = Change("visit.cancel", f"Canceled {visit_name}.")
+        change = Change("visit.cancel", f"Canceled {context.name}.")
         return await handle_confirmation(
-            request, form, change, lambda session: visits.cancel_visit(session, visit.id)
+            request, form, change, lambda session: visits.cancel_visit(session, context.visit.id)
         )
 
 

@@ -4,6 +4,7 @@
 {% set has_device = account.program_type != "checkin" %}
 {% set is_draft = account.status == "enrolling" %}
 {% set is_open = not is_draft and account.status != "closed" %}
+{% block head %}<script defer src="/admin/static/pending-rows.js"></script>{% endblock %}
 {% block breadcrumb %}{{ ui.back_link("/admin/accounts", "Accounts") }}{% endblock %}
 {% block heading %}
   {{ account.holder_name or "No name" }} {{ ui.status(account.status) }}
@@ -37,7 +38,7 @@
           {% if tab %}{{ ui.pager(page) }}{% endif %}
         </section>
       {% else %}
-        <div class="card">{{ ui.empty("Nothing here yet", "Book a visit to get this account started." if can_book and not tab else "", "fa-solid fa-folder-open") }}</div>
+        <div class="card">{{ ui.empty(sections[tab].empty_text if tab else "Nothing here yet", "Book a visit to get this account started." if can_book and not tab else "", "fa-solid fa-folder-open") }}</div>
       {% endfor %}
     </div>
     <div class="stack">{% include "accounts/details.html" %}</div>

@@ -24,6 +24,7 @@
   {{ item("cash-payment", "Record a cash payment") }}
   {{ item("charge", "Post a charge") }}
   {{ item("adjustment", "Adjust the balance") }}
+  {% if is_open %}{{ item("monthly-rate", "Change monthly rate") }}{% endif %}
   <a class="dropdown-item" href="{{ url }}?tab=payments">Refund a payment</a>
 {% endcall %}
 {% if has_device and account.status == "active" and not account.is_unlock_barred %}

@@ -8,7 +8,7 @@
     {{ ui.fact("Email", account.contact_email) }}
     {{ ui.fact("State", account.region) }}
     {% if has_device %}{{ ui.fact("Device serial", account.device_serial) }}{% endif %}
-    {{ ui.fact("Monthly fee", monthly_fee_cents | money) }}
+    {{ ui.fact("Monthly fee" if account.monthly_fee_cents is none else "Own monthly rate", monthly_fee_cents | money) }}
     {{ ui.fact("Next fee", account.next_fee_on | date) }}
   </dl>
 </section>

@@ -7,7 +7,7 @@
 {% endblock %}
 {% block content %}
 {% if is_truncated %}{{ ui.notice("More accounts may match. Add more of the name or number.", "warning") }}{% endif %}
-<div class="card">
+<div class="card account-list">
   <form class="card-header toolbar">
     <input class="form-control flex-fill" type="search" name="q" value="{{ query }}" maxlength="200" autofocus
            placeholder="Name, account number, phone or email" aria-label="Name, account number, phone or email">

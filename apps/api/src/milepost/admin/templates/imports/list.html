@@ -16,10 +16,8 @@
           <div class="card-body d-flex flex-column">
             <h2 class="card-title mb-1">{{ loop.index }}. {{ kind | label }}</h2>
             <p class="text-secondary flex-fill">{{ description }}</p>
-            <div class="btn-list">
-              <a class="btn btn-sm btn-primary" href="/admin/imports/new?kind={{ kind }}">Import {{ kind }}</a>
-              <a class="btn btn-sm" href="/admin/imports/example?kind={{ kind }}" aria-label="Example file of {{ kind }}">Example</a>
-            </div>
+            <a class="btn btn-sm btn-primary" href="/admin/imports/new?kind={{ kind }}">Import {{ kind }}</a>
+            <a class="fw-semibold text-center mt-2 py-1" href="/admin/imports/example?kind={{ kind }}">Example file<span class="visually-hidden"> of {{ kind }}</span></a>
           </div>
         </section>
       </div>

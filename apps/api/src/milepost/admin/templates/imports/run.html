@@ -11,8 +11,11 @@
   {% if run.status == "ready" %}
     {{ ui.post_button(run_url ~ "/discard", "Discard", "btn") }}
     {{ ui.dialog_link(run_url ~ "/confirm", "Import " ~ report.new_row_count | count_of("new row"), "btn btn-primary") }}
+  {% elif run.status == "completed" %}
+    <a class="btn" href="/admin/imports">Import another file</a>
+    {% if run.kind != "charges" %}<a class="btn btn-primary" href="/admin/{{ run.kind }}">See {{ run.kind }}</a>{% endif %}
   {% elif not run.is_running %}
-    <a class="btn {{ 'btn-primary' if run.status == 'failed' }}" href="/admin/imports/new?kind={{ run.kind }}">Upload another file</a>
+    <a class="btn btn-primary" href="/admin/imports/new?kind={{ run.kind }}">Upload another file</a>
   {% endif %}
 {% endblock %}
 {% block content %}

@@ -7,7 +7,7 @@
     {% for program_type, prices in prices_by_program.items() %}
       {% set fee = fees.get(program_type) %}
       <tr>
-        <td class="fw-semibold">{{ program_type | label }} {% if not fee %}{{ ui.badge("Not set", "warning") }}{% endif %}</td>
+        <td class="fw-semibold text-nowrap">{{ program_type | label }} {% if not fee %}{{ ui.badge("Not set", "warning") }}{% endif %}</td>
         {% for name in price_labels %}
           <td class="text-end">{{ (fee[name] if fee and name in prices.model_fields else none) | money }}</td>
         {% endfor %}

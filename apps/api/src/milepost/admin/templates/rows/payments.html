@@ -2,7 +2,7 @@
 {% call ui.table(["Payment"] + ([] if account else ["Client"]) + ["Method", "Status", ">Amount", ""]) %}
   {% for payment, holder in page.rows %}
     <tr>
-      <td><div class="fw-semibold">{{ payment.kind | label }}</div><div class="meta">{{ payment.created_at | instant }}</div></td>
+      <td><div class="fw-semibold">{{ "Balance payment" if payment.kind == "balance" else payment.kind | label }}</div><div class="meta">{{ payment.created_at | instant }}</div></td>
       {% if not account %}{{ ui.account_cell(holder) }}{% endif %}
       <td>
         {% if payment.card_last4 %}{{ payment.card_brand | label }} {{ payment.card_last4 }}{% else %}{{ "Cash" if payment.amount_cents else "Waived" }}{% endif %}
@@ -17,7 +17,7 @@
         {% if payment.status == "pending" or payment.refund_requested_at %}
           {{ ui.post_button("/admin/payments/%s/retry" % payment.id, "Check again") }}
         {% elif payment.status == "succeeded" %}
-          {{ ui.dialog_link("/admin/payments/%s/refund" % payment.id, "Refund") }}
+          {{ ui.dialog_link("/admin/payments/%s/refund" % payment.id, "Refund" if payment.amount_cents else "Void code") }}
         {% endif %}
       </td>
     </tr>

@@ -2,6 +2,7 @@
 {% import "macros/ui.html" as ui with context %}
 {% block subtitle %}{{ day.strftime("%A") }}, {{ day | date }}. Times are each center’s own.{% endblock %}
 {% block actions %}
+  {% if day != today %}<a class="btn" href="?center_id={{ center_id or '' }}">Today’s visits</a>{% endif %}
   <a class="btn" href="?day={{ previous_day }}&center_id={{ center_id or '' }}">Previous day</a>
   <a class="btn" href="?day={{ next_day }}&center_id={{ center_id or '' }}">Next day</a>
 {% endblock %}
@@ -9,7 +10,7 @@
 <div class="card">
   <form class="card-header toolbar">
     <input class="form-control" type="date" name="day" value="{{ day }}" aria-label="Day">
-    <select class="form-select" name="center_id" aria-label="Center" data-submit-on-change>
+    <select class="form-select" name="center_id" id="center" aria-label="Center" data-submit-on-change>
       <option value="">All centers</option>
       {% for center in centers %}<option value="{{ center.id }}" {% if center.id == center_id %}selected{% endif %}>{{ center.name }}</option>{% endfor %}
     </select>
