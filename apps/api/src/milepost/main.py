@@ -5,6 +5,7 @@ from importlib.metadata import version
 
 from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
+from starlette.formparsers import MultiPartParser
 
 from milepost.admin.site import mount_admin
 from milepost.auth import router as auth_router
@@ -23,6 +24,9 @@ MAX_BODY_BYTES = 256 * 1024
 GC_ALLOCATION_THRESHOLD = 10_000
 # Routers are matched in order, so those with the most requests come first.
 FREQUENT_ROUTERS = (auth_router, home_router, payment_router)
+
+# An upload moves to its temporary file past this size. The default holds 1 MB of each in memory.
+MultiPartParser.spool_max_size = 64 * 1024
 
 
 class Api(FastAPI):

@@ -13,8 +13,8 @@ SCORED_PREFIX_LENGTH = 32
 
 # OWASP's Argon2id parameters.
 PASSWORD_HASHER = PasswordHash([Argon2Hasher(time_cost=2, memory_cost=19 * 1024, parallelism=1)])
-# Two threads bound the memory and CPU that a burst of sign-ins takes from other requests.
-HASHING_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="password")
+# One thread bounds the memory and CPU that a burst of sign-ins takes from other requests.
+HASHING_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="password")
 
 
 async def hash_new_password(password: str) -> str:
