@@ -2,8 +2,9 @@ import { createToastHook } from "@gluestack-ui/toast";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { type PropsWithChildren, type ReactElement, useEffect } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { Platform, useWindowDimensions, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useErrorMessage } from "@/shared/api/errors";
 import { shadows, spacing } from "@/shared/theme";
@@ -12,6 +13,8 @@ import { Icon } from "../content/icon";
 import { Text } from "../content/text";
 import { haptics } from "../haptics";
 import { useAnnouncement } from "../use-announcement";
+
+const TOP_GAP = 4;
 
 const kinds = {
   success: { icon: CircleCheck, durationMs: 3000, playHaptic: haptics.playSuccess },
@@ -27,7 +30,12 @@ function ToastAnimation({ children }: PropsWithChildren): ReactElement {
   return <Animated.View entering={FadeIn}>{children}</Animated.View>;
 }
 
-const useGluestackToast = createToastHook(ToastAnimation, View);
+/** Lies over the header row, whose buttons stay usable through it. */
+function ToastFrame({ children }: PropsWithChildren): ReactElement {
+  return <View style={{ pointerEvents: "none" }}>{children}</View>;
+}
+
+const useGluestackToast = createToastHook(ToastAnimation, ToastFrame);
 
 interface ToastActions {
   showSuccess: (message: string) => void;
@@ -66,17 +74,21 @@ export function useToast(): ToastActions {
 
 function Toast({ kind, message, onExpire }: ToastProps & { onExpire: () => void }): ReactElement {
   const { width } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  // gluestack clears the status bar with React Native's SafeAreaView, which does nothing on Android.
+  const marginTop = TOP_GAP + (Platform.OS === "android" ? insets.top : 0);
   useAnnouncement(message);
 
   useEffect(() => {
     const timer = setTimeout(onExpire, kinds[kind].durationMs);
     return () => clearTimeout(timer);
   }, [kind, onExpire]);
+
   return (
     <View
       role="alert"
-      className="mt-14 flex-row items-center gap-2.5 rounded-lg border border-divider bg-surface px-4 py-3"
-      style={{ maxWidth: width - 2 * spacing.gutter, boxShadow: shadows.floating }}
+      className="flex-row items-center gap-2.5 rounded-lg border border-divider bg-surface px-4 py-3"
+      style={{ marginTop, maxWidth: width - 2 * spacing.gutter, boxShadow: shadows.floating }}
     >
       <Icon icon={kinds[kind].icon} tone={kind} />
       <Text variant="bodyMedium" className="shrink">
