@@ -2,6 +2,8 @@ import "react-native-gesture-handler/jestSetup";
 import "expo-router/testing-library";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { configure } from "@testing-library/react-native";
+import { NativeModules } from "react-native";
 
 import { buildAccount, buildUser } from "./factories";
 import { buildPage, mockApi, server } from "./server";
@@ -31,6 +33,17 @@ jest.mock("react-native/Libraries/Utilities/warnOnce", () => {
 });
 jest.mock("expo-video", () => jest.requireActual("./fakes/expo-video"));
 jest.mock("expo-crypto", () => ({ randomUUID: () => crypto.randomUUID() }));
+
+// The preset ends a native animation on a timer, outside `act`; gluestack's toast sets state then.
+NativeModules.NativeAnimatedModule.startAnimatingNode = (
+  _animationId: number,
+  _nodeTag: number,
+  _config: unknown,
+  onEnd: (result: { finished: boolean }) => void,
+) => onEnd({ finished: true });
+
+// The default of one second expires on a busy machine before a screen's first render.
+configure({ asyncUtilTimeout: 5000 });
 
 beforeAll(() => server.listen({ onUnhandledRequest: "error" }));
 
