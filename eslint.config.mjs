@@ -87,6 +87,10 @@ export default defineConfig(
           allowTypeImports: true,
           message: 'The barrel adds 2 MB. Import "lucide-react-native/icons/<name>".',
         })),
+        ...["zod", "zod/mini", "zod/v4"].map((name) => ({
+          name,
+          message: 'zod 4 adds 0.5 MB, half of it translations. Import "zod/v3".',
+        })),
       ],
     },
   },

@@ -1,7 +1,7 @@
 import { useCallback } from "react";
 import type { FieldValues, Path, UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 export const refusalSchema = z.object({
   kind: z.literal("refusal"),

@@ -1,6 +1,6 @@
 import { createAction } from "@reduxjs/toolkit";
 import type { CombinedState, EndpointDefinitions } from "@reduxjs/toolkit/query";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 // Android cannot read back a storage row over 2 MB, and encryption adds a third.
 const MAX_CACHE_LENGTH = 600_000;

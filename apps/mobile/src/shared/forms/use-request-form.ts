@@ -1,15 +1,15 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useRef } from "react";
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from "react-hook-form";
-import type { ZodType } from "zod";
+import type { ZodType, ZodTypeDef } from "zod/v3";
 
 import { useShowFormError } from "@/shared/api/errors";
 import { haptics } from "@/shared/components";
 
+import { createSchemaResolver } from "./schema-resolver";
 import type { SubmitResult } from "./types";
 
 interface RequestFormOptions<Values extends FieldValues, Output> {
-  schema: ZodType<Output, Values>;
+  schema: ZodType<Output, ZodTypeDef, Values>;
   defaultValues: DefaultValues<Values>;
   onSubmit: (values: Output) => SubmitResult;
 }
@@ -25,7 +25,10 @@ export function useRequestForm<Values extends FieldValues, Output>({
   defaultValues,
   onSubmit,
 }: RequestFormOptions<Values, Output>): RequestForm<Values, Output> {
-  const form = useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm<Values, unknown, Output>({
+    resolver: createSchemaResolver(schema),
+    defaultValues,
+  });
   const showError = useShowFormError(form);
   // The return key and a code's last digit submit too, so a busy button is not guard enough.
   const isSubmitting = useRef(false);

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { type Refusal, refusalSchema } from "@/shared/api/errors";
 

@@ -1,5 +1,5 @@
 import { createListenerMiddleware, isAnyOf, type Middleware } from "@reduxjs/toolkit";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import type { SecureStore } from "@/shared/adapters/secure-store";
 import { baseApi } from "@/shared/api/base-api";

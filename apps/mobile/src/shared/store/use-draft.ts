@@ -1,5 +1,5 @@
 import { useCallback, useMemo } from "react";
-import type { ZodType } from "zod";
+import type { ZodType } from "zod/v3";
 
 import { draftCleared, draftSaved } from "./drafts-slice";
 import { useAppDispatch, useAppSelector } from "./hooks";

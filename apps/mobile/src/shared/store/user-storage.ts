@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import type { Encryption } from "@/shared/adapters/encryption";
 import { parseJson } from "@/shared/lib/parse-json";

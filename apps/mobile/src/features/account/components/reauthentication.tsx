@@ -2,7 +2,7 @@ import Mail from "lucide-react-native/icons/mail";
 import MessageSquareText from "lucide-react-native/icons/message-square-text";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { CodeForm } from "@/features/auth";
 import {

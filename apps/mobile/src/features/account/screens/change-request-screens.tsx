@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { type IdentityField, useCreateChangeRequestMutation } from "@/shared/api/generated";
 import { FormTextField } from "@/shared/components";

@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 export interface AddressValues {
   addressLine: string;

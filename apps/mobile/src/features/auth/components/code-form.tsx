@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { FormCodeInput, PageHeading } from "@/shared/components";
 import { formatPhone } from "@/shared/lib/phone";

@@ -3,7 +3,7 @@ import Mail from "lucide-react-native/icons/mail";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { useRequestCodeMutation } from "@/shared/api/generated";
 import { FormScreen, useRequestForm } from "@/shared/forms";

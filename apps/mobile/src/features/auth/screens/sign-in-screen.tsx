@@ -5,7 +5,7 @@ import MessageSquareText from "lucide-react-native/icons/message-square-text";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { Button, FormTextField, Text } from "@/shared/components";
 import { FormScreen, useRequestForm } from "@/shared/forms";

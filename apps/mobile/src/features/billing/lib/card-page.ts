@@ -1,6 +1,6 @@
 import { createURL } from "expo-linking";
 import { openAuthSessionAsync } from "expo-web-browser";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { api } from "@/shared/api/generated";
 import { showSystemScreen } from "@/shared/lib/system-screens";

@@ -1,12 +1,12 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { TFunction } from "i18next";
 import { useState } from "react";
 import { useForm, type UseFormReturn, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import type { AutopayDetail, AutopayUpdate } from "@/shared/api/generated";
 import { useConfirm, useToast } from "@/shared/components";
+import { createSchemaResolver } from "@/shared/forms";
 import type { PlainDate } from "@/shared/lib/plain-date";
 
 import { formatAmountText, parseAmount } from "./amount";
@@ -25,13 +25,13 @@ type AutopayOutput = Omit<AutopayInput, "limit"> & { limit: number };
 function buildSchema(
   autopay: AutopayDetail,
   t: TFunction<"billing">,
-): z.ZodType<AutopayOutput, AutopayInput> {
+): z.ZodType<AutopayOutput, z.ZodTypeDef, AutopayInput> {
   const bounds = { minCents: autopay.minLimitCents, maxCents: autopay.maxLimitCents };
   return z.object({
     dayOfMonth: z.number(),
     limit: z.string().transform((text, context) => {
       const { cents, error } = parseAmount(text, bounds, t);
-      if (error) context.addIssue(error);
+      if (error) context.addIssue({ code: "custom", message: error });
       return cents ?? z.NEVER;
     }),
     isAuthorized: z.boolean().refine(Boolean, t("autopay.agreeRequired")),
@@ -64,7 +64,7 @@ export function useAutopayForm(autopay: AutopayDetail): AutopayForm {
   const cardChoice = useCardChoice(autopay.methodId);
   const [isSwitchOn, setIsSwitchOn] = useState(autopay.enabled);
   const form = useForm({
-    resolver: zodResolver(buildSchema(autopay, t)),
+    resolver: createSchemaResolver(buildSchema(autopay, t)),
     defaultValues: {
       dayOfMonth: autopay.dayOfMonth,
       limit: formatAmountText(autopay.limitCents),

@@ -1,5 +1,5 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { refusalSchema } from "@/shared/api/errors";
 import type { DocumentRead } from "@/shared/api/generated";

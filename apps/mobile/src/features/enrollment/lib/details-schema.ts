@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { buildPhoneSchema } from "@/features/auth";
 import { buildAddressShape } from "@/features/address";
@@ -22,7 +22,9 @@ export const typedDetailsSchema = z.object({
 
 export type DetailsValues = z.infer<typeof typedDetailsSchema>;
 
-export function buildDetailsSchema(t: TFunction): z.ZodType<DetailsValues, DetailsValues> {
+export function buildDetailsSchema(
+  t: TFunction,
+): z.ZodType<DetailsValues, z.ZodTypeDef, DetailsValues> {
   return z.object({
     legalName: z
       .string()

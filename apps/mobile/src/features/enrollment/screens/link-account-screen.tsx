@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { type AccountLink, useLinkAccountMutation } from "@/shared/api/generated";
 import { useSelectedAccountId } from "@/shared/api/use-accounts";

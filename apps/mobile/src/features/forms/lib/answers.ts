@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import type { FieldType, FormField, FormRead } from "@/shared/api/generated";
 import { formatPhone, parsePhone } from "@/shared/lib/phone";
@@ -57,14 +57,14 @@ function buildAnswerSchema({ type, required }: FormField, t: Translate) {
   if (type === "choice" || type === "text" || type === "long_text") return schema;
 
   const { parse, error } = TEXT_RULES[type];
-  return schema.transform((text) => text && parse(text)).pipe(z.string(t(error)));
+  return schema.transform((text) => text && parse(text)).pipe(z.string({ message: t(error) }));
 }
 
 /** `pattern` is left to the server: a backtracking engine could freeze the app on one. */
 export function buildFormSchema(
   fields: FormField[],
   t: Translate,
-): z.ZodType<FormValues, FormValues> {
+): z.ZodType<FormValues, z.ZodTypeDef, FormValues> {
   const shape = Object.fromEntries(fields.map((field) => [field.key, buildAnswerSchema(field, t)]));
   return z.object({ answers: z.object(shape) });
 }

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { getErrorCode } from "@/shared/api/errors";
 import { api, type FormRead } from "@/shared/api/generated";

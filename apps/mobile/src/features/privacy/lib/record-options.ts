@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import type { DownloadProgramRecordApiArg } from "@/shared/api/generated";
 import { LANGUAGES } from "@/shared/i18n/language";
@@ -24,7 +24,7 @@ export type RecordOptions = Omit<DownloadProgramRecordApiArg, "accountId">;
 export function buildRecordSchema(
   t: TFunction,
   today: PlainDate,
-): z.ZodType<RecordOptions, RecordValues> {
+): z.ZodType<RecordOptions, z.ZodTypeDef, RecordValues> {
   return valuesSchema.transform(({ period, startsOn, endsOn, ...options }, context) => {
     if (period === "all") return options;
     if (period !== "custom")
