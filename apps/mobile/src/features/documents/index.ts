@@ -1,5 +1,6 @@
 export { DocumentChecklist } from "./components/document-checklist";
 export { removeAccountUploads } from "./lib/pending-uploads";
 export { useDocumentsComplete } from "./lib/queries";
+export { usePendingUploads } from "./lib/use-pending-uploads";
 export { useUploadResumption } from "./lib/use-upload-resumption";
 export { DocumentsScreen } from "./screens/documents-screen";

@@ -6,8 +6,10 @@ import { buildBillingSummary, buildHomeAccount } from "../../../../test/home-fac
 import { buildVisit } from "../../../../test/visit-factories";
 import { listUpNextItems } from "./up-next";
 
-function listTypes(overrides: Parameters<typeof buildHomeAccount>[0]) {
-  return listUpNextItems(buildHomeAccount(overrides), Date.now()).map(({ type }) => type);
+function listTypes(overrides: Parameters<typeof buildHomeAccount>[0], unsentTitles: string[] = []) {
+  return listUpNextItems(buildHomeAccount(overrides), Date.now(), unsentTitles).map(
+    ({ type }) => type,
+  );
 }
 
 function buildServiceDates(daysUntilLockout: number) {
@@ -63,4 +65,8 @@ test("a past-due balance with a payment in progress does not ask to pay again", 
   const types = listTypes({ balanceCents: 9500, nextDueDate: "2020-01-01", billing });
 
   expect(types).toEqual(["pendingPayment"]);
+});
+
+test("an upload that has not reached the server is listed", () => {
+  expect(listTypes({}, ["Insurance"])).toEqual(["unsentDocument"]);
 });

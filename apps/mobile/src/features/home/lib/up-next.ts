@@ -14,6 +14,7 @@ export type UpNextItem =
   | { type: "urgentBooking" | "booking" | "overdueBalance" | "issuingCode" | "training" }
   | { type: "failedPayment" | "pendingPayment"; payment: PaymentRead }
   | { type: "rejectedDocument"; document: RejectedDocument }
+  | { type: "unsentDocument"; title: string }
   | { type: "unlockCode"; unlockCode: UnlockCodeRead & { code: string } }
   | { type: "visit"; visit: AppointmentRead };
 
@@ -23,7 +24,11 @@ function needsBooking({ status, nextServiceOn, visits }: HomeAccount): boolean {
 }
 
 /** What needs the client on `account`, most urgent first. */
-export function listUpNextItems(account: HomeAccount, now: number): UpNextItem[] {
+export function listUpNextItems(
+  account: HomeAccount,
+  now: number,
+  unsentDocumentTitles: readonly string[],
+): UpNextItem[] {
   const { billing, paperwork, visits } = account;
   const { failedPayment, pendingPayment, unlockCode } = billing;
   const isUrgent = getLockoutRisk(account, account.visits.openVisits, now) !== undefined;
@@ -34,6 +39,7 @@ export function listUpNextItems(account: HomeAccount, now: number): UpNextItem[]
   if (isBalanceOverdue(account, now) && !failedPayment && !pendingPayment) {
     items.push({ type: "overdueBalance" });
   }
+  for (const title of unsentDocumentTitles) items.push({ type: "unsentDocument", title });
   for (const document of paperwork.rejectedDocuments) {
     items.push({ type: "rejectedDocument", document });
   }

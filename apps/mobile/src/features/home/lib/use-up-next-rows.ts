@@ -2,12 +2,14 @@ import type { Href } from "expo-router";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import CirclePlay from "lucide-react-native/icons/circle-play";
 import Clock from "lucide-react-native/icons/clock";
+import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import CreditCard from "lucide-react-native/icons/credit-card";
 import FileExclamationPoint from "lucide-react-native/icons/file-exclamation-point";
 import KeyRound from "lucide-react-native/icons/key-round";
 import { useTranslation } from "react-i18next";
 
 import { formatUnlockCode } from "@/features/billing";
+import { usePendingUploads } from "@/features/documents";
 import { useVisitText, VISIT_ICONS } from "@/features/visits";
 import type { HomeAccount } from "@/shared/api/generated";
 import type { IconComponent, Tone } from "@/shared/components";
@@ -32,6 +34,7 @@ export function useUpNextRows(account: HomeAccount): UpNextRow[] {
   const { formatInstant } = useFormatters();
   const { formatVisitTime, getVisitTitle } = useVisitText();
   const now = useCurrentMinute();
+  const unsentTitles = usePendingUploads(account.id).map(({ target }) => target.title);
   const params = { accountId: account.id };
 
   function getBookingTitle(): string {
@@ -89,6 +92,14 @@ export function useUpNextRows(account: HomeAccount): UpNextRow[] {
           subtitle: item.document.rejectReason,
           href: "/documents",
         };
+      case "unsentDocument":
+        return {
+          icon: CloudUpload,
+          tone: "warning",
+          title: t("upNext.unsentDocument", { title: item.title }),
+          subtitle: t("upNext.unsentDocumentHint"),
+          href: "/documents",
+        };
       case "issuingCode":
         return {
           icon: KeyRound,
@@ -126,5 +137,5 @@ export function useUpNextRows(account: HomeAccount): UpNextRow[] {
     }
   }
 
-  return listUpNextItems(account, now).map(buildRow);
+  return listUpNextItems(account, now, unsentTitles).map(buildRow);
 }

@@ -67,6 +67,8 @@ export const en = {
     pendingPayment: "Your {{amount}} payment is processing",
     pendingPaymentHint: "No need to pay again",
     rejectedDocument: "Replace: {{title}}",
+    unsentDocument: "Not sent yet: {{title}}",
+    unsentDocumentHint: "Check on it in Documents",
     unlockCode: "Your unlock code: {{code}}",
     unlockCodeExpiry: "Expires {{time}}",
     unlockCodeIssuing: "Your unlock code is on its way",

@@ -69,6 +69,8 @@ export const es: typeof en = {
     pendingPayment: "Su pago de {{amount}} está en proceso",
     pendingPaymentHint: "No necesita pagar de nuevo",
     rejectedDocument: "Reemplace: {{title}}",
+    unsentDocument: "Sin enviar: {{title}}",
+    unsentDocumentHint: "Revise su estado en Archivos",
     unlockCode: "Su código de desbloqueo: {{code}}",
     unlockCodeExpiry: "Vence: {{time}}",
     unlockCodeIssuing: "Su código de desbloqueo está en camino",

@@ -96,3 +96,11 @@ test("a first load that fails offers a retry", async () => {
 
   expect(await screen.findByRole("button", { name: "Try again" })).toBeVisible();
 });
+
+test("a suspended account is still warned of its lockout", async () => {
+  const lockoutOn = addCalendarDays(getDateInZone(Date.now(), "America/Chicago"), 5);
+
+  await renderHome({ status: "suspended", lockoutOn });
+
+  expect(await screen.findByText("Lockout in 5 days")).toBeVisible();
+});
