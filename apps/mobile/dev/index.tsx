@@ -1,3 +1,5 @@
+import "./preview.css";
+
 import { registerRootComponent } from "expo";
 import { type ReactElement, Suspense, use } from "react";
 import { LogBox, Platform } from "react-native";

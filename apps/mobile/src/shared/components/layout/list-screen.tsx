@@ -65,7 +65,7 @@ export function ListScreen<Item>({
         onStartReached={startsAtBottom ? onEndReached : undefined}
         onEndReachedThreshold={1}
         maintainVisibleContentPosition={startsAtBottom ? CONVERSATION_POSITION : { disabled: true }}
-        contentContainerStyle={padding}
+        contentContainerStyle={{ ...padding, flexGrow: items.length === 0 ? 1 : 0 }}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
       />

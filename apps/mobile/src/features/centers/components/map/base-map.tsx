@@ -1,5 +1,4 @@
 import { Fragment, type ReactElement } from "react";
-import { Platform } from "react-native";
 import Svg, { Path, type PathProps, Text } from "react-native-svg";
 
 import { mapPalettes, typography, useTheme } from "@/shared/theme";
@@ -18,9 +17,6 @@ interface BaseMapProps {
 }
 
 type Layer = "seas" | "lakes" | "borders" | "roads";
-
-// Native SVG text defaults to the system font; a browser's defaults to a serif.
-const LABEL_FONT_FAMILY = Platform.select({ web: "Roboto, system-ui, sans-serif" });
 
 /** Water, borders, roads and place names. */
 export function BaseMap({ tileSet, camera, viewport, pins }: BaseMapProps): ReactElement {
@@ -67,7 +63,6 @@ export function BaseMap({ tileSet, camera, viewport, pins }: BaseMapProps): Reac
           x,
           y: y + fontSize / 3,
           fontSize,
-          fontFamily: LABEL_FONT_FAMILY,
           fontWeight: isMajor ? "700" : "400",
           textAnchor: "middle",
         } as const;
