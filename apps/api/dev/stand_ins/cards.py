@@ -4,6 +4,7 @@ import secrets
 from dataclasses import dataclass
 from enum import StrEnum
 
+from milepost.core.i18n import Text
 from milepost.gateways.processor import Card
 
 
@@ -20,7 +21,7 @@ class SampleCard:
     number: str
     brand: str
     behavior: CardBehavior
-    description: str
+    description: Text
 
     def tokenize(self, *, exp_month: int, exp_year: int) -> Card:
         # The token carries its behavior, so a saved card outlives the stand-in's memory.
@@ -33,13 +34,34 @@ class SampleCard:
         )
 
 
+SUCCEEDS = Text(en="Succeeds", es="Se aprueba")
 SAMPLE_CARDS = (
-    SampleCard("4242 4242 4242 4242", "Visa", CardBehavior.SUCCEED, "Succeeds"),
-    SampleCard("5555 5555 5555 4444", "Mastercard", CardBehavior.SUCCEED, "Succeeds"),
-    SampleCard("4000 0000 0000 9995", "Visa", CardBehavior.SOFT_DECLINE, "Not enough funds"),
-    SampleCard("4000 0000 0000 9979", "Visa", CardBehavior.HARD_DECLINE, "Blocked by the bank"),
-    SampleCard("4000 0000 0000 0077", "Visa", CardBehavior.CONFIRM_LATE, "Confirms late"),
-    SampleCard("4000 0000 0000 0341", "Visa", CardBehavior.NO_WEBHOOK, "Sends no webhook"),
+    SampleCard("4242 4242 4242 4242", "Visa", CardBehavior.SUCCEED, SUCCEEDS),
+    SampleCard("5555 5555 5555 4444", "Mastercard", CardBehavior.SUCCEED, SUCCEEDS),
+    SampleCard(
+        "4000 0000 0000 9995",
+        "Visa",
+        CardBehavior.SOFT_DECLINE,
+        Text(en="Not enough funds", es="Fondos insuficientes"),
+    ),
+    SampleCard(
+        "4000 0000 0000 9979",
+        "Visa",
+        CardBehavior.HARD_DECLINE,
+        Text(en="Blocked by the bank", es="Bloqueada por el banco"),
+    ),
+    SampleCard(
+        "4000 0000 0000 0077",
+        "Visa",
+        CardBehavior.CONFIRM_LATE,
+        Text(en="Confirms late", es="Tarda en confirmarse"),
+    ),
+    SampleCard(
+        "4000 0000 0000 0341",
+        "Visa",
+        CardBehavior.NO_WEBHOOK,
+        Text(en="Sends no webhook", es="No envía webhook"),
+    ),
 )
 
 

@@ -31,7 +31,7 @@ async def create_card_session(
     card_session = CardSession(
         reference=body.reference, url=str(url.replace(hostname=host) if host else url)
     )
-    state.processor.return_urls.setdefault(body.reference, body.return_url)
+    state.processor.card_session_requests.setdefault(body.reference, body)
     return state.processor.card_sessions.setdefault(body.reference, card_session)
 
 

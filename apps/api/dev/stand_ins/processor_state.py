@@ -10,6 +10,7 @@ from milepost.gateways.processor import (
     Card,
     CardSaved,
     CardSession,
+    CardSessionRequest,
     Charge,
     ChargeRequest,
     ChargeStatus,
@@ -50,7 +51,7 @@ class ProcessorState:
     late_confirmation_seconds: float | None = None
     charges: dict[UUID, Charge] = field(default_factory=dict)
     card_sessions: dict[UUID, CardSession] = field(default_factory=dict)
-    return_urls: dict[UUID, str] = field(default_factory=dict)
+    card_session_requests: dict[UUID, CardSessionRequest] = field(default_factory=dict)
     deleted_tokens: set[str] = field(default_factory=set)
 
     def complete_card_session(self, reference: UUID, card: Card) -> None:

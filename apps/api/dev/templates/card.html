@@ -1,33 +1,33 @@
 {% extends "base.html" %}
-{% macro field(name, label, placeholder) %}
+{% macro field(name) %}
 <div>
-  <label for="{{ name }}">{{ label }}</label>
-  <input id="{{ name }}" name="{{ name }}" value="{{ form[name] }}" placeholder="{{ placeholder }}"
+  <label for="{{ name }}">{{ texts[name] }}</label>
+  <input id="{{ name }}" name="{{ name }}" value="{{ form[name] }}" placeholder="{{ texts[name ~ '_placeholder'] }}"
     inputmode="numeric" autocomplete="off"
-    {% if name in errors %}aria-invalid="true" aria-describedby="{{ name }}-error"{% endif %} />
-  {% if name in errors %}<p class="error" id="{{ name }}-error" role="alert">{{ errors[name] }}</p>{% endif %}
+    {% if name in invalid_fields %}aria-invalid="true" aria-describedby="{{ name }}-error"{% endif %} />
+  {% if name in invalid_fields %}<p class="error" id="{{ name }}-error" role="alert">{{ texts[name ~ "_error"] }}</p>{% endif %}
 </div>
 {% endmacro %}
-{% block title %}Add a card{% endblock %}
+{% block title %}{{ texts.title }}{% endblock %}
 {% block content %}
-<span class="badge">Test processor</span>
-<h1>Add a card</h1>
-<p class="secondary">Milepost never sees your card number. No real card works here.</p>
+<span class="badge">{{ texts.badge }}</span>
+<h1>{{ texts.title }}</h1>
+<p class="secondary">{{ texts.introduction }}</p>
 <form method="post">
-  {{ field("number", "Card number", "Choose a test card below") }}
+  {{ field("number") }}
   <div class="columns">
-    {{ field("expiry", "Expiration date", "MM/YY") }}
-    {{ field("security_code", "Security code", "123") }}
+    {{ field("expiry") }}
+    {{ field("security_code") }}
   </div>
-  <button class="submit">Save card</button>
+  <button class="submit">{{ texts.submit }}</button>
 </form>
-<h2>Test cards</h2>
-<p class="secondary">Tap one to fill in the form.</p>
+<h2>{{ texts.cards_title }}</h2>
+<p class="secondary">{{ texts.cards_hint }}</p>
 <div class="card rows">
 {% for card in cards %}
 <button type="button" class="row" data-number="{{ card.number }}">
   <strong>{{ card.number }}</strong>
-  <span class="secondary">{{ card.brand }} · {{ card.description }}</span>
+  <span class="secondary">{{ card.brand }} · {{ card.description.translate(language) }}</span>
 </button>
 {% endfor %}
 </div>

@@ -9,8 +9,8 @@ from milepost.gateways.processor import CardSessionRequest, ChargeRequest
 CARD_FORM = {"number": "4242424242424242", "expiry": "08/99", "security_code": "123"}
 
 
-async def open_card_session(gateways, return_url="milepost://card-added"):
-    request = CardSessionRequest(reference=uuid4(), return_url=return_url, language="en")
+async def open_card_session(gateways, return_url="milepost://card-added", language="en"):
+    request = CardSessionRequest(reference=uuid4(), return_url=return_url, language=language)
     return await gateways.processor.create_card_session(request)
 
 
@@ -29,6 +29,14 @@ async def test_card_page_refuses_a_number_that_is_not_a_test_card(gateways, stan
     response = await stand_in_client.post(card_session.url, data=CARD_FORM | {"number": "1234"})
 
     assert "Use one of the test cards" in response.text
+
+
+async def test_card_page_is_in_the_language_of_its_session(gateways, stand_in_client):
+    card_session = await open_card_session(gateways, language="es")
+
+    response = await stand_in_client.get(card_session.url)
+
+    assert "Guardar tarjeta" in response.text
 
 
 async def test_card_page_is_on_the_host_that_the_app_uses(gateways):
