@@ -39,7 +39,7 @@ test("accounts", async ({ capture, page }) => {
   await page.getByLabel("Amount").fill("12,50");
   await page.getByLabel("Description").fill("Replacement mouthpieces");
   await page.getByRole("button", { name: "Post charge" }).click();
-  await expect(page.getByRole("alert")).toBeVisible();
+  await expect(page.getByRole("dialog").getByRole("alert")).toBeVisible();
   await capture("charge-refused");
   await page.getByRole("link", { name: "Cancel" }).click();
   await page.getByRole("link", { name: "Book a visit" }).click();

@@ -89,17 +89,19 @@ async def test_term_that_ends_before_it_starts_is_refused(agent_client, account,
     assert response.status_code == 422
 
 
-async def test_holder_is_editable_only_while_unlinked(agent_client, session, account):
+async def test_holder_of_an_unlinked_account_is_editable(agent_client, session):
     unlinked_account = await create_account(session, None)
 
-    responses = [
-        await agent_client.submit(f"/admin/accounts/{target.id}/holder", **WALK_IN)
-        for target in (unlinked_account, account)
-    ]
+    response = await agent_client.submit(f"/admin/accounts/{unlinked_account.id}/holder", **WALK_IN)
 
     await session.refresh(unlinked_account)
-    assert [response.status_code for response in responses] == [303, 422]
-    assert unlinked_account.licence_last4 == "0042"
+    assert (response.status_code, unlinked_account.licence_last4) == (303, "0042")
+
+
+async def test_holder_of_a_linked_account_is_not_editable(agent_client, account):
+    response = await agent_client.submit(f"/admin/accounts/{account.id}/holder", **WALK_IN)
+
+    assert response.status_code == 422
 
 
 async def test_recovery_replaces_the_contact_and_ends_sessions(
@@ -145,3 +147,12 @@ async def test_recovery_with_a_used_phone_is_worded_for_staff(agent_client, sess
     )
 
     assert "Another app user signs in with this." in response.text
+
+
+async def test_dialog_is_told_where_the_confirmation_waits(agent_client, account):
+    agent_client.headers["X-Form-Dialog"] = "true"
+
+    response = await agent_client.submit(f"/admin/accounts/{account.id}/suspend")
+
+    assert response.status_code == 204
+    assert "Suspended the account." in (await agent_client.get(response.headers["location"])).text

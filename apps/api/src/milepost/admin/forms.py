@@ -162,6 +162,13 @@ async def find_earlier_submission(session: AsyncSession, request_id: UUID) -> Au
     return await session.get(AuditEntry, request_id)
 
 
+def leave_form(request: Request, url: str) -> Response:
+    """Only name `url` to the dialog's script, whose fetch would use up the flash message."""
+    if "x-form-dialog" in request.headers:
+        return Response(status_code=204, headers={"Location": url})
+    return redirect(url)
+
+
 async def handle_form(
     request: Request,
     form: Form,
@@ -182,7 +189,7 @@ async def handle_form(
         async with get_runtime(request).database.begin() as session:
             if entry := await find_earlier_submission(session, request_id):
                 flash(request, f"This form was already sent. {entry.summary}", "info")
-                return redirect(return_url)
+                return leave_form(request, return_url)
             change = await submit(session, state.validate(schema))
             account = form.account or change.created_account
             record_event(
@@ -197,7 +204,7 @@ async def handle_form(
         # The id is kept, since a lost connection leaves the outcome of the commit unknown.
         return state.render_refusal(request, error, request_id=request_id)
     flash(request, change.summary, "success")
-    return redirect(change.redirect_url or return_url)
+    return leave_form(request, change.redirect_url or return_url)
 
 
 async def handle_confirmation(

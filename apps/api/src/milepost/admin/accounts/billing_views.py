@@ -61,7 +61,7 @@ def build_voiding(payment: Payment) -> tuple[Form, Change]:
     return form, Change("payment.refund", summary)
 
 
-class LedgerView(StaffView):
+class BillingView(StaffView):
     path = "/accounts/{id:uuid}"
 
     @form_route("/charge")
@@ -196,4 +196,4 @@ class PaymentsView(StaffView):
         )
 
 
-VIEWS = [LedgerView(), PaymentsView()]
+VIEWS = [BillingView(), PaymentsView()]

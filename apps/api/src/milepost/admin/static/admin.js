@@ -16,15 +16,14 @@ function focusFirstInput(container) {
   input?.focus();
 }
 
-/** Shows the form at `url` in the dialog, or navigates there if the response has no form. */
-async function openFormDialog(url) {
-  const response = await fetch(url);
+async function readFormPanel(response) {
   const page = new DOMParser().parseFromString(await response.text(), "text/html");
   const form = page.querySelector("[data-form-panel]");
-  if (!form) {
-    location.assign(url);
-    return;
-  }
+  if (!form) throw new Error(`response from ${response.url} has no form panel`);
+  return form;
+}
+
+function showInDialog(form) {
   const dialog = document.getElementById("form-dialog");
   document.querySelector(":popover-open")?.hidePopover();
   dialog.replaceChildren(form);
@@ -32,12 +31,25 @@ async function openFormDialog(url) {
   focusFirstInput(dialog);
 }
 
+/** A refusal stays in the dialog, over the page that it is about. */
+async function submitFromDialog(form, submitter) {
+  const response = await fetch(form.action, {
+    method: "POST",
+    headers: { "X-Form-Dialog": "true" },
+    body: new URLSearchParams(new FormData(form, submitter)),
+  });
+  if (response.status === 204) location.assign(response.headers.get("Location"));
+  else showInDialog(await readFormPanel(response));
+}
+
 document.addEventListener("click", (event) => {
   const link = event.target.closest("a");
   if (!link || event.metaKey || event.ctrlKey) return;
   if ("dialog" in link.dataset) {
     event.preventDefault();
-    openFormDialog(link.href).catch(() => location.assign(link.href));
+    fetch(link.href)
+      .then(readFormPanel)
+      .then(showInDialog, () => location.assign(link.href));
   } else if ("closeDialog" in link.dataset && link.closest("dialog")) {
     event.preventDefault();
     link.closest("dialog").close();
@@ -47,8 +59,16 @@ document.addEventListener("click", (event) => {
 document.addEventListener("submit", (event) => {
   const form = event.target;
   if (form.method !== "post") return;
-  if (form.ariaBusy) event.preventDefault();
+  if (form.ariaBusy) {
+    event.preventDefault();
+    return;
+  }
   form.ariaBusy = "true";
+  if (form.closest("dialog")) {
+    event.preventDefault();
+    // The form's request id makes it safe to send again.
+    submitFromDialog(form, event.submitter).catch(() => form.submit());
+  }
 });
 
 // The back button can restore a page whose form was being submitted.

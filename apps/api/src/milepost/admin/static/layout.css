@@ -178,11 +178,11 @@
   unicode-bidi: plaintext;
 }
 /* The actions stay in view when a narrow window scrolls the table. */
-.table td.row-actions {
+.table .row-actions {
   position: sticky;
   right: 0;
 }
-.table td.row-actions:has(*) {
+.table .row-actions:has(*) {
   background: var(--surface);
 }
 .row-actions {

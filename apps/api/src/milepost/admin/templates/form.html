@@ -4,6 +4,7 @@
 {% block header %}{% endblock %}
 {% block content %}
 <form class="card form-panel {% if form.is_wide %}is-wide{% endif %}" method="post" data-form-panel
+      {% if request.method == "POST" and values %}data-unsaved{% endif %}
       action="{{ request.url.path }}{% if request.url.query %}?{{ request.url.query }}{% endif %}"
       {% if form.fields | selectattr("kind", "eq", "file") | list %}enctype="multipart/form-data"{% endif %}>
   {{ forms.tokens(request_id) }}

@@ -47,7 +47,7 @@
     <table class="table table-vcenter card-table">
       <thead><tr>
         {% for heading in headings %}
-          <th scope="col" {% if heading.startswith(">") %}class="text-end"{% endif %}>
+          <th scope="col" {% if heading.startswith(">") %}class="text-end"{% elif not heading %}class="row-actions"{% endif %}>
             {%- if heading %}{{ heading.lstrip(">") }}{% else %}<span class="visually-hidden">Actions</span>{% endif -%}
           </th>
         {% endfor %}
