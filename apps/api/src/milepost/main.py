@@ -1,4 +1,3 @@
-import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -11,6 +10,7 @@ from milepost.admin.site import mount_admin
 from milepost.auth import router as auth_router
 from milepost.billing import payment_router
 from milepost.core.error_handlers import add_error_handlers
+from milepost.core.memory import release_large_buffers_on_free, tune_garbage_collector
 from milepost.core.middleware import ResponseMiddleware
 from milepost.core.runtime import create_runtime
 from milepost.core.schemas import ErrorBody
@@ -20,8 +20,6 @@ from milepost.gateways.registry import Gateways
 from milepost.home import router as home_router
 
 MAX_BODY_BYTES = 256 * 1024
-# Python's default of 700 starts a collection every few requests.
-GC_ALLOCATION_THRESHOLD = 10_000
 # Routers are matched in order, so those with the most requests come first.
 FREQUENT_ROUTERS = (auth_router, home_router, payment_router)
 
@@ -37,9 +35,8 @@ class Api(FastAPI):
 
 @asynccontextmanager
 async def manage_process(app: FastAPI) -> AsyncIterator[None]:
-    # Otherwise each full collection walks every imported module and stalls all requests.
-    gc.freeze()
-    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    tune_garbage_collector()
+    release_large_buffers_on_free()
     yield
     await app.state.runtime.database.close()
 
