@@ -16,7 +16,7 @@ from dev.settings import build_environment, build_settings
 from milepost.core.pagination import MAX_PAGE_SIZE
 from milepost.documents.files import MAX_FILE_BYTES
 from milepost.notes.service import NOTE_LIMIT
-from tests.faults.processes import ApiProcess
+from tests.faults.processes import ApiProcess, get_connection_variables, wait_until
 
 MEMORY_CAP_BYTES = 250 * 1024 * 1024
 MEMORY_SAMPLING_INTERVAL_SECONDS = 0.01
@@ -37,9 +37,8 @@ async def enforce_memory_cap(pid):
 async def server(database_url, tmp_path_factory):
     directory = tmp_path_factory.mktemp("server")
     settings = build_settings(database_url=database_url, storage_directory=directory / "files")
-    process = ApiProcess(
-        find_free_port(), environment=build_environment(settings), log_path=directory / "api.log"
-    )
+    environment = get_connection_variables() | build_environment(settings)
+    process = ApiProcess(find_free_port(), environment=environment, log_path=directory / "api.log")
     try:
         await process.start()
         watchdog = asyncio.create_task(enforce_memory_cap(process.popen.pid))
@@ -112,6 +111,28 @@ async def test_file_size_limit_is_exact(client, account, extra_bytes, expected_s
     content = build_blank_png(800).ljust(MAX_FILE_BYTES + extra_bytes, b"\0")
 
     assert (await upload_file(client, account, content)).status_code == expected_status
+
+
+async def test_twenty_parallel_uploads_of_maximum_size_are_stored(client, account):
+    content = build_blank_png(800).ljust(MAX_FILE_BYTES, b"\0")
+
+    responses = await asyncio.gather(*(upload_file(client, account, content) for _ in range(20)))
+
+    assert [response.status_code for response in responses] == [201] * 20
+
+
+async def test_killed_helper_process_is_replaced(client, server, account):
+    parameters = {"accountId": str(account.id)}
+    await client.get("/program-record", params=parameters)
+    [helper] = psutil.Process(server.popen.pid).children()
+
+    async def has_exited():
+        return not helper.is_running()
+
+    helper.kill()
+    await wait_until(has_exited)
+
+    assert (await client.get("/program-record", params=parameters)).content.startswith(b"%PDF")
 
 
 @pytest.mark.parametrize("side_pixels", [7_280, 24_000])

@@ -1,9 +1,7 @@
 """Runs the built wheel's commands from a new virtual environment outside the checkout."""
 
 import asyncio
-import os
 import site
-import socket
 import subprocess
 import sys
 import sysconfig
@@ -16,14 +14,11 @@ import httpx
 import pytest
 from sqlmodel import select
 
-from dev.databases import (
-    create_database_if_absent,
-    drop_database,
-    get_database_name,
-    replace_database_name,
-)
+from dev.databases import create_empty_database
+from dev.network import find_free_port
 from milepost.admin.access.sessions import SESSION_COOKIE, start_staff_session
 from milepost.admin.audit.models import AuditEntry
+from tests.faults.processes import get_connection_variables
 from tests.fixtures.admin import BackOfficeClient
 
 PROJECT_DIRECTORY = Path(__file__).parents[2]
@@ -76,8 +71,7 @@ def start_server(start_command, session, staff):
     """Return a client of a new `serve` process that is ready, signed in as an admin."""
 
     async def start(*options, **changes):
-        with socket.create_server(("127.0.0.1", 0)) as listener:
-            port = listener.getsockname()[1]
+        port = find_free_port()
         start_command("serve", "--port", str(port), *options, **changes)
         client = BackOfficeClient(base_url=f"http://127.0.0.1:{port}", timeout=TIMEOUT_SECONDS)
         client.cookies.set(SESSION_COOKIE, await start_staff_session(session, staff))
@@ -85,10 +79,6 @@ def start_server(start_command, session, staff):
         return client
 
     return start
-
-
-def get_connection_variables():
-    return {name: value for name, value in os.environ.items() if name.startswith("PG")}
 
 
 async def wait_for_text(client, url, expected):
@@ -118,11 +108,13 @@ def test_wheel_holds_the_whole_package_and_nothing_else(wheel_path):
         assert {name for name in wheel.namelist() if ".dist-info/" not in name} == expected
 
 
-def test_empty_database_is_migrated_and_gets_its_first_admin(start_command, database_url, request):
-    empty_url = replace_database_name(database_url, f"{get_database_name(database_url)}_empty")
-    create_database_if_absent(empty_url)
-    request.addfinalizer(lambda: drop_database(empty_url))
+@pytest.fixture
+def empty_url(database_url):
+    with create_empty_database(database_url) as url:
+        yield url
 
+
+def test_empty_database_is_migrated_and_gets_its_first_admin(start_command, empty_url):
     assert start_command("migrate", DATABASE_URL=empty_url).wait(TIMEOUT_SECONDS) == 0
     arguments = ["create-staff", "--email", "first@example.com", "--name", "First Sample"]
     process = start_command(*arguments, stdout=subprocess.PIPE, DATABASE_URL=empty_url)

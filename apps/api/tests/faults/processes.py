@@ -21,6 +21,11 @@ async def wait_until(predicate, *, timeout_seconds=120):
             await asyncio.sleep(POLLING_INTERVAL_SECONDS)
 
 
+def get_connection_variables():
+    """Return the variables that complete a `DATABASE_URL`, such as `PGPORT`."""
+    return {name: value for name, value in os.environ.items() if name.startswith("PG")}
+
+
 class ChildProcess:
     """Runs `command` with `environment` alone, so that no setting of the host reaches it."""
 
