@@ -5,10 +5,13 @@ from zipfile import ZipFile
 from sqlmodel import SQLModel, select
 
 from dev.factories.accounts import create_account
+from dev.factories.alerts import create_push_device
 from dev.factories.notes import create_note
 from dev.factories.users import create_user
 from milepost.billing.models import PaymentMethod
 from milepost.documents.models import Document
+from milepost.notifications.service import notify_user
+from milepost.privacy.messages import WITHDRAWN
 
 
 async def download_archive(client):
@@ -44,6 +47,17 @@ async def test_archive_holds_no_credential(client, session, user, populated_acco
     content = b"".join(archive.read(name) for name in archive.namelist())
     assert user.password_hash.encode() not in content
     assert card.processor_token.encode() not in content
+
+
+async def test_archive_holds_no_push_token(client, session, user):
+    device = await create_push_device(session, user)
+    await notify_user(session, user_id=user.id, notice=WITHDRAWN)
+
+    archive = await download_archive(client)
+
+    content = b"".join(archive.read(name) for name in archive.namelist())
+    assert b'"channel": "push"' in content
+    assert device.token.encode() not in content
 
 
 async def test_archive_omits_other_users_rows(client, session):

@@ -86,10 +86,18 @@ async def load_user_data(session: AsyncSession, user_id: UUID) -> UserData:
             session, select_visits().where(is_owned_by(Account, user_id))
         ),
     }
-    for model, omitted_columns in OMITTED_COLUMNS_BY_MODEL.items():
+    for model in OMITTED_COLUMNS_BY_MODEL:
         rows = await session.exec(select_owned(model, user_id))
-        rows_by_table[str(model.__tablename__)] = [dump_row(row, omitted_columns) for row in rows]
+        rows_by_table[str(model.__tablename__)] = [
+            dump_row(row, get_omitted_columns(row)) for row in rows
+        ]
     return UserData(rows_by_table, (await session.exec(select_owned(Document, user_id))).all())
+
+
+def get_omitted_columns(row: Table) -> set[str]:
+    """The destination of a push is its device token."""
+    is_push = isinstance(row, notifications.OutboundMessage) and row.platform is not None
+    return OMITTED_COLUMNS_BY_MODEL[type(row)] | ({"destination"} if is_push else set())
 
 
 def dump_row(row: Table, omitted_columns: Collection[str]) -> dict[str, Any]:

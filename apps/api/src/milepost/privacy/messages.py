@@ -19,7 +19,7 @@ RETENTION_BY_REASON = {
         en="Your account ending {suffix} is still under supervision. The law requires us to keep"
         " its records until it closes. Its visits and payments are still due.",
         es="Su cuenta terminada en {suffix} sigue bajo supervisión. La ley nos exige conservar sus"
-        " registros hasta que se cierre. Sus citas y pagos siguen vigentes.",
+        " registros hasta que se cierre. Aún debe cumplir con sus citas y pagos.",
     ),
     RetentionReason.unsettled_balance: Text(
         en="Your account ending {suffix} has a balance. We keep its records until it is settled.",
