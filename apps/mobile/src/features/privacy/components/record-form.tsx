@@ -21,6 +21,7 @@ import {
   SegmentedControl,
   SwitchRow,
   Text,
+  useIsLargeText,
 } from "@/shared/components";
 import { DateField, FormError, useRequestForm } from "@/shared/forms";
 import { LANGUAGES } from "@/shared/i18n/language";
@@ -41,6 +42,7 @@ export function RecordForm({ accounts, initialAccount }: RecordFormProps): React
   const { t, i18n } = useTranslation(["privacy", "account", "common"]);
   const { t: commonT } = useTranslation();
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   const shareFile = useShareFile();
   const [account, setAccount] = useState(initialAccount);
   const today = getDateInZone(useCurrentMinute(), account.timeZone);
@@ -115,9 +117,9 @@ export function RecordForm({ accounts, initialAccount }: RecordFormProps): React
         </View>
       </Section>
       {period === "custom" && (
-        <View className="flex-row gap-3">
+        <View className={isLargeText ? "gap-3" : "flex-row gap-3"}>
           {(["startsOn", "endsOn"] as const).map((name) => (
-            <View key={name} className="flex-1">
+            <View key={name} className={isLargeText ? "" : "flex-1"}>
               <DateField control={control} name={name} label={t(`record.${name}`)} />
             </View>
           ))}

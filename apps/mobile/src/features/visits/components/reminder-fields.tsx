@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { type ReminderChannel, type ReminderSettings, useGetMeQuery } from "@/shared/api/generated";
-import { Checkbox, Section, SwitchRow, Text } from "@/shared/components";
+import { Checkbox, Section, SwitchRow, Text, useIsLargeText } from "@/shared/components";
 import { formatPhone } from "@/shared/lib/phone";
 
 import { REMINDER_CHANNELS, REMINDER_LEADS, toggleOption } from "../lib/reminders";
@@ -20,6 +20,7 @@ interface ReminderFieldsProps {
 
 export function ReminderFields({ value, onChange }: ReminderFieldsProps): ReactElement {
   const { t } = useTranslation("visits");
+  const isLargeText = useIsLargeText();
   const { reminderChannels, reminderLeads } = value;
 
   return (
@@ -45,7 +46,7 @@ export function ReminderFields({ value, onChange }: ReminderFieldsProps): ReactE
       <Section title={t("reminders.leadsTitle")}>
         <View className="mt-1 flex-row flex-wrap">
           {REMINDER_LEADS.map((hours) => (
-            <View key={hours} className="min-w-40 flex-1">
+            <View key={hours} className={isLargeText ? "w-full" : "min-w-40 flex-1"}>
               <Checkbox
                 label={t("reminders.lead", { hours })}
                 isChecked={reminderLeads.includes(hours)}

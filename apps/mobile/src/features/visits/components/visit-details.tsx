@@ -7,7 +7,7 @@ import { View } from "react-native";
 import { openDirections } from "@/features/centers";
 import { useAdapters } from "@/shared/adapters/adapters";
 import type { AppointmentRead } from "@/shared/api/generated";
-import { Card, DateTile, ListRow, Text, useToast } from "@/shared/components";
+import { Card, DateTile, ListRow, Text, useIsLargeText, useToast } from "@/shared/components";
 import { getDateInZone } from "@/shared/lib/date-format";
 import { toUtcDate } from "@/shared/lib/plain-date";
 import { useFormatters } from "@/shared/lib/use-formatters";
@@ -27,6 +27,7 @@ export function VisitDetails({ visit, cardFooter, children }: VisitDetailsProps)
   const { t } = useTranslation("visits");
   const { formatDate } = useFormatters();
   const { formatVisitTime, getVisitTitle } = useVisitText();
+  const isLargeText = useIsLargeText();
   const { center, startsAt } = visit;
   const date = getDateInZone(startsAt, center.timeZone);
 
@@ -34,10 +35,12 @@ export function VisitDetails({ visit, cardFooter, children }: VisitDetailsProps)
     <View>
       <Card className="mb-1 gap-4">
         <View className="flex-row items-center gap-3">
-          <DateTile
-            month={formatDate(date, "shortMonth")}
-            day={String(toUtcDate(date).getUTCDate())}
-          />
+          {!isLargeText && (
+            <DateTile
+              month={formatDate(date, "shortMonth")}
+              day={String(toUtcDate(date).getUTCDate())}
+            />
+          )}
           <View className="flex-1 gap-0.5">
             <View className="flex-row flex-wrap items-center justify-between gap-x-2">
               <Text variant="section">{getVisitTitle(visit)}</Text>
