@@ -1,16 +1,20 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, screen } from "@testing-library/react-native";
+import { act, render, screen } from "@testing-library/react-native";
 import { AppState, type AppStateStatus } from "react-native";
 
+import { AppProviders } from "@/root/app-providers";
 import type { BiometricsResult } from "@/shared/adapters/biometrics";
 import { Text } from "@/shared/components";
 import { showSystemScreen } from "@/shared/lib/system-screens";
 
 import { createFakeAdapters } from "../../../../test/fakes/fake-adapters";
+import { launchStore } from "../../../../test/launch-store";
 import { press } from "../../../../test/press";
-import { renderApp } from "../../../../test/render-app";
+import { API_URL } from "../../../../test/server";
 import { SYSTEM_SCREEN_GRACE_MS } from "../lib/watch-backgrounding";
 import { AppLockGate } from "./app-lock-gate";
+
+const CONFIG = { apiUrl: API_URL, helpPhone: "+18005550100" };
 
 const listeners = new Set<(status: AppStateStatus) => void>();
 
@@ -33,12 +37,17 @@ async function launchApp(
   await AsyncStorage.setItem("preferences", JSON.stringify({ isAppLockEnabled }));
   const adapters = createFakeAdapters();
   adapters.biometrics.authenticate.mockResolvedValue("refused").mockResolvedValueOnce(launchResult);
-  return renderApp(
-    <AppLockGate>
-      <Text>Balance</Text>
-    </AppLockGate>,
-    { adapters, session: isGuest ? null : undefined },
+  const app = await launchStore({ adapters, session: isGuest ? null : undefined });
+  // As in `AppRoot`, no router surrounds the gate.
+  render(
+    <AppProviders adapters={adapters} config={CONFIG} store={app.store}>
+      <AppLockGate>
+        <Text>Balance</Text>
+      </AppLockGate>
+    </AppProviders>,
   );
+  await act(async () => undefined);
+  return app;
 }
 
 test("a refused prompt at launch hides the content and offers the help number", async () => {

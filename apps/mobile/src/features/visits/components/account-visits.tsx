@@ -36,6 +36,7 @@ export function AccountVisits({ account, overview }: AccountVisitsProps): ReactE
   const { t } = useTranslation("visits");
   const { openVisits, bookableKinds, offer } = overview;
   const { nextServiceOn, lockoutOn } = account;
+  const isSuspended = account.status === "suspended";
   const neededKind = bookableKinds.find((kind) => kind !== "removal");
 
   return (
@@ -49,8 +50,12 @@ export function AccountVisits({ account, overview }: AccountVisitsProps): ReactE
         <EmptyState
           icon={CalendarDays}
           title={t("list.noVisitTitle")}
-          message={t(account.status === "suspended" ? "list.suspended" : "list.nothingToBook")}
-          action={{ label: t("list.findCenter"), onPress: () => router.navigate("/centers") }}
+          message={t(isSuspended ? "list.suspended" : "list.nothingToBook")}
+          action={
+            isSuspended
+              ? undefined
+              : { label: t("list.findCenter"), onPress: () => router.navigate("/centers") }
+          }
         >
           <HelpLine />
         </EmptyState>
