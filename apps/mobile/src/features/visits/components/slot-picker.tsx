@@ -80,12 +80,11 @@ function SlotCalendar({
 
   const date = chosenDate ?? getDateInZone(referenceSlot.startsAt, timeZone);
   const duration = t("picker.duration", { minutes: referenceSlot.durationMin });
+  const captionParts = [!isCenterNameHidden && name, formatTimeZone(timeZone), duration];
   return (
     <View className="gap-3">
       <Text variant="label" tone="secondary">
-        {[!isCenterNameHidden && name, formatTimeZone(timeZone), duration]
-          .filter(Boolean)
-          .join(" · ")}
+        {capitalize(captionParts.filter(Boolean).join(" · "))}
       </Text>
       <MonthGrid
         today={today}
