@@ -23,6 +23,7 @@ test("queues", async ({ capture, page }) => {
   await capture("note-reply");
   await page.keyboard.press("Escape");
   await page.getByRole("link", { name: "Review", exact: true }).first().click();
+  await page.waitForURL("**/documents/*");
   await capture("document-review");
 });
 

@@ -10,10 +10,15 @@ applyColorScheme();
 darkModeQuery.addEventListener("change", applyColorScheme);
 
 function focusFirstInput(container) {
-  const input =
-    container.querySelector("[aria-invalid], .field:has(.field-error) input") ??
-    container.querySelector("input:not([type=hidden], [hidden]), select, textarea");
-  input?.focus();
+  const candidates = [
+    ...container.querySelectorAll("[aria-invalid], .field:has(.field-error) input"),
+    ...container.querySelectorAll("input, select, textarea"),
+    ...container.querySelectorAll("[data-close-dialog]"),
+  ];
+  const input = candidates.find((candidate) => candidate.checkVisibility());
+  // Space on an unchecked radio button would change the choice.
+  const checkedRadio = input?.closest("fieldset")?.querySelector("[type=radio]:checked");
+  (checkedRadio ?? input)?.focus();
 }
 
 async function readFormPanel(response) {

@@ -312,6 +312,9 @@ dialog::backdrop {
   .content {
     padding: 1.25rem 1rem 3rem;
   }
+  .table .row-actions:has(*) {
+    background: linear-gradient(to right, transparent, var(--surface) 0.75rem);
+  }
   .field-half {
     grid-column: 1 / -1;
   }

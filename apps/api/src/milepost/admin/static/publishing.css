@@ -5,8 +5,6 @@
 .alert-previews { display: grid; grid-template-columns: repeat(auto-fit, minmax(16rem, 1fr)); column-gap: 1rem; }
 .field:not(.field-half) fieldset:has([type="checkbox"]) .form-check { display: inline-block; margin-right: 1rem; }
 
-[name^="body"] { field-sizing: content; min-height: 6rem; max-height: 28rem; }
-
 .editor-rows { counter-reset: row; }
 .editor-row { position: relative; margin-top: 1rem; padding: 1rem; border: 1px solid var(--divider); border-radius: 16px; counter-increment: row; }
 .editor-row > legend { float: left; width: auto; margin: 0; font-size: 1rem; font-weight: 600; line-height: 1.875rem; }

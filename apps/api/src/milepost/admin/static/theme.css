@@ -147,6 +147,11 @@ form[aria-busy] button {
   border-color: var(--primary);
   box-shadow: 0 0 0 3px var(--primary-soft);
 }
+textarea.form-control {
+  field-sizing: content;
+  min-height: 6rem;
+  max-height: 28rem;
+}
 .form-control::placeholder {
   color: var(--secondary-text);
 }

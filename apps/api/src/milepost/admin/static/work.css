@@ -99,6 +99,8 @@
 
 .document-preview {
   align-items: center;
+  justify-content: center;
+  min-height: 20rem;
   background: var(--muted);
 }
 .document-preview img {
