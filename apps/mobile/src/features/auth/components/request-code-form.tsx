@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import Mail from "lucide-react-native/icons/mail";
 import Smartphone from "lucide-react-native/icons/smartphone";
-import type { ReactElement, ReactNode } from "react";
+import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod/v3";
 
@@ -11,7 +11,7 @@ import { FormScreen, useRequestForm } from "@/shared/forms";
 import { buildEmailSchema, buildPhoneSchema } from "../lib/schemas";
 import { EmailField, PhoneField } from "./contact-fields";
 
-interface RequestCodeFormProps {
+interface RequestCodeFormProps extends PropsWithChildren {
   channel: "phone" | "email";
   purpose?: "reset";
   title: string;
@@ -25,6 +25,7 @@ export function RequestCodeForm({
   channel,
   purpose,
   initialValue = "",
+  children,
   ...screenProps
 }: RequestCodeFormProps): ReactElement {
   const { t } = useTranslation("auth");
@@ -59,6 +60,7 @@ export function RequestCodeForm({
         returnKeyType="send"
         onSubmitEditing={requestForm.submit}
       />
+      {children}
     </FormScreen>
   );
 }

@@ -19,6 +19,14 @@ test.each(["2145550142", "+1 (214) 555-0142"])("a code goes to %p", async (phone
   expect(requests[0]?.body).toEqual({ phone: "+12145550142" });
 });
 
+test("the privacy notice opens before anything is entered", async () => {
+  await renderApp(<SignUpScreen />, { session: null });
+
+  await userEvent.press(screen.getByRole("button", { name: "Privacy notice" }));
+
+  expect(screen).toHavePathname("/privacy-notice");
+});
+
 test("a short number is refused on the phone", async () => {
   await requestTextCode("555-0142");
 

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import Mail from "lucide-react-native/icons/mail";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import { type ReactElement, useState } from "react";
@@ -6,9 +7,10 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/shared/components";
 
 import { RequestCodeForm } from "../components/request-code-form";
+import { TextLink } from "../components/text-link";
 
 export function SignUpScreen(): ReactElement {
-  const { t } = useTranslation("auth");
+  const { t } = useTranslation(["auth", "privacy"]);
   const [channel, setChannel] = useState<"phone" | "email">("phone");
   const isPhone = channel === "phone";
 
@@ -26,6 +28,11 @@ export function SignUpScreen(): ReactElement {
           onPress={() => setChannel(isPhone ? "email" : "phone")}
         />
       }
-    />
+    >
+      <TextLink
+        label={t("privacy:notice.title")}
+        onPress={() => router.navigate("/privacy-notice")}
+      />
+    </RequestCodeForm>
   );
 }
