@@ -1,7 +1,7 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
-import { useUploadResumption } from "@/features/documents";
+import { useInterruptedPickRedirect, useUploadResumption } from "@/features/documents";
 import { useLanguageSync, useWithdrawDeletionOffer } from "@/features/auth";
 import { useObsoleteInputCleanup } from "@/features/enrollment";
 import { useCardEntryResumption } from "@/features/billing";
@@ -12,6 +12,7 @@ export const unstable_settings = { anchor: "(tabs)" };
 
 export default function ClientLayout(): ReactElement {
   useUploadResumption();
+  useInterruptedPickRedirect();
   useObsoleteInputCleanup();
   useCardEntryResumption();
   useLanguageSync();

@@ -1,6 +1,6 @@
 import type { FileSource, PickResult } from "@/shared/adapters/file-picker";
 import { draftCleared, draftSaved } from "@/shared/store/drafts-slice";
-import type { AppThunk } from "@/shared/store/types";
+import type { AppThunk, RootState } from "@/shared/store/types";
 
 import { type UploadTarget, uploadTargetSchema } from "./pending-uploads";
 
@@ -19,11 +19,15 @@ export const pickFile =
     }
   };
 
+export function selectInterruptedTarget(state: RootState): UploadTarget | undefined {
+  return uploadTargetSchema.safeParse(state.drafts[DRAFT_KEY]).data;
+}
+
 /** Returns, once, the target of a picker that was open for `accountId` when the app last ended. */
 export const takeInterruptedTarget =
   (accountId: string): AppThunk<UploadTarget | undefined> =>
   (dispatch, getState) => {
-    const target = uploadTargetSchema.safeParse(getState().drafts[DRAFT_KEY]).data;
+    const target = selectInterruptedTarget(getState());
     if (target?.accountId !== accountId) return undefined;
     dispatch(draftCleared(DRAFT_KEY));
     return target;
