@@ -37,16 +37,21 @@ test("upload", async ({ app, capture, network, page, server, t }) => {
   await capture("upload-preview");
 
   const restoreUploads = await network.failRequests("POST /documents");
-  await confirmUpload(page, t);
-  await expect(page.getByText(t("documents:upload.interrupted"))).toBeVisible();
-  await capture("upload-failed");
-  await restoreUploads();
-
   const releaseUpload = await network.holdRequests("POST /documents");
-  await page.getByRole("button", { name: t("documents:upload.retry") }).click();
+  await confirmUpload(page, t);
+  await expect(page.getByText(t("documents:unsent"))).toBeVisible();
   await capture("upload-progress");
 
   await releaseUpload();
+  await expect(page.getByText(t("documents:upload.interrupted"))).toBeVisible();
+  await capture("upload-failed");
+
+  await network.goOffline();
+  await expect(page.getByText(t("documents:upload.waiting"))).toBeVisible();
+  await capture("upload-waiting");
+
+  await restoreUploads();
+  await network.goOnline();
   const uploadedRow = page.getByRole("button", { name: t("documents:status.uploaded") });
   await expect(uploadedRow).toBeVisible();
   await capture("upload-done");

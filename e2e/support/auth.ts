@@ -11,7 +11,7 @@ export function buildUnusedEmail(): string {
 
 export function buildUnusedPhone(): string {
   const areaCodes = [206, 303, 312, 404, 415, 503, 602, 617, 702, 808];
-  return `+1${areaCodes[randomInt(areaCodes.length)]}5550${randomInt(100, 200)}`;
+  return `+1${areaCodes[randomInt(areaCodes.length)]}555${String(randomInt(10_000)).padStart(4, "0")}`;
 }
 
 /** Drives the sign-in screens in the current language. */

@@ -15,7 +15,7 @@ export const es: typeof en = {
     cancel: "Volver",
   },
   blocked: {
-    title: "Milepost es para personas de 18 años o más",
+    title: "Milepost es solo para mayores de edad",
     message: "Podemos ayudarle por teléfono. Llámenos también si cree que es un error.",
   },
 };

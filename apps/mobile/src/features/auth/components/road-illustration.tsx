@@ -22,7 +22,7 @@ const CENTER_LINES = [
 /** Fills its parent with a road that leads over hills to the brand mark. */
 export function RoadIllustration(): ReactElement {
   return (
-    <View aria-hidden className="pointer-events-none" style={StyleSheet.absoluteFill}>
+    <View aria-hidden style={StyleSheet.absoluteFill}>
       <View className="h-[46%] items-center justify-end">
         <View className="absolute -bottom-[88px] h-60 w-60 rounded-full bg-inverse opacity-5" />
         <View className="absolute -bottom-[52px] h-[168px] w-[168px] rounded-full bg-inverse opacity-5" />

@@ -74,7 +74,7 @@ export const en = {
   },
   createPassword: {
     title: "Choose a password",
-    description: "You'll sign in with it as {{destination}}.",
+    description: "To sign in, you'll use this password and {{destination}}.",
     submit: "Create my sign-in",
   },
   dob: {

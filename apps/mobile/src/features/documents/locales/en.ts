@@ -53,7 +53,7 @@ export const en = {
     interrupted: "The connection dropped",
     unreadable: "We couldn't read the file. Your phone may be out of space.",
     kept: "Saved on this phone. We'll keep trying while the app is open.",
-    notSent: "{{title}} wasn't sent. Check your documents.",
+    notSent: "{{title}} wasn't sent",
     retry: "Retry",
     remove: "Remove",
     removeTitle: "Remove this upload?",

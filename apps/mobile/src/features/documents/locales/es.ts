@@ -55,7 +55,7 @@ export const es: typeof en = {
     interrupted: "Se cortó la conexión",
     unreadable: "No pudimos leer el archivo. Puede que falte espacio en su teléfono.",
     kept: "Está guardado en este teléfono. Seguiremos intentando mientras la app esté abierta.",
-    notSent: "No se envió: {{title}}. Revise sus documentos.",
+    notSent: "No se envió: {{title}}",
     retry: "Reintentar",
     remove: "Quitar",
     removeTitle: "¿Quitar este envío?",

@@ -27,7 +27,7 @@ export const en = {
       mobile: "{{amount}} at pickup",
       checkin: "{{amount}} at intake",
     },
-    whatYouNeed: "Have your license or state ID and your paperwork handy.",
+    whatYouNeed: "Have your ID and your paperwork handy.",
     progressSaved: "We save each step, so you can stop and finish later.",
     haveAccount: "I already have an account",
   },
@@ -53,7 +53,7 @@ export const en = {
   documents: {
     title: "Add your documents",
     description: "A photo or a PDF, up to 10 MB each.",
-    privacy: "Your documents are encrypted on their way to our staff.",
+    privacy: "Your documents are sent encrypted.",
   },
   training: {
     title: "Watch your training",
@@ -105,6 +105,7 @@ export const en = {
     description: "Your account number is on your service receipts and statements.",
     accountNumber: "Account number",
     licenceLast4: "Last 4 digits of your license or ID",
+    licenceLast4Hint: "Include letters, if it ends in any.",
     licenceLast4Error: "Enter the last 4 characters.",
     submit: "Link account",
     linked: "Account {{number}} is linked.",

@@ -29,7 +29,7 @@ export const es: typeof en = {
       mobile: "{{amount}} al recogerlo",
       checkin: "{{amount}} de admisión",
     },
-    whatYouNeed: "Tenga a la mano su licencia o identificación estatal y sus papeles.",
+    whatYouNeed: "Tenga a la mano su identificación y sus papeles.",
     progressSaved: "Guardamos cada paso para que pueda terminar después.",
     haveAccount: "Ya tengo una cuenta",
   },
@@ -55,7 +55,7 @@ export const es: typeof en = {
   documents: {
     title: "Agregue sus documentos",
     description: "Foto o PDF, de hasta 10 MB cada uno.",
-    privacy: "Sus documentos se envían cifrados a nuestro personal.",
+    privacy: "Sus documentos se envían cifrados.",
   },
   training: {
     title: "Vea los videos de capacitación",
@@ -107,6 +107,7 @@ export const es: typeof en = {
     description: "Su número de cuenta está en sus recibos de servicio y estados de cuenta.",
     accountNumber: "Número de cuenta",
     licenceLast4: "Últimos 4 dígitos de su licencia o identificación",
+    licenceLast4Hint: "Si termina en letras, inclúyalas.",
     licenceLast4Error: "Escriba los últimos 4 caracteres.",
     submit: "Vincular cuenta",
     linked: "La cuenta {{number}} quedó vinculada.",

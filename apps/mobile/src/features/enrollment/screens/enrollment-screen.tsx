@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { type EnrollmentResult, useGetEnrollmentQuery } from "@/shared/api/generated";
 import { useAccounts, useSelectedAccountId } from "@/shared/api/use-accounts";
-import { QueryState, Screen } from "@/shared/components";
+import { QueryState, Screen, Skeleton, SkeletonGroup } from "@/shared/components";
 import { useAppDispatch } from "@/shared/store/hooks";
 
 import { Confirmation } from "../components/confirmation";
@@ -48,7 +48,21 @@ export function EnrollmentScreen(): ReactElement {
   if (enrollment) return <ProgramStep />;
   return (
     <Screen title={t("title")}>
-      <QueryState query={query}>{() => null}</QueryState>
+      <QueryState query={query} skeleton={<StepSkeleton />}>
+        {() => null}
+      </QueryState>
     </Screen>
+  );
+}
+
+function StepSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup className="gap-3">
+      <Skeleton className="h-7 w-3/4" />
+      <Skeleton className="mb-2 h-4 w-1/2" />
+      <Skeleton className="h-24" />
+      <Skeleton className="h-24" />
+      <Skeleton className="h-24" />
+    </SkeletonGroup>
   );
 }

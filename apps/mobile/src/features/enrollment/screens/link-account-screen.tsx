@@ -57,6 +57,7 @@ export function LinkAccountScreen(): ReactElement {
         control={form.control}
         name="licenceLast4"
         label={t("link.licenceLast4")}
+        hint={t("link.licenceLast4Hint")}
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="go"

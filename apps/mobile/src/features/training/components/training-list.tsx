@@ -29,7 +29,7 @@ export function TrainingList({ accountId }: { accountId?: string }): ReactElemen
   const query = useListTrainingVideosQuery({ accountId });
 
   return (
-    <View className="gap-2">
+    <View className="grow gap-2">
       <OfflineLine message={t("offline")} />
       <QueryState query={query} skeleton={<SkeletonRows count={3} />}>
         {({ items }) =>
