@@ -18,6 +18,9 @@ test("history and balance", async ({ app, capture, network, page, server, t }) =
   await releasePayments();
   await expect(page.getByText(t("billing:kinds.unlock_code")).first()).toBeVisible();
   await capture("payments");
+  await network.goOffline();
+  await capture("payments-offline");
+  await network.goOnline();
 
   await page.getByRole("button", { name: t("billing:history.allAccounts") }).click();
   await capture("payments-filter");
@@ -32,11 +35,6 @@ test("history and balance", async ({ app, capture, network, page, server, t }) =
   await page.getByRole("button", { name: t("billing:statuses.failed") }).click();
   await expect(page.getByText(t("billing:receipt.reference"))).toBeVisible();
   await capture("receipt-failed");
-
-  await page.getByRole("button", { name: t("common:actions.close") }).click();
-  await network.goOffline();
-  await capture("payments-offline");
-  await network.goOnline();
 
   await page.goto(`/balance?accountId=${client.accountId}`);
   await expect(page.getByRole("button", { name: t("billing:balance.pay") })).toBeVisible();

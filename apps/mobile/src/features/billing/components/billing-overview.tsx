@@ -1,5 +1,4 @@
 import { router } from "expo-router";
-import ReceiptText from "lucide-react-native/icons/receipt-text";
 import Repeat from "lucide-react-native/icons/repeat";
 import WalletCards from "lucide-react-native/icons/wallet-cards";
 import type { ReactElement } from "react";
@@ -12,10 +11,7 @@ import {
   useGetAutopayQuery,
   useListPaymentMethodsQuery,
 } from "@/shared/api/generated";
-import { Badge, Button, ListRow, Skeleton, SkeletonGroup } from "@/shared/components";
-import { formatMoney } from "@/shared/lib/money";
-import { useFormatters } from "@/shared/lib/use-formatters";
-import { useIsOnline } from "@/shared/lib/use-is-online";
+import { Badge, ListRow, Skeleton, SkeletonGroup } from "@/shared/components";
 
 import { formatCardName } from "../lib/card-text";
 import { CardFace } from "./card-face";
@@ -24,7 +20,7 @@ function openPaymentMethods(): void {
   router.navigate("/payment-methods");
 }
 
-/** The default card, and the rows that lead to the balance, Autopay and the saved cards. */
+/** The default card, and the rows that lead to Autopay and the saved cards. */
 export function BillingOverview({ account }: { account: AccountRead | undefined }): ReactElement {
   const { t } = useTranslation("billing");
   const { data, isLoading } = useListPaymentMethodsQuery();
@@ -39,7 +35,7 @@ export function BillingOverview({ account }: { account: AccountRead | undefined 
         </SkeletonGroup>
       )}
       {defaultCard && <CardFace card={defaultCard} onPress={openPaymentMethods} />}
-      {account && <AccountRows account={account} cards={cards} />}
+      {account && account.status !== "closed" && <AutopayRow account={account} cards={cards} />}
       <ListRow
         icon={WalletCards}
         title={t("methods.title")}
@@ -50,18 +46,15 @@ export function BillingOverview({ account }: { account: AccountRead | undefined 
   );
 }
 
-interface AccountRowsProps {
+interface AutopayRowProps {
   account: AccountRead;
   cards: PaymentMethodRead[] | undefined;
 }
 
-function AccountRows({ account, cards }: AccountRowsProps): ReactElement {
+function AutopayRow({ account, cards }: AutopayRowProps): ReactElement {
   const { t } = useTranslation("billing");
   const params = { accountId: account.id };
   const { currentData: autopay } = useGetAutopayQuery(params);
-  const { formatDate } = useFormatters();
-  const isOnline = useIsOnline();
-  const hasBalanceDue = account.balanceCents > 0;
   const card = cards?.find(({ id }) => id === autopay?.methodId);
   const schedule =
     autopay &&
@@ -69,47 +62,21 @@ function AccountRows({ account, cards }: AccountRowsProps): ReactElement {
     t("autopay.summary", { day: autopay.dayOfMonth, card: formatCardName(card, t) });
 
   return (
-    <>
-      {hasBalanceDue && (
-        <View className="mb-1 mt-3">
-          <Button
-            label={t("balance.pay")}
-            isDisabled={!isOnline}
-            onPress={() => router.navigate({ pathname: "/pay", params })}
+    <ListRow
+      icon={Repeat}
+      title={t("autopay.title")}
+      subtitle={schedule ?? t("autopay.hint")}
+      trailing={
+        autopay && (
+          <Badge
+            tone={autopay.enabled ? "success" : "neutral"}
+            label={t(autopay.enabled ? "autopay.on" : "autopay.off")}
           />
-        </View>
-      )}
-      <ListRow
-        icon={ReceiptText}
-        title={t(account.balanceCents < 0 ? "balance.credit" : "balance.due")}
-        subtitle={
-          hasBalanceDue && account.nextDueDate
-            ? t("balance.dueOn", { date: formatDate(account.nextDueDate, "short") })
-            : t("balance.hint")
-        }
-        value={formatMoney(Math.abs(account.balanceCents))}
-        onPress={() => {
-          router.navigate({ pathname: "/balance", params });
-        }}
-      />
-      {account.status !== "closed" && (
-        <ListRow
-          icon={Repeat}
-          title={t("autopay.title")}
-          subtitle={schedule ?? t("autopay.hint")}
-          trailing={
-            autopay && (
-              <Badge
-                tone={autopay.enabled ? "success" : "neutral"}
-                label={t(autopay.enabled ? "autopay.on" : "autopay.off")}
-              />
-            )
-          }
-          onPress={() => {
-            router.navigate({ pathname: "/autopay", params });
-          }}
-        />
-      )}
-    </>
+        )
+      }
+      onPress={() => {
+        router.navigate({ pathname: "/autopay", params });
+      }}
+    />
   );
 }

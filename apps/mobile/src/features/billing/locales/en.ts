@@ -165,7 +165,7 @@ export const en = {
     day: "Day {{day}} of each month",
     nextOn: "Next: {{date}}",
     lateTitle: "Your balance is due before autopay runs",
-    lateMessage: "Pay the {{amount}} due {{date}} yourself, or choose an earlier day.",
+    lateMessage: "Pay the {{amount}} due {{date}} yourself, or choose a day that comes sooner.",
     setUp: "Set up autopay",
     chooseDay: "Choose a day",
     chooseDayHint: "Many people pick the day after payday.",

@@ -167,7 +167,8 @@ export const es: typeof en = {
     day: "El día {{day}} de cada mes",
     nextOn: "Próximo: {{date}}",
     lateTitle: "Su saldo vence antes del pago automático",
-    lateMessage: "Pague usted los {{amount}} con vencimiento el {{date}} o elija un día anterior.",
+    lateMessage:
+      "Pague usted los {{amount}} con vencimiento el {{date}} o elija un día más próximo.",
     setUp: "Configurar pago automático",
     chooseDay: "Elija un día",
     chooseDayHint: "Muchas personas eligen el día después de recibir su sueldo.",

@@ -11,6 +11,7 @@ import { getDateInZone } from "@/shared/lib/date-format";
 import type { PlainDate } from "@/shared/lib/plain-date";
 import { useAppDispatch } from "@/shared/store/hooks";
 
+import { BalanceHeader } from "../components/balance-header";
 import { BillingOverview } from "../components/billing-overview";
 import { MonthListScreen } from "../components/month-list-screen";
 import { PaymentRow } from "../components/payment-row";
@@ -58,6 +59,7 @@ export function PaymentsScreen(): ReactElement {
           <>
             <OfflineLine updatedAt={query.fulfilledTimeStamp} />
             <AccountChips />
+            {selectedAccount && <BalanceHeader account={selectedAccount} />}
             <BillingOverview account={selectedAccount} />
             <Section
               title={t("history.title")}
