@@ -1,5 +1,6 @@
 """Visits and open slots as staff list them. A day is always a day in the center's zone."""
 
+from collections.abc import Sequence
 from datetime import UTC, date, datetime, time, timedelta
 from typing import Any
 from uuid import UUID
@@ -35,6 +36,11 @@ def get_center_date(instant: Any) -> ColumnElement[date]:
     return cast(func.timezone(ServiceCenter.time_zone, instant), Date)
 
 
+def starts_on_center_date(day: date | ColumnElement[date]) -> ColumnElement[bool]:
+    # The planner expects almost no row to pass an equality, and would scan and sort them all.
+    return get_center_date(Appointment.starts_at).between(day, day)
+
+
 def list_by_start(statement: AnySelect) -> Listing:
     return Listing(statement, Appointment, "starts_at", is_oldest_first=True)
 
@@ -44,7 +50,7 @@ def list_open_today() -> Listing:
     statement = select_visits().where(
         IS_VISIT_OPEN,
         col(Appointment.starts_at).between(now - LONGEST_DAY, now + LONGEST_DAY),
-        get_center_date(Appointment.starts_at) == get_center_date(now),
+        starts_on_center_date(get_center_date(now)),
     )
     return list_by_start(statement)
 
@@ -61,26 +67,33 @@ def list_overdue() -> Listing:
 
 def list_day(day: date, center_id: UUID | None) -> Listing:
     noon = datetime.combine(day, time(12), UTC)
-    # The ranges select by an index; this condition applies the center's zone.
-    statement = select_visits().where(get_center_date(Slot.starts_at) == day)
+    period = (noon - LONGEST_DAY, noon + LONGEST_DAY)
+    # The period selects by an index; the last condition applies the center's zone.
+    statement = select_visits().where(
+        col(Appointment.starts_at).between(*period), starts_on_center_date(day)
+    )
     if center_id:
-        is_near_day = col(Slot.starts_at).between(noon - LONGEST_DAY, noon + LONGEST_DAY)
-        return list_by_start(statement.where(Slot.center_id == center_id, is_near_day))
+        is_in_period = col(Slot.starts_at).between(*period)
+        return list_by_start(statement.where(Slot.center_id == center_id, is_in_period))
+    # Skips the visits of the day before, which the period includes.
     time_zones = select(ServiceCenter.time_zone).distinct().correlate(None).subquery()
     midnight = func.timezone(time_zones.c.time_zone, cast(day, DateTime))
     first_midnight = select(func.min(midnight)).scalar_subquery()
-    return list_by_start(
-        statement.where(col(Appointment.starts_at).between(first_midnight, noon + LONGEST_DAY))
-    )
+    return list_by_start(statement.where(Appointment.starts_at >= first_midnight))
 
 
-async def list_centers(session: AsyncSession, kind: VisitKind | None = None) -> list[ServiceCenter]:
-    """Return every center or, with `kind`, the active ones that offer it."""
+async def list_center_names(session: AsyncSession) -> Sequence[tuple[UUID, str]]:
+    statement = select(ServiceCenter.id, ServiceCenter.name).order_by(ServiceCenter.name)
+    return (await session.exec(statement)).all()
+
+
+async def list_centers(session: AsyncSession, kind: VisitKind) -> list[ServiceCenter]:
+    """Return the active centers that offer `kind`."""
     centers = (await session.exec(select(ServiceCenter).order_by(ServiceCenter.name))).all()
     return [
         center
         for center in centers
-        if kind is None or (center.is_active and SERVICE_BY_KIND[kind] in center.services)
+        if center.is_active and SERVICE_BY_KIND[kind] in center.services
     ]
 
 

@@ -61,13 +61,13 @@ class VisitsView(StaffView):
         listing = queries.list_day(day, filters.center_id)
         async with open_read_session(request) as session:
             page = await listing.fetch(session, get_cursor(request))
-            centers = await queries.list_centers(session)
+            center_names = await queries.list_center_names(session)
         return render(
             request,
             "visits/day.html",
             title="Visits",
             page=page,
-            centers=centers,
+            center_names=center_names,
             center_id=filters.center_id,
             day=day,
             today=today,

@@ -12,7 +12,7 @@
     <input class="form-control" type="date" name="day" value="{{ day }}" aria-label="Day">
     <select class="form-select" name="center_id" id="center" aria-label="Center" data-submit-on-change>
       <option value="">All centers</option>
-      {% for center in centers %}<option value="{{ center.id }}" {% if center.id == center_id %}selected{% endif %}>{{ center.name }}</option>{% endfor %}
+      {% for id, name in center_names %}<option value="{{ id }}" {% if id == center_id %}selected{% endif %}>{{ name }}</option>{% endfor %}
     </select>
     <button class="btn">Show</button>
   </form>
