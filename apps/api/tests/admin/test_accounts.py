@@ -29,8 +29,14 @@ async def test_walk_in_account_can_be_linked_in_the_app(agent_client, session, c
     assert response.is_success
 
 
+async def test_walk_in_state_name_is_stored_as_its_code(agent_client, session):
+    await agent_client.submit("/admin/accounts/new", **WALK_IN | {"region": "north carolina"})
+
+    assert (await session.exec(select(Account.region))).one() == "NC"
+
+
 async def test_each_invalid_field_gets_its_own_message(agent_client):
-    invalid_values = {"licence_last4": "", "contact_phone": "555", "region": "Texas"}
+    invalid_values = {"licence_last4": "", "contact_phone": "555", "region": "Texs"}
 
     page = (await agent_client.submit("/admin/accounts/new", **WALK_IN | invalid_values)).text
 

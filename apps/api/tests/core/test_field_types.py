@@ -21,3 +21,24 @@ def test_name_keeps_accents_and_punctuation():
 @pytest.mark.parametrize("spelling", ["4821-0937", "4821 0937", " 48210937"])
 def test_account_number_spellings_give_one_identifier(spelling):
     assert field_types.normalize_identifier(spelling) == "48210937"
+
+
+@pytest.mark.parametrize(
+    ("spelling", "expected_code"),
+    [
+        ("Texas", "TX"),
+        (" new  york ", "NY"),
+        ("n.j.", "NJ"),
+        ("Washington", "WA"),
+        ("Washington, D.C.", "DC"),
+        ("U.S. Virgin Islands", "VI"),
+    ],
+)
+def test_state_spellings_give_the_code(spelling, expected_code):
+    assert field_types.normalize_state(spelling) == expected_code
+
+
+@pytest.mark.parametrize("spelling", ["Texs", "Carolina", "Ontario", ""])
+def test_unknown_state_is_refused(spelling):
+    with pytest.raises(InvalidValueError, match="like TX or Texas"):
+        field_types.normalize_state(spelling)

@@ -54,6 +54,12 @@ async def test_account_carries_every_column(run_import, session):
     }
 
 
+async def test_state_name_is_stored_as_its_code(run_import, build_csv, session):
+    await run_import("accounts", build_csv("accounts", {"State": "new york"}))
+
+    assert (await session.exec(select(Account.region))).one() == "NY"
+
+
 async def test_each_balance_is_one_ledger_entry(run_import, session):
     await run_import("accounts")
 

@@ -8,9 +8,10 @@ from pydantic import AfterValidator, AwareDatetime, Field, StringConstraints
 from milepost.alerts.models import AlertKind
 from milepost.core.clock import get_current_time
 from milepost.core.errors import InvalidValueError
-from milepost.core.field_types import STATE_CODES, StateCode
+from milepost.core.field_types import StateCode
 from milepost.core.i18n import Text
 from milepost.core.schemas import Schema
+from milepost.core.states import STATE_NAME_BY_CODE
 from milepost.notifications.models import Category, Channel, Platform
 
 SENSITIVE_WORD_PATTERN = re.compile(
@@ -50,7 +51,7 @@ class AlertCreate(Schema):
     body: AlertBody
     title_es: AlertTitle | None = None
     body_es: AlertBody | None = None
-    regions: list[StateCode] = Field(default_factory=list, max_length=len(STATE_CODES))
+    regions: list[StateCode] = Field(default_factory=list, max_length=len(STATE_NAME_BY_CODE))
     expires_at: Annotated[AwareDatetime, AfterValidator(validate_future_time)]
 
 

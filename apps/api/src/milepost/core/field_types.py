@@ -15,15 +15,9 @@ from pydantic import AfterValidator, StringConstraints
 from milepost.core.clock import get_local_date
 from milepost.core.errors import InvalidValueError
 from milepost.core.i18n import Text
+from milepost.core.states import find_state_code
 
 US_CALLING_REGIONS = ("US", "PR", "VI", "GU", "AS", "MP")
-STATE_CODES = frozenset(
-    re.findall(
-        r"\w+",
-        """AL AK AZ AR CA CO CT DE DC FL GA HI ID IL IN IA KS KY LA ME MD MA MI MN MS MO MT NE NV NH
-        NJ NM NY NC ND OH OK OR PA RI SC SD TN TX UT VT VA WA WV WI WY PR VI GU AS MP AA AE AP""",
-    )
-)
 
 MIN_AGE, MAX_AGE = 18, 120
 # Nobody in a US state turns 18 before this zone's date says so.
@@ -38,7 +32,8 @@ INVALID_EMAIL = Text(
 )
 INVALID_ZIP_CODE = Text(en="Enter a 5-digit ZIP code.", es="Escriba un código postal de 5 dígitos.")
 INVALID_STATE = Text(
-    en="Enter a two-letter state, like TX.", es="Escriba las dos letras del estado, como TX."
+    en="Enter a two-letter state or its full name, like TX or Texas.",
+    es="Escriba las dos letras del estado, como TX.",
 )
 INVALID_NAME = Text(en="Enter a name.", es="Escriba un nombre.")
 UNDERAGE = Text(en="You must be 18 or older.", es="Debe tener 18 años o más.")
@@ -84,8 +79,8 @@ def normalize_zip_code(value: str) -> str:
 
 
 def normalize_state(value: str) -> str:
-    state_code = value.replace(".", "").strip().upper()
-    if state_code not in STATE_CODES:
+    state_code = find_state_code(value)
+    if state_code is None:
         raise InvalidValueError(INVALID_STATE)
     return state_code
 
@@ -123,7 +118,7 @@ def validate_time_zone(value: str) -> str:
 PhoneNumber = Annotated[str, StringConstraints(max_length=40), AfterValidator(normalize_phone)]
 EmailAddress = Annotated[str, StringConstraints(max_length=254), AfterValidator(normalize_email)]
 ZipCode = Annotated[str, StringConstraints(max_length=20), AfterValidator(normalize_zip_code)]
-StateCode = Annotated[str, StringConstraints(max_length=10), AfterValidator(normalize_state)]
+StateCode = Annotated[str, StringConstraints(max_length=40), AfterValidator(normalize_state)]
 PersonName = Annotated[str, StringConstraints(max_length=200), AfterValidator(normalize_name)]
 AdultBirthDate = Annotated[date, AfterValidator(validate_adult)]
 ShortText = Annotated[str, StringConstraints(min_length=1, max_length=200)]

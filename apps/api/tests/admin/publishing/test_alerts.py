@@ -32,6 +32,20 @@ async def test_review_shows_the_audience_and_sends_nothing(admin_client, session
     assert (await session.exec(select(Alert))).all() == []
 
 
+@pytest.mark.parametrize(
+    ("text", "expected_regions"),
+    [
+        ("tx OK", ["OK", "TX"]),
+        ("West Virginia, texas; TX,", ["TX", "WV"]),
+        ("Washington DC", ["DC"]),
+    ],
+)
+async def test_states_are_stored_as_codes(admin_client, session, text, expected_regions):
+    await submit_alert(admin_client, regions=text, step="confirm")
+
+    assert (await session.exec(select(Alert))).one().regions == expected_regions
+
+
 async def test_edit_step_returns_the_input_with_the_same_request_id(admin_client):
     request_id = uuid4()
 
@@ -56,7 +70,8 @@ async def test_concurrent_confirmations_publish_one_alert(admin_client, session)
 @pytest.mark.parametrize(
     ("overrides", "message"),
     [
-        ({"regions": "Texas"}, "Enter a two-letter state"),
+        ({"regions": "Texs"}, "Enter a two-letter state"),
+        ({"regions": ","}, "Enter a two-letter state"),
         ({"title": "Interlock recall"}, "The title shows on lock screens."),
         ({"expires_at": "5"}, "This is not valid."),
     ],

@@ -50,7 +50,7 @@ class HolderView(StaffView):
             fields=[
                 FormField("program_type", "Program", "radio", choices=build_choices(*ProgramType)),
                 *HOLDER_FIELDS,
-                FormField("region", "State", hint="Two letters, like TX.", is_half_width=True),
+                FormField("region", "State", hint="Like TX or Texas.", is_half_width=True),
                 FormField(
                     "time_zone",
                     "Time zone",

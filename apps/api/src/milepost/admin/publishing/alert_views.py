@@ -19,7 +19,9 @@ from milepost.alerts.models import Alert, AlertKind
 from milepost.alerts.publishing import expire_alert, publish_alert
 from milepost.alerts.schemas import AlertCreate
 from milepost.core.clock import get_current_time
-from milepost.core.field_types import normalize_state
+from milepost.core.errors import InvalidValueError
+from milepost.core.field_types import INVALID_STATE, normalize_state
+from milepost.core.states import find_state_code
 
 ALERTS_URL = "/admin/alerts"
 DURATION_LABELS = {
@@ -54,7 +56,7 @@ ALERT_FORM = Form(
         FormField(
             "regions",
             "States",
-            hint="Like TX, OK. Leave blank for all clients.",
+            hint="Like TX, New Mexico. Leave blank for all clients.",
             is_optional=True,
             is_half_width=True,
         ),
@@ -75,7 +77,14 @@ ALERT_FORM = Form(
 
 
 def parse_states(text: str) -> list[str]:
-    return sorted({normalize_state(word) for word in re.split(r"[\s,;]+", text.strip(" ,;"))})
+    """A space separates states too, unless it is part of a name such as "West Virginia"."""
+    spellings = []
+    for item in re.split(r"[,;]", text):
+        spellings += [item] if find_state_code(item) else item.split()
+    if not spellings:
+        # An empty list would address all clients.
+        raise InvalidValueError(INVALID_STATE)
+    return sorted(set(map(normalize_state, spellings)))
 
 
 def convert_hours_to_expiry(hours: str) -> datetime:
