@@ -11,7 +11,7 @@ from milepost.billing.models import EntryKind, EntrySubject, LedgerEntry
 from milepost.billing.schedule import find_monthly_date
 from milepost.core import field_types
 from milepost.core.clock import get_current_time, get_local_date
-from milepost.imports import values
+from milepost.imports import holder_names, values
 from milepost.imports.account_numbers import (
     ACCOUNT_NUMBER_COLUMN,
     build_unpadded_key,
@@ -48,15 +48,17 @@ LABEL_BY_STATUS = {
     AccountStatus.suspended: "Suspended",
     AccountStatus.closed: "Closed",
 }
+UNSTORED_FIELDS = ("row_number", "first_name", "middle_name", "last_name", "suffix")
 
 
 @dataclass(kw_only=True)
 class AccountRow(Row):
     account_number: Annotated[str, ACCOUNT_NUMBER_COLUMN]
-    holder_name: Annotated[
-        str,
-        Column("Name", field_types.normalize_name, ("Client name", "Full name", "Legal name")),
-    ]
+    holder_name: Annotated[str, holder_names.FULL_NAME_COLUMN] = ""
+    first_name: Annotated[str, holder_names.FIRST_NAME_COLUMN] = ""
+    middle_name: Annotated[str, holder_names.MIDDLE_NAME_COLUMN] = ""
+    last_name: Annotated[str, holder_names.LAST_NAME_COLUMN] = ""
+    suffix: Annotated[str, holder_names.SUFFIX_COLUMN] = ""
     program_type: Annotated[ProgramType, Column("Program", parse_program, ("Program type",))]
     status: Annotated[AccountStatus, Column("Status", parse_status, ("Account status",))]
     licence_last4: Annotated[
@@ -118,6 +120,17 @@ class AccountRow(Row):
     ] = None
 
     def __post_init__(self) -> None:
+        if self.holder_name:
+            holder_names.validate_full_name(
+                self.holder_name, first_name=self.first_name, last_name=self.last_name
+            )
+        else:
+            self.holder_name = holder_names.join_name_parts(
+                first_name=self.first_name,
+                middle_name=self.middle_name,
+                last_name=self.last_name,
+                suffix=self.suffix,
+            )
         if self.next_due_date is None and self.status is AccountStatus.active:
             raise InvalidCellError("next_due_date", "An active account needs its next due date.")
         if not is_date_range(self.next_service_on, self.lockout_on):
@@ -198,7 +211,8 @@ def build_account_record(row: AccountRow, default_time_zone: str) -> dict[str, A
         "next_due_date": (row.next_due_date or today) if row.balance_cents > 0 else next_fee_on,
         "is_unlock_barred": False,
     }
-    del record["row_number"]
+    for field_name in UNSTORED_FIELDS:
+        del record[field_name]
     return record
 
 

@@ -27,6 +27,8 @@ class Column:
     aliases: tuple[str, ...] = ()
     is_header_required: bool = False
     """For a field with a default: its cells may be empty, but the column must be present."""
+    alternative_fields: tuple[str, ...] = ()
+    """Fields whose columns, if all are present, make this one unnecessary."""
     empty_markers: frozenset[str] = EMPTY_MARKERS
     """What exports write for an empty cell."""
 
@@ -98,13 +100,18 @@ def find_header(content: bytes, row_type: type[Row]) -> Header:
 
 
 def list_missing_titles(header: Header, row_type: type[Row]) -> list[str]:
-    required_fields = list_required_fields(row_type)
-    return [
-        column.title
-        for name, column in get_columns(row_type).items()
-        if (name in required_fields or column.is_header_required)
-        and name not in header.field_by_index.values()
-    ]
+    columns, required_fields = get_columns(row_type), list_required_fields(row_type)
+    present_fields = set(header.field_by_index.values())
+    titles = []
+    for name, column in columns.items():
+        if name in present_fields or not (name in required_fields or column.is_header_required):
+            continue
+        if not column.alternative_fields:
+            titles.append(column.title)
+        elif not present_fields.issuperset(column.alternative_fields):
+            alternative = " and ".join(columns[field].title for field in column.alternative_fields)
+            titles.append(f"{column.title} (or {alternative})")
+    return titles
 
 
 class RowReader(Generic[RowT]):
