@@ -37,7 +37,7 @@ async def test_review_shows_the_audience_and_sends_nothing(admin_client, session
     [
         ("tx OK", ["OK", "TX"]),
         ("West Virginia, texas; TX,", ["TX", "WV"]),
-        ("Washington DC", ["DC"]),
+        ("Washington, D.C., Maryland", ["DC", "MD"]),
     ],
 )
 async def test_states_are_stored_as_codes(admin_client, session, text, expected_regions):

@@ -24,6 +24,8 @@ from milepost.core.field_types import INVALID_STATE, normalize_state
 from milepost.core.states import find_state_code
 
 ALERTS_URL = "/admin/alerts"
+# Split at its comma, this name would also address Washington state.
+WASHINGTON_DC_PATTERN = re.compile(r"washington[,\s]+d\.?c\b", re.IGNORECASE)
 DURATION_LABELS = {
     "4": "In 4 hours",
     "12": "In 12 hours",
@@ -79,7 +81,7 @@ ALERT_FORM = Form(
 def parse_states(text: str) -> list[str]:
     """A space separates states too, unless it is part of a name such as "West Virginia"."""
     spellings = []
-    for item in re.split(r"[,;]", text):
+    for item in re.split(r"[,;]", WASHINGTON_DC_PATTERN.sub("DC", text)):
         spellings += [item] if find_state_code(item) else item.split()
     if not spellings:
         # An empty list would address all clients.
