@@ -91,6 +91,15 @@ async def test_active_session_expires_after_twelve_hours(admin_client, time_mach
     assert status_codes == [200] * 12 + [303]
 
 
+@pytest.mark.parametrize(("idle_minutes", "expected_status_code"), [(59, 204), (61, 303)])
+async def test_session_check_reports_whether_the_session_has_ended(
+    admin_client, time_machine, idle_minutes, expected_status_code
+):
+    time_machine.move_to(get_current_time() + timedelta(minutes=idle_minutes))
+
+    assert (await admin_client.get("/admin/session")).status_code == expected_status_code
+
+
 async def test_sign_out_ends_the_session_on_the_server(admin_client, create_browser):
     other_browser = create_browser()
     other_browser.cookies.set(SESSION_COOKIE, admin_client.cookies[SESSION_COOKIE])

@@ -63,6 +63,7 @@ class StaffAuthProvider(BaseAuthProvider):
             Route(self.login_path, sign_in, methods=["GET", "POST"], name="login"),
             Route(self.logout_path, sign_out, methods=["POST"], name="logout"),
             Route("/setup/{token}", set_up_sign_in, methods=["GET", "POST"], name="setup"),
+            Route("/session", confirm_session, name="session"),
         ]
 
 
@@ -117,6 +118,11 @@ async def open_session(
         secure=get_runtime(request).settings.public_url.startswith("https://"),
     )
     return response
+
+
+async def confirm_session(_request: Request) -> Response:
+    """Without a session, the middleware redirects to the sign-in page before this runs."""
+    return Response(status_code=204)
 
 
 async def sign_out(request: Request) -> Response:

@@ -47,6 +47,37 @@ async function submitFromDialog(form, submitter) {
   else showInDialog(await readFormPanel(response));
 }
 
+/** `form.submit()` fires no submit event, but also leaves out the pressed button's value. */
+function submitAsPage(form, submitter) {
+  const input = document.createElement("input");
+  Object.assign(input, { type: "hidden", name: submitter?.name ?? "", value: submitter?.value });
+  form.append(input);
+  form.submit();
+  input.remove();
+}
+
+async function hasSessionEnded() {
+  const response = await fetch("/admin/session", { cache: "no-store", redirect: "manual" });
+  return response.type === "opaqueredirect";
+}
+
+/** Without a session the server would redirect to the sign-in page and discard the input. */
+async function submitFormPanel(form, submitter) {
+  const isInDialog = form.closest("dialog") !== null;
+  const sessionNotice = form.querySelector("[data-session-notice]");
+  sessionNotice.hidden = true;
+  if (await hasSessionEnded()) {
+    form.ariaBusy = null;
+    form.toggleAttribute("data-unsaved", true);
+    sessionNotice.hidden = false;
+    sessionNotice.querySelector("a").focus();
+  } else if (isInDialog) {
+    await submitFromDialog(form, submitter);
+  } else {
+    submitAsPage(form, submitter);
+  }
+}
+
 document.addEventListener("click", (event) => {
   const link = event.target.closest("a");
   if (!link || event.metaKey || event.ctrlKey) return;
@@ -69,10 +100,10 @@ document.addEventListener("submit", (event) => {
     return;
   }
   form.ariaBusy = "true";
-  if (form.closest("dialog")) {
+  if ("formPanel" in form.dataset) {
     event.preventDefault();
     // The form's request id makes it safe to send again.
-    submitFromDialog(form, event.submitter).catch(() => form.submit());
+    submitFormPanel(form, event.submitter).catch(() => submitAsPage(form, event.submitter));
   }
 });
 

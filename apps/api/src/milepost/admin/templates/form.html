@@ -22,6 +22,11 @@
     {% block before_fields %}{% endblock %}
     {% block fields %}{{ forms.fields(form.fields, values, errors) }}{% endblock %}
     {% block after_fields %}{% endblock %}
+    {% set session_message %}
+      Your session has ended. What you typed is still here.
+      <a class="fw-semibold text-reset text-decoration-underline" href="/admin/login" target="_blank">Sign in again in a new tab</a>, then come back and send this form.
+    {% endset %}
+    <div class="mt-3" data-session-notice hidden>{{ ui.notice(session_message, "warning", "alert") }}</div>
   </div>
   <div class="card-footer btn-list justify-content-end">
     <a class="btn" href="{{ return_url }}" data-close-dialog>{{ "Go back" if form.is_destructive else "Cancel" }}</a>
