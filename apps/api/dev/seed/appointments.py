@@ -13,13 +13,11 @@ from dev.factories.appointments import (
     create_visit_history,
     set_days_until_lockout,
 )
-from dev.seed.clients import SeedContext
+from dev.seed.clients import TERM_DAYS_ELAPSED, SeedContext
 from milepost.accounts.models import Account
 from milepost.centers.models import ServiceCenter, Slot
 from milepost.centers.slots import IS_SLOT_OPEN
 from milepost.core.clock import get_current_time
-
-TERM_DAYS_ELAPSED = 211
 
 
 async def get_center(session: AsyncSession, external_code: str) -> ServiceCenter:

@@ -18,7 +18,15 @@ ACCOUNTS_BY_LOGIN = {
     "multipleAccounts": {"7145-3306": ProgramType.interlock, "7145-8852": ProgramType.mobile},
     "noAccounts": {},
 }
+NAME_BY_LOGIN = {
+    "interlock": "Jordan Sample",
+    "mobile": "Marisol Ejemplo",
+    "checkin": "Taylor Testcase",
+    "multipleAccounts": "Avery Demo",
+}
 UNLINKED_ACCOUNT_NUMBER = "9034-1176"
+TERM_DAYS_ELAPSED = 211
+TERM_DAYS_REMAINING = 153
 
 
 @dataclass(frozen=True)
@@ -37,20 +45,25 @@ async def seed_clients(session: AsyncSession, runtime: Runtime) -> SeedContext:
     for index, (login, programs) in enumerate(ACCOUNTS_BY_LOGIN.items()):
         user = await create_user(session, email=LOGINS[login]["email"], phone=f"+1214555011{index}")
         if programs:
-            await create_profile(session, user)
+            await create_profile(session, user, legal_name=NAME_BY_LOGIN[login])
         context.users[login] = user
         context.accounts[login] = [
             await create_account(
                 session,
                 user,
                 account_number=account_number,
+                holder_name=NAME_BY_LOGIN[login],
                 program_type=program_type,
-                term_starts_on=today - timedelta(days=211),
-                term_ends_on=today + timedelta(days=153),
+                term_starts_on=today - timedelta(days=TERM_DAYS_ELAPSED),
+                term_ends_on=today + timedelta(days=TERM_DAYS_REMAINING),
             )
             for account_number, program_type in programs.items()
         ]
     await create_account(
-        session, None, account_number=UNLINKED_ACCOUNT_NUMBER, contact_email="holder@example.com"
+        session,
+        None,
+        account_number=UNLINKED_ACCOUNT_NUMBER,
+        holder_name="Quinn Placeholder",
+        contact_email="holder@example.com",
     )
     return context

@@ -149,9 +149,10 @@ SAMPLE_ANSWERS: dict[str, str | bool] = {
 
 async def submit_missing_forms(session: AsyncSession, account: Account) -> None:
     prefill_values = await load_prefill_values(session, account)
+    sample_answers = SAMPLE_ANSWERS | {"signature": account.holder_name}
     for form in await list_missing_forms(session, account):
         field_keys = {field.key for field in parse_fields(form)}
-        answers = {key: value for key, value in SAMPLE_ANSWERS.items() if key in field_keys}
+        answers = {key: value for key, value in sample_answers.items() if key in field_keys}
         await create_submission(
             session,
             account,
