@@ -80,7 +80,7 @@ ALERT_FORM = Form(
 
 def parse_states(text: str) -> list[str]:
     """A space separates states too, unless it is part of a name such as "West Virginia"."""
-    spellings = []
+    spellings: list[str] = []
     for item in re.split(r"[,;]", WASHINGTON_DC_PATTERN.sub("DC", text)):
         spellings += [item] if find_state_code(item) else item.split()
     if not spellings:
