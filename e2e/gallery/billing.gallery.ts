@@ -7,7 +7,7 @@ test("history and balance", async ({ app, capture, network, page, server, t }) =
   const client = await server.createScenario("billing", {
     paidMonthCount: 3,
     hasAutopay: true,
-    hasSetbacks: true,
+    hasRefundAndFailure: true,
     hasSecondAccount: true,
     hasUnlockCode: true,
   });

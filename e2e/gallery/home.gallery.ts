@@ -23,7 +23,10 @@ test("home", async ({ app, capture, network, page, server, t }) => {
 });
 
 test("home with an alert, then offline", async ({ app, capture, network, page, server, t }) => {
-  const client = await server.createScenario("billing", { hasUnlockCode: true, hasSetbacks: true });
+  const client = await server.createScenario("billing", {
+    hasUnlockCode: true,
+    hasRefundAndFailure: true,
+  });
   await server.createScenario("alert", { accountId: client.accountId });
   await app.openSignedIn(client);
   await expect(page.getByText(t("home:balance.due"))).toBeVisible();

@@ -1,0 +1,1 @@
+"""Builds rows for the seed, the end-to-end scenarios and the tests."""

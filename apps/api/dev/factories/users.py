@@ -1,5 +1,3 @@
-"""Builds rows for the seed, the end-to-end scenarios and the tests."""
-
 import secrets
 from datetime import date
 from functools import cache

@@ -26,7 +26,7 @@ from milepost.core.schemas import Schema
 router = APIRouter(prefix="/scenarios")
 
 SLOT_TIMES = [time(8), time(9, 30), time(11), time(12, 30), time(14), time(15, 30)]
-TAKEN_SLOT_TIMES = {time(8), time(12, 30)}
+FULL_SLOT_TIMES = {time(8), time(12, 30)}
 CLOSED_DAY_OFFSETS = {7, 14, 21, 28}
 
 
@@ -58,7 +58,7 @@ async def create_calendar(session: AsyncSession, center: ServiceCenter) -> None:
         for slot_time in SLOT_TIMES:
             day = today + timedelta(days=offset)
             starts_at = datetime.combine(day, slot_time, ZoneInfo(center.time_zone))
-            booked = int(slot_time in TAKEN_SLOT_TIMES)
+            booked = int(slot_time in FULL_SLOT_TIMES)
             await create_slot(session, center, starts_at=starts_at, booked=booked)
 
 

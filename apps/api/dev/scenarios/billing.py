@@ -9,7 +9,7 @@ from dev.factories import billing as factories
 from dev.factories.accounts import create_account
 from dev.factories.users import create_profile, create_user
 from dev.scenarios.clients import ScenarioClient, sign_in_client
-from dev.seed.billing import create_billing_history, create_setbacks
+from dev.seed.billing import create_billing_history, create_refunded_and_failed_payments
 from dev.stand_ins.cards import CardBehavior
 from milepost.accounts.models import Account, ProgramType
 from milepost.billing import settlement, staff
@@ -30,7 +30,7 @@ class BillingOptions(Schema):
     is_paid_up: bool = False
     has_autopay: bool = False
     has_unlock_code: bool = False
-    has_setbacks: bool = Field(default=False, description="A refunded and a failed payment.")
+    has_refund_and_failure: bool = False
     has_pending_payment: bool = Field(default=False, description="It never settles.")
     has_second_account: bool = False
     is_unlock_barred: bool = False
@@ -63,8 +63,8 @@ async def create_card_of_kind(session: AsyncSession, user: User, kind: CardKind)
 async def add_activity(
     session: AsyncSession, account: Account, card: PaymentMethod, options: BillingOptions
 ) -> None:
-    if options.has_setbacks:
-        await create_setbacks(session, account, card)
+    if options.has_refund_and_failure:
+        await create_refunded_and_failed_payments(session, account, card)
     if options.is_paid_up:
         await factories.create_payment(session, account, card, account.balance_cents)
     if options.has_autopay:

@@ -38,7 +38,7 @@ async def review_change_request(options: ReviewOptions, session: WriteSession) -
 
 
 @router.post("/stale-sign-in")
-async def age_sign_in(options: UserOptions, session: WriteSession) -> None:
+async def backdate_authentication(options: UserOptions, session: WriteSession) -> None:
     """Make a sensitive change require reauthentication."""
     await session.exec(
         update(UserSession)

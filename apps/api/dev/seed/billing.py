@@ -54,7 +54,9 @@ async def create_billing_history(
     await session.flush()
 
 
-async def create_setbacks(session: AsyncSession, account: Account, card: PaymentMethod) -> None:
+async def create_refunded_and_failed_payments(
+    session: AsyncSession, account: Account, card: PaymentMethod
+) -> None:
     """Add a refunded unlock code purchase and a payment that the bank declined."""
     await factories.create_payment(
         session,
@@ -94,4 +96,6 @@ async def seed(context: SeedContext) -> None:
     declining_card = await factories.create_card(
         session, context.users["multipleAccounts"], CardBehavior.SOFT_DECLINE
     )
-    await create_setbacks(session, context.accounts["multipleAccounts"][0], declining_card)
+    await create_refunded_and_failed_payments(
+        session, context.accounts["multipleAccounts"][0], declining_card
+    )

@@ -55,11 +55,11 @@ CENTERS_BY_TIME_ZONE = {
 }  # fmt: skip
 
 SATURDAY = 6
-TAKEN_SLOT_RATIO = 0.3
-TAKEN_SLOT_PERIOD = timedelta(days=14)
+FULL_SLOT_RATIO = 0.3
+FULL_SLOT_PERIOD = timedelta(days=14)
 
 
-def build_week(center_index: int) -> list[TemplateInput]:
+def build_weekly_templates(center_index: int) -> list[TemplateInput]:
     """Alternate between a center with long weekdays and one that also opens on Saturday."""
     is_open_saturday = center_index % 2 == 0
     periods = dict.fromkeys(range(1, 6), (time(8), time(17) if is_open_saturday else time(20)))
@@ -77,12 +77,12 @@ def build_week(center_index: int) -> list[TemplateInput]:
     ]
 
 
-async def take_sample_slots(session: AsyncSession, center_id: UUID, random: Random) -> None:
+async def fill_random_slots(session: AsyncSession, center_id: UUID, random: Random) -> None:
     statement = select(Slot).where(
-        Slot.center_id == center_id, Slot.starts_at < get_current_time() + TAKEN_SLOT_PERIOD
+        Slot.center_id == center_id, Slot.starts_at < get_current_time() + FULL_SLOT_PERIOD
     )
     for slot in await session.exec(statement.order_by(col(Slot.starts_at))):
-        if random.random() < TAKEN_SLOT_RATIO:
+        if random.random() < FULL_SLOT_RATIO:
             slot.booked = slot.capacity
 
 
@@ -111,6 +111,6 @@ async def seed(context: SeedContext) -> None:
         )
         center = await publishing.create_center(context.session, details=details)
         await publishing.replace_templates(
-            context.session, center_id=center.id, templates=build_week(index)
+            context.session, center_id=center.id, templates=build_weekly_templates(index)
         )
-        await take_sample_slots(context.session, center.id, Random(index))
+        await fill_random_slots(context.session, center.id, Random(index))

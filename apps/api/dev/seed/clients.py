@@ -27,6 +27,7 @@ NAME_BY_LOGIN = {
 UNLINKED_ACCOUNT_NUMBER = "9034-1176"
 TERM_DAYS_ELAPSED = 211
 TERM_DAYS_REMAINING = 153
+DAYS_SINCE_ENROLLMENT = TERM_DAYS_ELAPSED + 3
 
 
 @dataclass(frozen=True)
@@ -39,8 +40,13 @@ class SeedContext:
     accounts: dict[str, list[Account]]
 
 
+def set_sample_term(account: Account) -> None:
+    today = get_local_date(account.time_zone)
+    account.term_starts_on = today - timedelta(days=TERM_DAYS_ELAPSED)
+    account.term_ends_on = today + timedelta(days=TERM_DAYS_REMAINING)
+
+
 async def seed_clients(session: AsyncSession, runtime: Runtime) -> SeedContext:
-    today = get_local_date(runtime.settings.time_zone)
     context = SeedContext(session, runtime, users={}, accounts={})
     for index, (login, programs) in enumerate(ACCOUNTS_BY_LOGIN.items()):
         user = await create_user(session, email=LOGINS[login]["email"], phone=f"+1214555011{index}")
@@ -54,11 +60,11 @@ async def seed_clients(session: AsyncSession, runtime: Runtime) -> SeedContext:
                 account_number=account_number,
                 holder_name=NAME_BY_LOGIN[login],
                 program_type=program_type,
-                term_starts_on=today - timedelta(days=TERM_DAYS_ELAPSED),
-                term_ends_on=today + timedelta(days=TERM_DAYS_REMAINING),
             )
             for account_number, program_type in programs.items()
         ]
+        for account in context.accounts[login]:
+            set_sample_term(account)
     await create_account(
         session,
         None,

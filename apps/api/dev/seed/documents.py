@@ -3,7 +3,7 @@ from datetime import timedelta
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.factories.documents import create_document
-from dev.seed.clients import SeedContext
+from dev.seed.clients import DAYS_SINCE_ENROLLMENT, SeedContext
 from milepost.accounts.models import Account, ProgramType
 from milepost.core.clock import get_current_time
 from milepost.documents.models import DocumentStatus
@@ -57,7 +57,7 @@ async def create_accepted_documents(
     session: AsyncSession, files: FileStore, account: Account
 ) -> None:
     for index, document_type in enumerate(await list_missing_document_types(session, account)):
-        uploaded_at = get_current_time() - timedelta(days=214, minutes=index * 3)
+        uploaded_at = get_current_time() - timedelta(days=DAYS_SINCE_ENROLLMENT, minutes=index * 3)
         await create_document(
             session,
             account,

@@ -4,7 +4,7 @@ from typing import Any
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.factories.forms import create_form, create_submission
-from dev.seed.clients import SeedContext
+from dev.seed.clients import DAYS_SINCE_ENROLLMENT, SeedContext
 from milepost.accounts.models import Account, ProgramType
 from milepost.core.clock import get_current_time
 from milepost.forms.definitions import parse_fields
@@ -12,11 +12,13 @@ from milepost.forms.presentation import build_answers, load_prefill_values
 from milepost.forms.service import list_missing_forms
 
 
-def build_field(key: str, field_type: str, label: str, label_es: str, **values: Any) -> Any:
+def build_field(
+    key: str, field_type: str, label: str, label_es: str, **values: Any
+) -> dict[str, Any]:
     return {"key": key, "type": field_type, "label": label, "label_es": label_es, **values}
 
 
-def build_choice(key: str, label: str, label_es: str, **options: tuple[str, str]) -> Any:
+def build_choice(key: str, label: str, label_es: str, **options: tuple[str, str]) -> dict[str, Any]:
     option_list = [
         {"value": value, "label": en, "label_es": es} for value, (en, es) in options.items()
     ]
@@ -158,7 +160,7 @@ async def submit_missing_forms(session: AsyncSession, account: Account) -> None:
             account,
             form,
             answers=build_answers(form, None, prefill_values) | answers,
-            submitted_at=get_current_time() - timedelta(days=214),
+            submitted_at=get_current_time() - timedelta(days=DAYS_SINCE_ENROLLMENT),
         )
 
 

@@ -22,7 +22,7 @@ async def test_seeded_interlock_client_owes_120(session, runtime):
             paid_month_count=3,
             has_autopay=True,
             has_unlock_code=True,
-            has_setbacks=True,
+            has_refund_and_failure=True,
             has_pending_payment=True,
             has_second_account=True,
             long_history_count=5,
