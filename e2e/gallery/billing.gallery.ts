@@ -104,6 +104,21 @@ test("unlock code", async ({ app, capture, page, server, t }) => {
   await capture("unlock-code");
 });
 
+test("free unlock code", async ({ app, capture, network, page, server, t }) => {
+  // The fee belongs to the program, so a scenario that changed it would affect parallel tests.
+  await network.overrideResponse("GET /unlock-codes/offer", { feeCents: 0 });
+  await app.openSignedIn(await server.createScenario("billing"), "/unlock-code");
+  await expect(page.getByText(t("billing:unlock.freeExplanation"))).toBeVisible();
+  await capture("unlock-free");
+});
+
+test("autopay after failed runs", async ({ app, capture, network, page, server, t }) => {
+  await network.overrideResponse("GET /autopay", { failureCount: 2 });
+  await app.openSignedIn(await server.createScenario("billing", { hasAutopay: true }), "/autopay");
+  await expect(page.getByText(t("billing:autopay.failuresHint"))).toBeVisible();
+  await capture("autopay-failed");
+});
+
 test("unlock code that cannot be issued", async ({ app, capture, page, request, server, t }) => {
   const deviceSerial = `SN-${crypto.randomUUID()}`;
   await request.put(`${GATEWAY_URL}/control/unknown-devices/${deviceSerial}`);

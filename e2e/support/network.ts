@@ -45,6 +45,14 @@ export class Network {
     });
   }
 
+  /** Replaces `fields` in the server's JSON response. */
+  overrideResponse(endpoint: Endpoint, fields: object): Promise<Restore> {
+    return this.intercept(endpoint, async (route) => {
+      const response = await route.fetch();
+      await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
+    });
+  }
+
   private async intercept(
     endpoint: Endpoint,
     handleRoute: (route: Route) => Promise<void>,

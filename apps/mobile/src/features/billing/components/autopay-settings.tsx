@@ -3,6 +3,7 @@ import Repeat from "lucide-react-native/icons/repeat";
 import type { ReactElement } from "react";
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { AccountCaption } from "@/shared/accounts/account-caption";
 import type { AutopayDetail } from "@/shared/api/generated";
@@ -34,22 +35,21 @@ export function AutopaySettings({ autopay }: { autopay: AutopayDetail }): ReactE
   const setUpButton = (
     <Button label={t("autopay.setUp")} isDisabled={!isOnline} onPress={() => setSwitch(true)} />
   );
+  // Not pinned: they follow the authorization, so that nobody agrees to it unseen.
   const saveControls = (
-    <>
+    <View className="grow justify-end gap-2.5">
       <FormCheckbox control={form.control} name="isAuthorized" label={t("autopay.agree")} />
       <Button
         label={t(autopay.enabled ? "autopay.saveChanges" : "autopay.turnOn")}
         isDisabled={!isOnline}
         onPress={save}
       />
-    </>
+    </View>
   );
+  const unsavedHint = t(autopay.enabled ? "autopay.changesNotSaved" : "autopay.notSaved");
 
   return (
-    <Screen
-      title={t("autopay.title")}
-      footer={isSwitchOn ? hasChanges && saveControls : setUpButton}
-    >
+    <Screen title={t("autopay.title")} footer={!isSwitchOn && setUpButton}>
       <AccountCaption accountId={autopay.accountId} />
       <OfflineLine message={t("autopay.offline")} />
       <AutopayStatus autopay={autopay} />
@@ -58,7 +58,7 @@ export function AutopaySettings({ autopay }: { autopay: AutopayDetail }): ReactE
           icon={Repeat}
           tone="primary"
           title={t("autopay.title")}
-          subtitle={t(isSwitchOn && !autopay.enabled ? "autopay.notSaved" : "autopay.hint")}
+          subtitle={hasChanges ? unsavedHint : t("autopay.hint")}
           value={isSwitchOn}
           isDisabled={!isOnline}
           onChange={setSwitch}
@@ -93,6 +93,7 @@ export function AutopaySettings({ autopay }: { autopay: AutopayDetail }): ReactE
               {autopay.authorizationText}
             </Text>
           </Section>
+          {hasChanges && saveControls}
         </>
       ) : (
         <AutopayBenefits />

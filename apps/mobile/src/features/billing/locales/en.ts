@@ -158,6 +158,7 @@ export const en = {
     title: "Autopay",
     hint: "Pay your balance every month",
     notSaved: "Not on until you agree below",
+    changesNotSaved: "Changes apply once you agree below",
     summary: "Day {{day}} with {{card}}",
     on: "On",
     off: "Off",

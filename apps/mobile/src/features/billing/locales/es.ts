@@ -160,6 +160,7 @@ export const es: typeof en = {
     title: "Pago automático",
     hint: "Pague su saldo cada mes",
     notSaved: "Se activa cuando acepte abajo",
+    changesNotSaved: "Los cambios se aplican cuando acepte abajo",
     summary: "El día {{day}} con {{card}}",
     on: "Activo",
     off: "Inactivo",
