@@ -1,6 +1,7 @@
 /**
  * Checks the exported iOS and Android bundles: they hold no dev/ or test/ module, the map and ZIP
- * tables are separate assets, and the Hermes bytecode is within `MAX_BYTECODE_BYTES`.
+ * tables are separate assets, and the Hermes bytecode is within `MAX_BYTECODE_BYTES`. The export is
+ * not minified, because Xcode and Gradle give Hermes unminified code too.
  */
 import { execFile } from "node:child_process";
 import { readFileSync, statSync } from "node:fs";
@@ -13,8 +14,7 @@ const EXPORT_DIRECTORY = "apps/mobile/dist";
 const ENTRY_PATH = "/apps/mobile/index.tsx";
 const NON_PRODUCTION_PATTERN = /^\/apps\/mobile\/(dev\/|test\/|src\/.*\.test\.tsx?$)/;
 const TABLE_ASSET_COUNT = 2;
-// A ceiling against growth. The target of 6 MB is not met; see docs/device-checks.md.
-const MAX_BYTECODE_BYTES = 7_500_000;
+const MAX_BYTECODE_BYTES = 6_000_000;
 
 const COMPILER_DIRECTORY = "node_modules/hermes-compiler/hermesc";
 const COMPILER_PATHS: Record<string, string> = {
@@ -64,7 +64,7 @@ async function checkBytecodeSize(platform: string, bundlePath: string): Promise<
 
   const { size } = statSync(bytecodePath);
   console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB of Hermes bytecode`);
-  if (size > MAX_BYTECODE_BYTES) {
+  if (size >= MAX_BYTECODE_BYTES) {
     exitWithError(`The ${platform} bytecode is ${size} bytes; the limit is ${MAX_BYTECODE_BYTES}.`);
   }
 }
