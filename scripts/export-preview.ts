@@ -2,6 +2,7 @@
 import { execSync } from "node:child_process";
 import { createHash } from "node:crypto";
 import { existsSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 
 const DEV_ENTRY_DIRECTORY = "apps/mobile/dev";
@@ -29,6 +30,8 @@ function hashInputs(): string {
 const inputHash = hashInputs();
 
 if (!existsSync(INPUT_HASH_PATH) || readFileSync(INPUT_HASH_PATH, "utf8") !== inputHash) {
-  execSync("expo export --platform web", { cwd: DEV_ENTRY_DIRECTORY, stdio: "inherit" });
+  // Metro's default is a single worker on two cores.
+  const command = `expo export --platform web --max-workers ${availableParallelism()}`;
+  execSync(command, { cwd: DEV_ENTRY_DIRECTORY, stdio: "inherit" });
   writeFileSync(INPUT_HASH_PATH, inputHash);
 }
