@@ -91,6 +91,16 @@ test("the preview of a PDF shows its file name", async () => {
   expect(await screen.findByText("a.pdf")).toBeOnTheScreen();
 });
 
+test("a HEIC photo that the phone cannot decode is previewed by its type and size", async () => {
+  const adapters = createAdaptersWithPick({ sizeBytes: MEGABYTE, header: "\0\0\0\x18ftypheic" });
+  adapters.filePicker.resizePhoto.mockRejectedValue(new Error("Cannot decode"));
+  await renderChecklist(adapters);
+
+  await chooseSource("Choose a photo");
+
+  expect(await screen.findByText("Photo · 1.0 MB")).toBeOnTheScreen();
+});
+
 test("an upload shows its progress", async () => {
   const adapters = createAdaptersWithPick();
   let finishUpload: () => void = () => undefined;

@@ -22,7 +22,7 @@ import {
 } from "@/shared/components";
 import { useIsOnline } from "@/shared/lib/use-is-online";
 
-import { PDF_MIME } from "../lib/file-types";
+import { canShowAsImage } from "../lib/file-types";
 import { useFileDescription } from "../lib/use-file-description";
 import type { UploadFlow, UploadStep } from "../lib/use-upload-flow";
 
@@ -103,12 +103,12 @@ function PreviewStep({
   const { t } = useTranslation("documents");
   const isOnline = useIsOnline();
   const description = useFileDescription()(file.mimeType, file.sizeBytes);
-  const isPdf = file.mimeType === PDF_MIME;
+  const isImageShown = canShowAsImage(file.mimeType);
 
   return (
     <View className="gap-3">
-      <Text tone="secondary">{t(isPdf ? "preview.pdfHint" : "preview.hint")}</Text>
-      {isPdf ? (
+      <Text tone="secondary">{t(isImageShown ? "preview.hint" : "preview.fileHint")}</Text>
+      {!isImageShown ? (
         <View accessible className="items-center gap-1 rounded-lg bg-muted p-5">
           <IconTile icon={FileText} tone="primary" size="lg" />
           <Text variant="bodyStrong" className="mt-2 text-center" numberOfLines={2}>

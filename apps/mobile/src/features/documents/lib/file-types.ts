@@ -1,9 +1,10 @@
 export const PDF_MIME = "application/pdf";
+const HEIC_MIME = "image/heic";
 
 const FILE_TYPES = [
   { mimeType: "image/jpeg", extension: "jpg", signature: /^\xff\xd8\xff/ },
   { mimeType: "image/png", extension: "png", signature: /^\x89PNG/ },
-  { mimeType: "image/heic", extension: "heic", signature: /^[^]{4}ftyp(hei|hev|mif1|msf1)/ },
+  { mimeType: HEIC_MIME, extension: "heic", signature: /^[^]{4}ftyp(hei|hev|mif1|msf1)/ },
   { mimeType: PDF_MIME, extension: "pdf", signature: /%PDF-/ },
 ];
 
@@ -11,6 +12,11 @@ const FILE_TYPES = [
 export function detectMimeType(header: Uint8Array): string | undefined {
   const headerText = String.fromCharCode(...header);
   return FILE_TYPES.find(({ signature }) => signature.test(headerText))?.mimeType;
+}
+
+/** A prepared file is still HEIC only if the phone could not decode it. */
+export function canShowAsImage(mimeType: string): boolean {
+  return mimeType !== PDF_MIME && mimeType !== HEIC_MIME;
 }
 
 export function buildFileName(baseName: string, mimeType: string): string {

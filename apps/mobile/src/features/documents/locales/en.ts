@@ -42,7 +42,7 @@ export const en = {
     preparing: "Preparing your file…",
     photo: "The photo you chose",
     hint: "Check that every word is easy to read.",
-    pdfHint: "Check that this is the right file.",
+    fileHint: "Check that this is the right file.",
     upload: "Upload",
     chooseAnother: "Choose another",
   },

@@ -19,8 +19,8 @@ export const es: typeof en = {
     title: "¿En qué programa está?",
     description: "Aparece en sus papeles del tribunal o del DMV.",
     descriptions: {
-      interlock: "Un dispositivo en su vehículo",
-      mobile: "Un dispositivo que lleva consigo",
+      interlock: "Instalado en su vehículo",
+      mobile: "Un dispositivo portátil",
       checkin: "Pruebas en un centro de servicio",
     },
     monthlyFee: "{{amount}} al mes",
