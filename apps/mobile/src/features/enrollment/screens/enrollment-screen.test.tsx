@@ -53,7 +53,7 @@ test("the date of birth is sent as typed, with no time zone", async () => {
 
   await press("Continue");
 
-  await screen.findByText("Step 3 of 9");
+  await screen.findByText("Nearest to Dallas, TX");
   expect(requests[0]?.body).toMatchObject({ dob: "1990-01-01" });
 });
 
@@ -189,5 +189,6 @@ test("proving a phone long after sign-in asks for the password, then moves on", 
   await userEvent.paste(await screen.findByLabelText("Current password"), "quiet harbor lantern");
   await press("Continue");
 
-  expect(await screen.findByText("Step 3 of 9")).toBeVisible();
+  await screen.findByText("Nearest to Dallas, TX");
+  expect(screen.getByText("Step 3 of 9")).toBeVisible();
 });
