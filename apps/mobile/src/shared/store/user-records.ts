@@ -27,7 +27,7 @@ interface RecordDefinition {
 }
 
 export const USER_RECORDS: Record<RecordName, RecordDefinition> = {
-  // The cache outlasts an update, so a field added to a response must be optional.
+  // This is not the app version: the cache outlasts an update, so new response fields are optional.
   queryCache: { version: "1.0.0", schema: queryCacheSchema },
   selectedAccountId: { version: "1", schema: z.string().nullable() },
   drafts: { version: "1", schema: draftsSchema },
