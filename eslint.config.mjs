@@ -55,6 +55,10 @@ export default defineConfig(
     `${SOURCE}/shared/api/generated.ts`,
   ]),
   expoConfig,
+  // Expo's TypeScript settings do not name .mts files.
+  expoConfig
+    .filter(({ files }) => files?.includes("**/*.ts"))
+    .map((config) => ({ ...config, files: ["**/*.mts"] })),
   {
     linterOptions: { reportUnusedDisableDirectives: "error" },
     settings: {
@@ -95,7 +99,7 @@ export default defineConfig(
     },
   },
   {
-    files: ["**/*.{ts,tsx}"],
+    files: ["**/*.{ts,tsx,mts}"],
     rules: {
       "@typescript-eslint/consistent-type-imports": ["error", { disallowTypeAnnotations: false }],
       "@typescript-eslint/no-explicit-any": "error",

@@ -1,3 +1,4 @@
+import itertools
 import secrets
 from datetime import date
 from functools import cache
@@ -13,6 +14,10 @@ from milepost.users.models import Profile, User
 
 TableT = TypeVar("TableT", bound=Table)
 
+AREA_CODES = ("469", "972", "817", "682", "512", "713", "281", "832", "210")
+
+# Random numbers would repeat within one test run. The random start avoids those of earlier runs.
+phone_indexes = itertools.count(secrets.randbelow(len(AREA_CODES) * 10_000))
 hash_password_once = cache(PASSWORD_HASHER.hash)
 
 
@@ -23,9 +28,9 @@ async def save_row(session: AsyncSession, row: TableT) -> TableT:
 
 
 def generate_phone() -> str:
-    """Return a random number in the 555 exchange, which no subscriber has."""
-    area_code = secrets.choice(["469", "972", "817", "682", "512", "713", "281", "832", "210"])
-    return f"+1{area_code}555{secrets.randbelow(10_000):04}"
+    """Return the next number in the 555 exchange, which no subscriber has."""
+    area_index, line_number = divmod(next(phone_indexes), 10_000)
+    return f"+1{AREA_CODES[area_index % len(AREA_CODES)]}555{line_number:04}"
 
 
 async def create_user(session: AsyncSession, **overrides: Any) -> User:

@@ -50,6 +50,7 @@ test("a warm launch draws Home while its request is still unanswered", async () 
   await renderApp("/", { adapters });
 
   expect(await screen.findByRole("button", { name: "Pay" })).toBeOnTheScreen();
+  screen.unmount();
   releaseResponse();
 });
 
