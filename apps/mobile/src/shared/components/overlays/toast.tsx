@@ -84,11 +84,12 @@ function Toast({ kind, message, onExpire }: ToastProps & { onExpire: () => void 
     return () => clearTimeout(timer);
   }, [kind, onExpire]);
 
+  // It is wider than the screen's content, so that no part of the header shows beside it.
   return (
     <View
       role="alert"
       className="flex-row items-center gap-2.5 rounded-lg border border-divider bg-surface px-4 py-3"
-      style={{ marginTop, maxWidth: width - 2 * spacing.gutter, boxShadow: shadows.floating }}
+      style={{ marginTop, width: width - spacing.gutter, boxShadow: shadows.floating }}
     >
       <Icon icon={kinds[kind].icon} tone={kind} />
       <Text variant="bodyMedium" className="shrink">

@@ -33,11 +33,11 @@ export const es: typeof en = {
     mobile: "Prueba de aliento móvil",
     checkin: "Control presencial",
   },
-  shortProgramTypes: { interlock: "Bloqueo", mobile: "Móvil", checkin: "Presencial" },
+  shortProgramTypes: { interlock: "Vehículo", mobile: "Móvil", checkin: "Presencial" },
   noAccount: {
     title: "Aún no tiene una cuenta",
     message: "Inscríbase en un programa o vincule la cuenta que ya tiene.",
-    enroll: "Hacerse cliente",
+    enroll: "Quiero ser cliente",
     resume: "Continuar la inscripción",
     link: "Ya tengo una cuenta",
     notLinkedTitle: "Esta cuenta no está en su app",
