@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, render } from "@testing-library/react-native";
 import { ExpoRoot, useGlobalSearchParams, usePathname } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
-import type { PropsWithChildren, ReactElement, ReactNode } from "react";
+import { Profiler, type PropsWithChildren, type ReactElement, type ReactNode } from "react";
 
 import { AppProviders } from "@/root/app-providers";
 import { OverlayProvider } from "@/shared/components";
@@ -11,6 +11,7 @@ import { AGE_GATE_KEY, savePreferences } from "@/shared/store/device-thunks";
 
 import { type LaunchedStore, type LaunchOptions, launchStore } from "./launch-store";
 import { API_URL } from "./server";
+import { recordStrayTexts } from "./stray-text";
 
 const CONFIG = { apiUrl: API_URL, helpPhone: "+18005550100" };
 
@@ -49,15 +50,17 @@ export async function renderApp(
   const routes = isPath ? "./src/app" : { index: () => target, "[...path]": () => null };
   // expo-router's own renderRouter installs fake timers, under which no response would arrive.
   const view = render(
-    <AppProviders adapters={adapters} config={CONFIG} store={store}>
-      <OverlayProvider>
-        <ExpoRoot
-          context={getMockContext(routes)}
-          location={isPath ? target : `/?${new URLSearchParams(params)}`}
-          wrapper={RouteProbe}
-        />
-      </OverlayProvider>
-    </AppProviders>,
+    <Profiler id="app" onRender={recordStrayTexts}>
+      <AppProviders adapters={adapters} config={CONFIG} store={store}>
+        <OverlayProvider>
+          <ExpoRoot
+            context={getMockContext(routes)}
+            location={isPath ? target : `/?${new URLSearchParams(params)}`}
+            wrapper={RouteProbe}
+          />
+        </OverlayProvider>
+      </AppProviders>
+    </Profiler>,
   );
   Object.assign(view, routeGetters);
   await act(async () => undefined);

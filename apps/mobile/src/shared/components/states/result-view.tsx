@@ -52,7 +52,6 @@ export function ResultView({
             </View>
           ) : (
             <Animated.View entering={ZoomIn.duration(240)}>
-              {" "}
               <IconTile
                 icon={icon ?? appearances[status].icon}
                 tone={appearances[status].tone}
