@@ -1,6 +1,6 @@
 {% extends "layout.html" %}
 {% import "macros/ui.html" as ui with context %}
-{% block subtitle %}These set each account’s next service date and lockout date. Clients with no visit booked are warned 7, 3 and 1 days before a lockout.{% endblock %}
+{% block subtitle %}These set each account’s next service date and lockout date. Clients with no visit booked are warned 7, 3 and 1 days before a lockout, and on the day.{% endblock %}
 {% block content %}
 <div class="card">
   {% call ui.table(["Program", "Calibration every", "Grace period", "Lockout after", ""]) %}
