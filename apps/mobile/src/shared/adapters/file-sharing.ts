@@ -3,6 +3,8 @@ import { shareAsync } from "expo-sharing";
 
 import { showSystemScreen } from "@/shared/lib/system-screens";
 
+import { deleteIfPresent } from "./delete-if-present";
+
 export interface SharedFile {
   fileName: string;
   mimeType: string;
@@ -16,10 +18,6 @@ export interface FileSharing {
 
 // On Android the receiving app reads the file after the sheet has closed.
 const DELETE_DELAY_MS = 60_000;
-
-function deleteIfPresent(entry: Directory | File): void {
-  if (entry.exists) entry.delete();
-}
 
 /** Also deletes the temporary files of a run that ended before it could delete them. */
 export function createDeviceFileSharing(): FileSharing {

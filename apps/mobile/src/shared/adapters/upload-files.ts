@@ -1,5 +1,6 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 
+import { deleteIfPresent } from "./delete-if-present";
 import type { Encryption } from "./encryption";
 
 export const FILE_HEADER_BYTES = 1024;
@@ -44,10 +45,6 @@ function getEncryptedFile(userId: string, fileName: string): File {
 function writeFile(file: File, content: Uint8Array): void {
   file.create({ intermediates: true, overwrite: true });
   file.write(content);
-}
-
-function deleteIfPresent(entry: Directory | File): void {
-  if (entry.exists) entry.delete();
 }
 
 function removePickerCopy(uri: string): void {

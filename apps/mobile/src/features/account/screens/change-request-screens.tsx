@@ -44,7 +44,6 @@ function ChangeRequestForm({ field }: { field: IdentityField }): ReactElement {
     name,
     label: t(`request.${field}.field`),
     returnKeyType: "next",
-    submitBehavior: "submit",
     onSubmitEditing: () => form.setFocus("reason"),
   } as const;
 

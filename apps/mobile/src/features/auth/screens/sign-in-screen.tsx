@@ -54,7 +54,6 @@ export function SignInScreen(): ReactElement {
         icon={Mail}
         textContentType="username"
         returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus("password")}
       />
       <FormTextField
