@@ -16,6 +16,10 @@ TABLE_BY_PATH = {
 DECLINED_CARDS = {CardBehavior.SOFT_DECLINE, CardBehavior.HARD_DECLINE}
 SELECT_UNFINISHED_WORK = """
     SELECT 'pending payment', id FROM payments WHERE status = 'pending'
+    UNION ALL SELECT 'unqueued receipt', id FROM payments WHERE status = 'succeeded'
+        AND NOT EXISTS (
+            SELECT FROM outbound_messages WHERE deduplication_key = 'receipt:' || payments.id
+        )
     UNION ALL SELECT 'pending message', id FROM outbound_messages WHERE status = 'pending'
     UNION ALL SELECT 'unsent reminder', id FROM appointments
         WHERE next_reminder_at < now() + interval '1 hour'
