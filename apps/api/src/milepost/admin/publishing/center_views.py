@@ -1,10 +1,11 @@
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from starlette.requests import Request
 from starlette.responses import Response
 
+from milepost.admin.center_search import matches_center_search
 from milepost.admin.errors import FormError
 from milepost.admin.fields import TIME_ZONE_CHOICES
 from milepost.admin.forms import Change, Form, form_route, handle_form
@@ -58,11 +59,7 @@ class CentersView(PublishingView):
     @page_route("")
     async def index(self, request: Request) -> Response:
         search = read_query(request, CenterSearch).search
-        statement = select(ServiceCenter).where(
-            col(ServiceCenter.name).icontains(search, autoescape=True)
-            | col(ServiceCenter.address_text).icontains(search, autoescape=True)
-            | (col(ServiceCenter.external_code) == search)
-        )
+        statement = select(ServiceCenter).where(matches_center_search(search))
         async with open_read_session(request) as session:
             page = await fetch_page(session, request, statement, ServiceCenter)
         return render(request, "publishing/centers.html", title="Centers", page=page, search=search)

@@ -1,11 +1,11 @@
 from typing import Any
-from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 from starlette.requests import Request
 from starlette.responses import Response
 
 from milepost.accounts.models import Account
+from milepost.admin.center_search import CenterFilter, load_center_picker
 from milepost.admin.errors import FormError
 from milepost.admin.fields import CalendarDate, FormField
 from milepost.admin.forms import Change, Form, form_route, handle_form
@@ -18,15 +18,13 @@ from milepost.appointments.rules import list_allowed_kinds
 from milepost.appointments.schemas import AppointmentMove
 from milepost.core.clock import get_local_date
 from milepost.core.i18n import format_instant
-from milepost.core.schemas import Schema
 
 # The template draws the slots; a refusal of this input is shown above them.
 SLOT_FIELD = FormField("slot_id", "Time", "radio")
 
 
-class SlotFilter(Schema):
+class SlotFilter(CenterFilter):
     kind: VisitKind | None = None
-    center_id: UUID | None = None
     day: CalendarDate | None = None
 
 
@@ -37,9 +35,10 @@ async def load_slot_picker(
     filters = read_query(request, SlotFilter)
     kind = filters.kind if filters.kind in kinds else kinds[0]
     async with open_read_session(request) as session:
-        centers = await queries.list_centers(session, kind)
-        center_id = filters.center_id or await queries.find_last_center_id(session, account.id)
-        center = next((center for center in centers if center.id == center_id), None)
+        if filters.center_id is None:
+            filters.center_id = await queries.find_last_center_id(session, account.id)
+        centers = await load_center_picker(session, filters, queries.offers_visit_kind(kind))
+        center = centers.selected
         day = filters.day or get_local_date((center or account).time_zone)
         slots_by_day = await queries.list_open_slots(session, center, day) if center else {}
     return {

@@ -1,12 +1,11 @@
 """Visits and open slots as staff list them. A day is always a day in the center's zone."""
 
-from collections.abc import Sequence
 from datetime import UTC, date, datetime, time, timedelta
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Date, DateTime, cast
+from sqlalchemy import ColumnElement, Date, DateTime, and_, any_, cast
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
@@ -82,19 +81,9 @@ def list_day(day: date, center_id: UUID | None) -> Listing:
     return list_by_start(statement.where(Appointment.starts_at >= first_midnight))
 
 
-async def list_center_names(session: AsyncSession) -> Sequence[tuple[UUID, str]]:
-    statement = select(ServiceCenter.id, ServiceCenter.name).order_by(ServiceCenter.name)
-    return (await session.exec(statement)).all()
-
-
-async def list_centers(session: AsyncSession, kind: VisitKind) -> list[ServiceCenter]:
-    """Return the active centers that offer `kind`."""
-    centers = (await session.exec(select(ServiceCenter).order_by(ServiceCenter.name))).all()
-    return [
-        center
-        for center in centers
-        if center.is_active and SERVICE_BY_KIND[kind] in center.services
-    ]
+def offers_visit_kind(kind: VisitKind) -> ColumnElement[bool]:
+    services = col(ServiceCenter.services)
+    return and_(col(ServiceCenter.is_active), any_(services) == SERVICE_BY_KIND[kind])
 
 
 async def find_open_visit(

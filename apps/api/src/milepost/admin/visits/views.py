@@ -1,5 +1,4 @@
 from datetime import timedelta
-from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 from starlette.requests import Request
@@ -7,6 +6,7 @@ from starlette.responses import Response
 
 from milepost.account_lifecycle import service as lifecycle
 from milepost.accounts.models import ProgramType
+from milepost.admin.center_search import CenterFilter, load_center_picker
 from milepost.admin.fields import CalendarDate, FormField
 from milepost.admin.forms import Change, Form, form_route, handle_confirmation, handle_form
 from milepost.admin.pages import (
@@ -37,9 +37,8 @@ EARLY_COMPLETION_WARNING = (
 )
 
 
-class DayFilter(Schema):
+class DayFilter(CenterFilter):
     day: CalendarDate | None = None
-    center_id: UUID | None = None
 
 
 class Completion(Schema):
@@ -58,17 +57,17 @@ class VisitsView(StaffView):
         filters = read_query(request, DayFilter)
         today = get_local_date(get_runtime(request).settings.time_zone)
         day = filters.day or today
-        listing = queries.list_day(day, filters.center_id)
         async with open_read_session(request) as session:
-            page = await listing.fetch(session, get_cursor(request))
-            center_names = await queries.list_center_names(session)
+            centers = await load_center_picker(session, filters)
+            center_id = centers.selected.id if centers.selected else None
+            page = await queries.list_day(day, center_id).fetch(session, get_cursor(request))
         return render(
             request,
             "visits/day.html",
             title="Visits",
             page=page,
-            center_names=center_names,
-            center_id=filters.center_id,
+            centers=centers,
+            center_id=center_id,
             day=day,
             today=today,
             previous_day=day - timedelta(days=1),

@@ -1,5 +1,6 @@
 {% extends "form.html" %}
 {% import "macros/ui.html" as ui with context %}
+{% from "visits/macros.html" import center_picker %}
 {% block content %}
 {{ super() }}
 <form id="slot-filter"><input type="hidden" name="next" value="{{ return_url }}"></form>
@@ -9,10 +10,7 @@
   <select class="form-select" name="kind" id="kind" form="slot-filter" aria-label="Kind of visit" data-submit-on-change>
     {% for option in kinds %}<option value="{{ option }}" {% if option == kind %}selected{% endif %}>{{ option | visit_title(account.program_type) }}</option>{% endfor %}
   </select>
-  <select class="form-select" name="center_id" id="center" form="slot-filter" aria-label="Center" data-submit-on-change>
-    <option value="">Choose a center…</option>
-    {% for option in centers %}<option value="{{ option.id }}" {% if center and option.id == center.id %}selected{% endif %}>{{ option.name }}</option>{% endfor %}
-  </select>
+  {{ center_picker(centers, "slot-filter", "Choose a center…") }}
   <input class="form-control" type="date" name="day" value="{{ day }}" form="slot-filter" aria-label="First day">
   <button class="btn" form="slot-filter">Show times</button>
 </div>

@@ -1,5 +1,6 @@
 {% extends "layout.html" %}
 {% import "macros/ui.html" as ui with context %}
+{% from "visits/macros.html" import center_picker %}
 {% block subtitle %}{{ day.strftime("%A") }}, {{ day | date }}. Times are each center’s own.{% endblock %}
 {% block actions %}
   {% if day != today %}<a class="btn" href="?center_id={{ center_id or '' }}">Today’s visits</a>{% endif %}
@@ -8,16 +9,18 @@
 {% endblock %}
 {% block content %}
 <div class="card">
-  <form class="card-header toolbar">
+  <form class="card-header toolbar" id="day-filter">
     <input class="form-control" type="date" name="day" value="{{ day }}" aria-label="Day">
-    <select class="form-select" name="center_id" id="center" aria-label="Center" data-submit-on-change>
-      <option value="">All centers</option>
-      {% for id, name in center_names %}<option value="{{ id }}" {% if id == center_id %}selected{% endif %}>{{ name }}</option>{% endfor %}
-    </select>
+    {{ center_picker(centers, "day-filter", "All centers") }}
     <button class="btn">Show</button>
   </form>
-  {% if page.rows %}{% include "rows/visits.html" %}
-  {% else %}{{ ui.empty("No visits on this day", "Book one from the client’s account.", "fa-solid fa-calendar") }}{% endif %}
-  {{ ui.pager(page) }}
+  {% if centers.search and not centers.selected %}
+    {{ ui.empty("Choose a center", "Or clear the search to see every center’s visits.", "fa-solid fa-location-dot") }}
+  {% elif page.rows %}
+    {% include "rows/visits.html" %}
+    {{ ui.pager(page) }}
+  {% else %}
+    {{ ui.empty("No visits on this day", "Book one from the client’s account.", "fa-solid fa-calendar") }}
+  {% endif %}
 </div>
 {% endblock %}
