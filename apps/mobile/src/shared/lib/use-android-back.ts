@@ -1,4 +1,3 @@
-import { useIsFocused } from "expo-router";
 import { useEffect } from "react";
 import { BackHandler, Platform } from "react-native";
 
@@ -14,9 +13,4 @@ export function useAndroidBack(onBack: (() => void) | undefined): void {
       subscription.remove();
     };
   }, [onBack]);
-}
-
-/** `useAndroidBack` for a step of a screen. It pauses while another screen covers that one. */
-export function useFocusedAndroidBack(onBack: (() => void) | undefined): void {
-  useAndroidBack(useIsFocused() ? onBack : undefined);
 }

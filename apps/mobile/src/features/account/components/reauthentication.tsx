@@ -26,7 +26,7 @@ import {
 } from "@/shared/components";
 import { FormScreen, type SubmitResult, useRequestForm } from "@/shared/forms";
 import { formatPhone } from "@/shared/lib/phone";
-import { useFocusedAndroidBack } from "@/shared/lib/use-android-back";
+import { useStepBack } from "@/shared/lib/use-step-back";
 
 interface ReauthenticationProps {
   onConfirmed: () => void;
@@ -40,7 +40,7 @@ export function Reauthentication({ onConfirmed, onCancel }: ReauthenticationProp
   const userQuery = useGetMeQuery();
   const [reauthenticate] = useReauthenticateMutation();
   const [prefersCode, setPrefersCode] = useState(false);
-  useFocusedAndroidBack(onCancel);
+  useStepBack(onCancel);
 
   const sendProof: SendProof = async (body) => {
     const result = await reauthenticate({ body });

@@ -16,7 +16,7 @@ import {
 } from "@/shared/api/generated";
 import { Screen } from "@/shared/components";
 import { FormScreen, useRequestForm } from "@/shared/forms";
-import { useFocusedAndroidBack } from "@/shared/lib/use-android-back";
+import { useStepBack } from "@/shared/lib/use-step-back";
 
 import { ReauthenticationGate } from "../components/reauthentication-gate";
 import { useFinishEdit } from "../lib/use-finish-edit";
@@ -38,7 +38,7 @@ function ChangeContactFlow({ channel }: { channel: "email" | "phone" }): ReactEl
   const finishEdit = useFinishEdit();
   const [destination, setDestination] = useState<string>();
   const editDestination = useCallback(() => setDestination(undefined), []);
-  useFocusedAndroidBack(destination === undefined ? undefined : editDestination);
+  useStepBack(destination === undefined ? undefined : editDestination);
   const [buildSchema, ContactField] =
     channel === "phone" ? [buildPhoneSchema, PhoneField] : [buildEmailSchema, EmailField];
 

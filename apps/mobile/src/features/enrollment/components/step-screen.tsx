@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { EnrollmentStep } from "@/shared/api/generated";
 import { Button, PageHeading, Screen, useAnnouncement } from "@/shared/components";
-import { useFocusedAndroidBack } from "@/shared/lib/use-android-back";
+import { useStepBack } from "@/shared/lib/use-step-back";
 
 import { STEPS } from "../lib/steps";
 import type { Wizard } from "../lib/use-wizard";
@@ -31,7 +31,7 @@ export function StepScreen({
   const { t } = useTranslation("enrollment");
   const stepNumber = STEPS.indexOf(step) + 1;
   const stepLabel = t("stepCount", { step: stepNumber, stepCount: STEPS.length });
-  useFocusedAndroidBack(onBack);
+  useStepBack(onBack);
   // All steps share one route, so a screen reader notices no change of screen.
   useAnnouncement([stepLabel, title].filter(Boolean).join(". "));
 

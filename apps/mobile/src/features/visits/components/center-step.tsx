@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { CenterPicker, SERVICE_BY_VISIT_KIND } from "@/features/centers";
 import type { CenterSummary, VisitKind } from "@/shared/api/generated";
 import { Button, PageHeading, Screen } from "@/shared/components";
-import { useFocusedAndroidBack } from "@/shared/lib/use-android-back";
+import { useStepBack } from "@/shared/lib/use-step-back";
 
 interface CenterStepProps {
   title: string;
@@ -26,7 +26,7 @@ export function CenterStep({
     (() => {
       onChoose(currentCenter);
     });
-  useFocusedAndroidBack(keepCenter);
+  useStepBack(keepCenter);
 
   return (
     <Screen
