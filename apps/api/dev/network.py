@@ -1,15 +1,23 @@
+import random
 import socket
+from contextlib import suppress
 from ipaddress import ip_address
 
 import psutil
 
 VIRTUAL_INTERFACE_PREFIXES = ("docker", "br-", "bridge", "veth", "utun", "tun", "vmnet")
+# Below the ephemeral range, from which another socket could take a port while its server is down.
+PORT_RANGE = range(20_000, 32_000)
+
+unissued_ports = iter(random.sample(PORT_RANGE, len(PORT_RANGE)))
 
 
 def find_free_port() -> int:
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        port: int = listener.getsockname()[1]
-        return port
+    """Return a loopback port that is free, and that no earlier call has returned."""
+    for port in unissued_ports:
+        with suppress(OSError), socket.create_server(("127.0.0.1", port)):
+            return port
+    raise OSError(f"no free port remains in {PORT_RANGE}")
 
 
 def find_lan_host() -> str:
