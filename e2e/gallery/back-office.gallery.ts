@@ -54,6 +54,8 @@ test("visits", async ({ capture, page }) => {
   await signInStaff(page);
   await page.getByRole("link", { name: "Visits", exact: true }).click();
   await capture("visits");
+  await page.goto(`${ADMIN_URL}/visits?center_search=Dallas`);
+  await capture("visits-center-search");
   await page.goto(`${ADMIN_URL}/accounts?q=4821-0937`);
   await page.getByRole("link", { name: "Complete" }).click();
   await expect(page.getByRole("dialog")).toBeVisible();

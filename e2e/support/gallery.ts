@@ -52,6 +52,9 @@ export const test = baseTest.extend<GalleryOptions & GalleryFixtures>({
     const featureName = path.basename(testInfo.file, ".gallery.ts");
 
     await use(async (name, { fullHeight = false } = {}) => {
+      // A back office form navigates some time after its click, which would abort the screenshot.
+      await expect(page.locator("form[aria-busy]")).toHaveCount(0);
+      await page.waitForLoadState();
       const { width, height } = viewport!;
       if (fullHeight) {
         const extraHeight = Math.min(await measureScrollOverflow(page), MAX_EXTRA_HEIGHT);
