@@ -24,12 +24,12 @@ class ServiceCenter(Record, table=True):
 
     external_code: str | None = Field(default=None, unique=True)
     """The provider's own identifier, by which imports refer to the center."""
-    name: str
+    name: str = Field(index=True)
     address_text: str
     phone: str
     lat: float
     lng: float
-    time_zone: str
+    time_zone: str = Field(index=True)
     services: list[CenterService] = Field(sa_type=ARRAY(String))
     is_active: bool = True
     hours: list[dict[str, Any]] = Field(default_factory=list, sa_type=JSONB)
