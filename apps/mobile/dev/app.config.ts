@@ -4,7 +4,7 @@ const config: ExpoConfig = {
   name: "Milepost",
   slug: "milepost-dev",
   scheme: "milepost",
-  version: "1.0.0",
+  version: "dev",
   platforms: ["ios", "android", "web"],
   orientation: "portrait",
   userInterfaceStyle: "automatic",

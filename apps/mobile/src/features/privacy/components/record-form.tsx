@@ -117,9 +117,9 @@ export function RecordForm({ accounts, initialAccount }: RecordFormProps): React
         </View>
       </Section>
       {period === "custom" && (
-        <View className={isLargeText ? "gap-3" : "flex-row gap-3"}>
+        <View className={isLargeText ? "gap-3" : "flex-row flex-wrap gap-3"}>
           {(["startsOn", "endsOn"] as const).map((name) => (
-            <View key={name} className={isLargeText ? "" : "flex-1"}>
+            <View key={name} className={isLargeText ? "" : "grow basis-36"}>
               <DateField control={control} name={name} label={t(`record.${name}`)} />
             </View>
           ))}
