@@ -21,7 +21,7 @@ from milepost.appointments.rules import (
 from milepost.appointments.schemas import AppointmentRead, OfferedSlot, VisitOffer, VisitSummary
 from milepost.centers.models import ServiceCenter, Slot
 from milepost.centers.schemas import CenterSummary
-from milepost.centers.service import filter_calendar_slots
+from milepost.centers.service import filter_calendar_slots, offers_service
 from milepost.centers.slots import IS_SLOT_OPEN
 from milepost.core.errors import NotFoundError
 from milepost.core.ownership import is_owned_by
@@ -133,11 +133,7 @@ def select_usual_centers() -> Select[UUID, ServiceCenter, Any, Any]:
         select(Slot.center_id)
         .join_from(Appointment, Slot)
         .join_from(Slot, ServiceCenter)
-        .where(
-            Appointment.account_id == Account.id,
-            col(ServiceCenter.is_active),
-            needed_service == any_(col(ServiceCenter.services)),
-        )
+        .where(Appointment.account_id == Account.id, offers_service(needed_service))
         .order_by(
             col(Appointment.status) == AppointmentStatus.cancelled,
             col(Appointment.starts_at).desc(),

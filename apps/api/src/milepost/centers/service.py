@@ -4,11 +4,11 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, select, true
+from sqlalchemy import ColumnElement, Select, and_, any_, func, select, true
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from milepost.centers.models import ClosedDate, ServiceCenter, Slot
+from milepost.centers.models import CenterService, ClosedDate, ServiceCenter, Slot
 from milepost.centers.schemas import CenterRead, SlotRead
 from milepost.centers.slots import IS_SLOT_OPEN, MINIMUM_NOTICE
 from milepost.core.clock import CURRENT_TIME, get_current_time
@@ -92,3 +92,8 @@ async def list_slots(session: AsyncSession, *, center_id: UUID) -> list[SlotRead
     if not rows and await session.get(ServiceCenter, center_id) is None:
         raise NotFoundError
     return [SlotRead.model_validate(row) for row in rows]
+
+
+def offers_service(service: CenterService | ColumnElement[str]) -> ColumnElement[bool]:
+    """Match the active centers whose `services` include `service`."""
+    return and_(col(ServiceCenter.is_active), any_(col(ServiceCenter.services)) == service)

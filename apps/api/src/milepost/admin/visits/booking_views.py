@@ -14,8 +14,9 @@ from milepost.admin.visits import queries
 from milepost.admin.visits.context import VisitContext, load_visit_context
 from milepost.appointments import staff as visits
 from milepost.appointments.models import VisitKind
-from milepost.appointments.rules import list_allowed_kinds
+from milepost.appointments.rules import SERVICE_BY_KIND, list_allowed_kinds
 from milepost.appointments.schemas import AppointmentMove
+from milepost.centers.service import offers_service
 from milepost.core.clock import get_local_date
 from milepost.core.i18n import format_instant
 
@@ -37,7 +38,7 @@ async def load_slot_picker(
     async with open_read_session(request) as session:
         if filters.center_id is None:
             filters.center_id = await queries.find_last_center_id(session, account.id)
-        centers = await load_center_picker(session, filters, queries.offers_visit_kind(kind))
+        centers = await load_center_picker(session, filters, offers_service(SERVICE_BY_KIND[kind]))
         center = centers.selected
         day = filters.day or get_local_date((center or account).time_zone)
         slots_by_day = await queries.list_open_slots(session, center, day) if center else {}

@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Date, DateTime, and_, any_, cast
+from sqlalchemy import ColumnElement, Date, DateTime, cast
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
@@ -13,7 +13,6 @@ from sqlmodel.sql.expression import Select
 from milepost.accounts.models import Account
 from milepost.admin.paging import AnySelect, Listing
 from milepost.appointments.models import IS_VISIT_OPEN, Appointment, VisitKind
-from milepost.appointments.rules import SERVICE_BY_KIND
 from milepost.centers.models import ServiceCenter, Slot
 from milepost.centers.slots import IS_SLOT_OPEN
 from milepost.core.clock import get_current_time
@@ -79,11 +78,6 @@ def list_day(day: date, center_id: UUID | None) -> Listing:
     midnight = func.timezone(time_zones.c.time_zone, cast(day, DateTime))
     first_midnight = select(func.min(midnight)).scalar_subquery()
     return list_by_start(statement.where(Appointment.starts_at >= first_midnight))
-
-
-def offers_visit_kind(kind: VisitKind) -> ColumnElement[bool]:
-    services = col(ServiceCenter.services)
-    return and_(col(ServiceCenter.is_active), any_(services) == SERVICE_BY_KIND[kind])
 
 
 async def find_open_visit(

@@ -60,7 +60,10 @@ class VisitsView(StaffView):
         async with open_read_session(request) as session:
             centers = await load_center_picker(session, filters)
             center_id = centers.selected.id if centers.selected else None
-            page = await queries.list_day(day, center_id).fetch(session, get_cursor(request))
+            if centers.search and center_id is None:
+                page = None
+            else:
+                page = await queries.list_day(day, center_id).fetch(session, get_cursor(request))
         return render(
             request,
             "visits/day.html",

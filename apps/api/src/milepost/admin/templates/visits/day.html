@@ -14,7 +14,7 @@
     {{ center_picker(centers, "day-filter", "All centers") }}
     <button class="btn">Show</button>
   </form>
-  {% if centers.search and not centers.selected %}
+  {% if page is none %}
     {{ ui.empty("Choose a center", "Or clear the search to see every center’s visits.", "fa-solid fa-location-dot") }}
   {% elif page.rows %}
     {% include "rows/visits.html" %}
